@@ -1,0 +1,133 @@
+"""Eighteen months of submitted reports: quarterly services and occasional breakdowns."""
+
+from datetime import timedelta
+from random import Random
+from uuid import uuid4
+
+from dev.demo.dates import get_local_time
+from dev.demo.equipment import HISTORY_DAYS
+from dev.demo.files import PHOTO_CAPTIONS, draw_certificate, draw_signature, load_photo
+from dev.demo.jobs import OPEN_JOBS, create_demo_job
+from plenum.accounts.models import User
+from plenum.attachments.models import Attachment, AttachmentKind, ParentType
+from plenum.attachments.processing import ProcessedFile
+from plenum.attachments.services import store_file
+from plenum.core.roles import Role
+from plenum.equipment.models import SERVICE_INTERVAL_DAYS, Equipment
+from plenum.jobs.models import Job, JobStatus, JobType
+from plenum.products.models import ParameterItem
+from plenum.reports.drafts import create_draft
+from plenum.reports.models import ChecklistResult, ServiceReport
+from plenum.reports.submission import Submission, finalize_report, update_equipment
+from plenum.reports.validation import ChecklistInput
+
+# Work done and parts replaced.
+WORK_BY_JOB_TYPE: dict[str, list[tuple[str, str]]] = {
+    JobType.PREVENTIVE: [
+        ("Filters changed. Cooling surfaces cleaned.", "Filter kit"),
+        ("Inlet filter replaced. Drain cleaned and tested.", "Inlet filter element"),
+        ("Routine service. Joints checked for leaks and tightened.", ""),
+        ("Service kit fitted. Trial run for 30 minutes on load.", "Quarterly service kit"),
+    ],
+    JobType.BREAKDOWN: [
+        ("Intake valve kit replaced.", "Intake valve kit"),
+        ("Burnt contactor replaced and terminals tightened.", "Main contactor"),
+        ("Leaking outlet hose replaced. Pressure tested.", "Outlet hose, 2 clamps"),
+    ],
+}
+ATTENTION_COMMENTS = ["Worn. Replace at the next service.", "Cleaned; check again next visit."]
+
+
+def seed_reports(random: Random) -> None:
+    engineers = list(User.objects.filter(role=Role.SERVICE_ENGINEER).order_by("name"))
+    for equipment in Equipment.objects.order_by("serial_no"):
+        hours_per_day = random.randint(8, 20)
+        for day_offset, job_type in plan_visits(equipment, random):
+            engineer = random.choice(engineers)
+            job = create_demo_job(
+                equipment=equipment,
+                engineer=engineer,
+                job_type=job_type,
+                scheduled_at=get_local_time(day_offset, random.randint(9, 15)),
+                status=JobStatus.SUBMITTED,
+            )
+            create_report(job, engineer, hours_per_day, random)
+
+
+def plan_visits(equipment: Equipment, random: Random) -> list[tuple[int, JobType]]:
+    """Return (day offset, job type) pairs, oldest first."""
+    is_service_due = any(job[:2] == (equipment.serial_no, JobType.PREVENTIVE) for job in OPEN_JOBS)
+    last_service_offset = -88 if is_service_due else -random.randint(1, 97)
+    service_offsets = range(last_service_offset, -HISTORY_DAYS, -SERVICE_INTERVAL_DAYS)
+    visits = [(offset, JobType.PREVENTIVE) for offset in service_offsets]
+    if random.random() < 0.6:
+        visits.append(
+            (random.choice(service_offsets[1:]) + random.randint(10, 70), JobType.BREAKDOWN)
+        )
+    return sorted(visits)
+
+
+def create_report(job: Job, engineer: User, hours_per_day: int, random: Random) -> None:
+    equipment = job.equipment
+    draft = create_draft(
+        job, engineer, id=uuid4(), started_at=job.scheduled_at, lat=18.6298, lng=73.8478
+    )
+    signer_name = equipment.customer.contacts.all()[0].name
+    signature = attach_file(draft, AttachmentKind.SIGNATURE, draw_signature(signer_name), "")
+    attachments = [
+        attach_file(draft, AttachmentKind.PHOTO, load_photo(name), PHOTO_CAPTIONS[name])
+        for name in random.sample(sorted(PHOTO_CAPTIONS), random.randint(2, 3))
+    ]
+    if random.random() < 0.3:
+        attachments.append(
+            attach_file(
+                draft, AttachmentKind.DOCUMENT, draw_certificate(), "Safety valve certificate"
+            )
+        )
+    work_done, parts_replaced = random.choice(WORK_BY_JOB_TYPE[job.type])
+    submitted_at = job.scheduled_at + timedelta(minutes=random.randint(60, 150))
+    elapsed_days = (submitted_at - equipment.hours_recorded_at).days
+    submission = Submission(
+        parameters={
+            item["key"]: choose_value(item, random) for item in job.parameter_template.items
+        },
+        checklist={item["key"]: choose_result(random) for item in job.checklist_template.items},
+        work_done=work_done,
+        parts_replaced=parts_replaced,
+        running_hours=equipment.running_hours + elapsed_days * hours_per_day,
+        customer_rep_name=signer_name,
+        signature_file_id=signature.id,
+        attachments={attachment.id: attachment.caption for attachment in attachments},
+        submitted_at=submitted_at,
+        equipment_status=None,
+        is_corrected_after_signing=False,
+    )
+    update_equipment(equipment, job, submission, submitted_at)
+    finalize_report(draft, job, submission, submitted_at)
+
+
+def choose_value(item: ParameterItem, random: Random) -> float:
+    maximum = item["max"] or 0
+    minimum = maximum / 2 if item["min"] is None else item["min"]
+    range_fraction = 1.1 if random.random() < 0.015 else random.uniform(0.35, 0.7)
+    span = maximum - minimum
+    return round(minimum + span * range_fraction, 0 if span > 20 else 1)
+
+
+def choose_result(random: Random) -> ChecklistInput:
+    if random.random() < 0.03:
+        return {"result": ChecklistResult.ATTENTION, "comment": random.choice(ATTENTION_COMMENTS)}
+    return {"result": ChecklistResult.OK, "comment": ""}
+
+
+def attach_file(
+    draft: ServiceReport, kind: AttachmentKind, file: ProcessedFile, caption: str
+) -> Attachment:
+    return Attachment.objects.create(
+        parent_type=ParentType.REPORT,
+        parent_id=draft.id,
+        kind=kind,
+        caption=caption,
+        uploaded_by=draft.engineer,
+        **store_file(file),
+    )

@@ -1,0 +1,20 @@
+from random import Random
+
+from django.db import transaction
+
+from dev.demo.catalog import seed_catalog
+from dev.demo.equipment import seed_equipment
+from dev.demo.jobs import seed_open_jobs
+from dev.demo.people import seed_people
+from dev.demo.reports import seed_reports
+
+
+@transaction.atomic
+def seed_demo_data() -> None:
+    """Fill an empty database. Values are reproducible, and dates are relative to today."""
+    random = Random(7)
+    seed_catalog()
+    seed_people()
+    seed_equipment(random)
+    seed_reports(random)
+    seed_open_jobs()

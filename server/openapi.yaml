@@ -1,0 +1,2280 @@
+openapi: 3.0.3
+info:
+  title: Plenum API
+  version: 0.1.0
+paths:
+  /assignments:
+    get:
+      operationId: assignments_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - assignments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAssignmentList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /attachments:
+    post:
+      operationId: attachments_create
+      tags:
+      - attachments
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AttachmentUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /attachments/{id}:
+    get:
+      operationId: attachments_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /attachments/{id}/thumbnail:
+    get:
+      operationId: attachments_thumbnail_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/sign-out:
+    post:
+      operationId: auth_sign_out_create
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/start:
+    post:
+      operationId: auth_start_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInStartRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInChallenge'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/verify:
+    post:
+      operationId: auth_verify_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInVerifyRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Token'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /checklist-templates/{id}:
+    get:
+      operationId: checklist_templates_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - checklist-templates
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChecklistTemplate'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /customer-names:
+    get:
+      operationId: customer_names_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - customer-names
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCustomerNameList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /equipment:
+    get:
+      operationId: equipment_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: customerId
+        schema:
+          type: string
+          format: uuid
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - decommissioned
+          - down
+          - running
+          - under_service
+      tags:
+      - equipment
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEquipmentListItemList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /equipment/{id}:
+    get:
+      operationId: equipment_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - equipment
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Equipment'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /equipment/status-counts:
+    get:
+      operationId: equipment_status_counts_list
+      parameters:
+      - in: query
+        name: customerId
+        schema:
+          type: string
+          format: uuid
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - decommissioned
+          - down
+          - running
+          - under_service
+      tags:
+      - equipment
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/EquipmentStatusCount'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /jobs:
+    get:
+      operationId: jobs_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: engineerId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: equipmentId
+        schema:
+          type: string
+          format: uuid
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - assigned
+          - cancelled
+          - in_progress
+          - submitted
+      tags:
+      - jobs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedJobList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: jobs_create
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /jobs/{id}:
+    get:
+      operationId: jobs_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /jobs/{id}/assign:
+    post:
+      operationId: jobs_assign_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobAssignRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /jobs/{id}/cancel:
+    post:
+      operationId: jobs_cancel_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me:
+    get:
+      operationId: me_retrieve
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /parameter-templates/{id}:
+    get:
+      operationId: parameter_templates_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - parameter-templates
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ParameterTemplate'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /products:
+    get:
+      operationId: products_list
+      parameters:
+      - in: query
+        name: category
+        schema:
+          type: string
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - products
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProductList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /products/{id}:
+    get:
+      operationId: products_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - products
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /products/{id}/photo:
+    get:
+      operationId: products_photo_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - products
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/*:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reports:
+    get:
+      operationId: reports_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: equipmentId
+        schema:
+          type: string
+          format: uuid
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReportSummaryList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: reports_create
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportStartRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportState'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportState'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reports/{id}:
+    get:
+      operationId: reports_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServiceReport'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: reports_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reports/{id}/submit:
+    post:
+      operationId: reports_submit_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportSubmitRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServiceReport'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sites:
+    get:
+      operationId: sites_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: customerId
+        schema:
+          type: string
+          format: uuid
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSiteList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sites/{id}:
+    get:
+      operationId: sites_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+components:
+  schemas:
+    Assignment:
+      type: object
+      description: An open job with everything that its engineer needs to file the
+        report offline.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        number:
+          type: integer
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/JobType'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/JobStatus'
+          readOnly: true
+        scheduledAt:
+          type: string
+          format: date-time
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        equipment:
+          $ref: '#/components/schemas/EquipmentSummary'
+        contacts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Contact'
+        parameterTemplate:
+          $ref: '#/components/schemas/ParameterTemplate'
+        checklistTemplate:
+          $ref: '#/components/schemas/ChecklistTemplate'
+        previousReport:
+          allOf:
+          - $ref: '#/components/schemas/PreviousReport'
+          nullable: true
+      required:
+      - checklistTemplate
+      - contacts
+      - description
+      - equipment
+      - id
+      - number
+      - parameterTemplate
+      - previousReport
+      - scheduledAt
+      - status
+      - type
+    Attachment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/AttachmentKind'
+          readOnly: true
+        fileKey:
+          type: string
+          readOnly: true
+        mime:
+          type: string
+          readOnly: true
+        sizeBytes:
+          type: integer
+          readOnly: true
+        caption:
+          type: string
+          readOnly: true
+      required:
+      - caption
+      - fileKey
+      - id
+      - kind
+      - mime
+      - sizeBytes
+    AttachmentKind:
+      enum:
+      - photo
+      - document
+      - signature
+      type: string
+    AttachmentParentType:
+      enum:
+      - report
+      type: string
+    AttachmentUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        parentType:
+          $ref: '#/components/schemas/AttachmentParentType'
+        parentId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/AttachmentKind'
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - id
+      - kind
+      - parentId
+      - parentType
+    CaptionInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        caption:
+          type: string
+          default: ''
+          maxLength: 200
+      required:
+      - id
+    ChecklistEntry:
+      type: object
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        result:
+          $ref: '#/components/schemas/ChecklistResult'
+        comment:
+          type: string
+      required:
+      - comment
+      - key
+      - label
+      - result
+    ChecklistInputRequest:
+      type: object
+      properties:
+        key:
+          type: string
+          minLength: 1
+          maxLength: 100
+        result:
+          allOf:
+          - $ref: '#/components/schemas/ChecklistResult'
+          nullable: true
+        comment:
+          type: string
+          default: ''
+          maxLength: 1000
+      required:
+      - key
+      - result
+    ChecklistResult:
+      enum:
+      - ok
+      - attention
+      - failed
+      - na
+      type: string
+    ChecklistTemplate:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/TemplateItem'
+      required:
+      - id
+      - items
+    Contact:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        customerId:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        mobile:
+          type: string
+          readOnly: true
+        role:
+          type: string
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+      required:
+      - customerId
+      - email
+      - id
+      - mobile
+      - name
+      - role
+    CustomerName:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        companyName:
+          type: string
+          readOnly: true
+      required:
+      - companyName
+      - id
+    Equipment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        serialNo:
+          type: string
+          readOnly: true
+          title: Serial number
+        status:
+          allOf:
+          - $ref: '#/components/schemas/EquipmentStatus'
+          readOnly: true
+        runningHours:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: -1000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+        hoursRecordedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        customerId:
+          type: string
+          format: uuid
+          readOnly: true
+        customerName:
+          type: string
+        product:
+          $ref: '#/components/schemas/Product'
+        site:
+          $ref: '#/components/schemas/Site'
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        productId:
+          type: string
+          format: uuid
+          readOnly: true
+        installDate:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        nextServiceDate:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        nextVisit:
+          allOf:
+          - $ref: '#/components/schemas/Visit'
+          nullable: true
+        notes:
+          type: string
+          readOnly: true
+      required:
+      - customerId
+      - customerName
+      - hoursRecordedAt
+      - id
+      - installDate
+      - nextServiceDate
+      - nextVisit
+      - notes
+      - product
+      - productId
+      - runningHours
+      - serialNo
+      - site
+      - siteId
+      - status
+    EquipmentListItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        serialNo:
+          type: string
+          readOnly: true
+          title: Serial number
+        status:
+          allOf:
+          - $ref: '#/components/schemas/EquipmentStatus'
+          readOnly: true
+        runningHours:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: -1000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+        hoursRecordedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        customerId:
+          type: string
+          format: uuid
+          readOnly: true
+        customerName:
+          type: string
+        product:
+          $ref: '#/components/schemas/ProductSummary'
+        site:
+          $ref: '#/components/schemas/Site'
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        productId:
+          type: string
+          format: uuid
+          readOnly: true
+        installDate:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        nextServiceDate:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        nextVisit:
+          allOf:
+          - $ref: '#/components/schemas/Visit'
+          nullable: true
+        notes:
+          type: string
+          readOnly: true
+      required:
+      - customerId
+      - customerName
+      - hoursRecordedAt
+      - id
+      - installDate
+      - nextServiceDate
+      - nextVisit
+      - notes
+      - product
+      - productId
+      - runningHours
+      - serialNo
+      - site
+      - siteId
+      - status
+    EquipmentStatus:
+      enum:
+      - running
+      - under_service
+      - down
+      - decommissioned
+      type: string
+    EquipmentStatusCount:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/EquipmentStatus'
+        count:
+          type: integer
+      required:
+      - count
+      - status
+    EquipmentSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        serialNo:
+          type: string
+          readOnly: true
+          title: Serial number
+        status:
+          allOf:
+          - $ref: '#/components/schemas/EquipmentStatus'
+          readOnly: true
+        runningHours:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: -1000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+        hoursRecordedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        customerId:
+          type: string
+          format: uuid
+          readOnly: true
+        customerName:
+          type: string
+        product:
+          $ref: '#/components/schemas/ProductSummary'
+        site:
+          $ref: '#/components/schemas/Site'
+      required:
+      - customerId
+      - customerName
+      - hoursRecordedAt
+      - id
+      - product
+      - runningHours
+      - serialNo
+      - site
+      - status
+    ErrorDetail:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        field:
+          type: string
+          nullable: true
+      required:
+      - code
+      - field
+      - message
+    ErrorResponse:
+      type: object
+      properties:
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ErrorDetail'
+      required:
+      - errors
+    Job:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        number:
+          type: integer
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/JobType'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/JobStatus'
+          readOnly: true
+        scheduledAt:
+          type: string
+          format: date-time
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        equipmentId:
+          type: string
+          format: uuid
+          readOnly: true
+        equipment:
+          $ref: '#/components/schemas/EquipmentSummary'
+        engineerId:
+          type: string
+          format: uuid
+          nullable: true
+        engineerName:
+          type: string
+          readOnly: true
+        parameterTemplateId:
+          type: string
+          format: uuid
+          readOnly: true
+        checklistTemplateId:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - checklistTemplateId
+      - createdAt
+      - description
+      - engineerId
+      - engineerName
+      - equipment
+      - equipmentId
+      - id
+      - number
+      - parameterTemplateId
+      - scheduledAt
+      - status
+      - type
+    JobAssignRequest:
+      type: object
+      properties:
+        engineerId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - engineerId
+    JobCreateRequest:
+      type: object
+      properties:
+        equipmentId:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/JobType'
+        scheduledAt:
+          type: string
+          format: date-time
+        engineerId:
+          type: string
+          format: uuid
+          nullable: true
+        description:
+          type: string
+          default: ''
+          maxLength: 2000
+      required:
+      - equipmentId
+      - scheduledAt
+      - type
+    JobStatus:
+      enum:
+      - assigned
+      - in_progress
+      - submitted
+      - cancelled
+      type: string
+    JobType:
+      enum:
+      - breakdown
+      - preventive
+      - installation
+      - audit
+      type: string
+    OnboardingStatus:
+      enum:
+      - pending
+      - approved
+      - rejected
+      type: string
+    OperatingStatus:
+      enum:
+      - running
+      - under_service
+      - down
+      type: string
+    PaginatedAssignmentList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Assignment'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedCustomerNameList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomerName'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedEquipmentListItemList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/EquipmentListItem'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedJobList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Job'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedProductList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Product'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedReportSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportSummary'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedSiteList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Site'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    ParameterInputRequest:
+      type: object
+      properties:
+        key:
+          type: string
+          minLength: 1
+          maxLength: 100
+        value:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - key
+      - value
+    ParameterItem:
+      type: object
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        unit:
+          type: string
+        min:
+          type: number
+          format: double
+          nullable: true
+        max:
+          type: number
+          format: double
+          nullable: true
+        required:
+          type: boolean
+      required:
+      - key
+      - label
+      - max
+      - min
+      - required
+      - unit
+    ParameterReading:
+      type: object
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        unit:
+          type: string
+        min:
+          type: number
+          format: double
+          nullable: true
+        max:
+          type: number
+          format: double
+          nullable: true
+        value:
+          type: number
+          format: double
+        outOfRange:
+          type: boolean
+      required:
+      - key
+      - label
+      - max
+      - min
+      - outOfRange
+      - unit
+      - value
+    ParameterTemplate:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ParameterItem'
+      required:
+      - id
+      - items
+    PreviousReport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        submittedAt:
+          type: string
+          format: date-time
+        parameters:
+          type: array
+          items:
+            $ref: '#/components/schemas/ParameterReading'
+        checklist:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistEntry'
+      required:
+      - checklist
+      - id
+      - parameters
+      - submittedAt
+    Product:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        model:
+          type: string
+          readOnly: true
+        category:
+          type: string
+          readOnly: true
+        photoUrl:
+          type: string
+          nullable: true
+          description: Path relative to the API address. It changes when the photo
+            is replaced.
+          readOnly: true
+        specLine:
+          type: string
+          readOnly: true
+          title: Specification line
+        specs:
+          type: object
+          additionalProperties:
+            type: string
+          readOnly: true
+        parameterTemplateId:
+          type: string
+          format: uuid
+          readOnly: true
+        checklistTemplateId:
+          type: string
+          format: uuid
+          readOnly: true
+        active:
+          type: boolean
+          readOnly: true
+      required:
+      - active
+      - category
+      - checklistTemplateId
+      - id
+      - model
+      - parameterTemplateId
+      - photoUrl
+      - specLine
+      - specs
+    ProductSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        model:
+          type: string
+          readOnly: true
+        category:
+          type: string
+          readOnly: true
+        photoUrl:
+          type: string
+          nullable: true
+          description: Path relative to the API address. It changes when the photo
+            is replaced.
+          readOnly: true
+      required:
+      - category
+      - id
+      - model
+      - photoUrl
+    ReportStartRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        jobId:
+          type: string
+          format: uuid
+        startedAt:
+          type: string
+          format: date-time
+        retainedAttachmentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: If present, the draft's other uploads are deleted to free its
+            attachment limit.
+      required:
+      - id
+      - jobId
+      - startedAt
+    ReportState:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        jobId:
+          type: string
+          format: uuid
+          readOnly: true
+        equipmentId:
+          type: string
+          format: uuid
+          readOnly: true
+        engineerId:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ReportStatus'
+          readOnly: true
+        startedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+      required:
+      - engineerId
+      - equipmentId
+      - id
+      - jobId
+      - lat
+      - lng
+      - startedAt
+      - status
+    ReportStatus:
+      enum:
+      - draft
+      - submitted
+      type: string
+    ReportSubmitRequest:
+      type: object
+      properties:
+        parameters:
+          type: array
+          items:
+            $ref: '#/components/schemas/ParameterInputRequest'
+        checklist:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistInputRequest'
+        workDone:
+          type: string
+          default: ''
+          maxLength: 5000
+        partsReplaced:
+          type: string
+          default: ''
+          maxLength: 2000
+        runningHours:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: 0
+          exclusiveMaximum: true
+        customerRepName:
+          type: string
+          default: ''
+          maxLength: 120
+        signatureFileId:
+          type: string
+          format: uuid
+          nullable: true
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/CaptionInputRequest'
+        submittedAt:
+          type: string
+          format: date-time
+        equipmentStatus:
+          allOf:
+          - $ref: '#/components/schemas/OperatingStatus'
+          nullable: true
+        isCorrectedAfterSigning:
+          type: boolean
+          default: false
+      required:
+      - checklist
+      - parameters
+      - runningHours
+      - submittedAt
+    ReportSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        number:
+          type: integer
+          readOnly: true
+        jobId:
+          type: string
+          format: uuid
+          readOnly: true
+        jobType:
+          allOf:
+          - $ref: '#/components/schemas/JobType'
+          readOnly: true
+        equipmentId:
+          type: string
+          format: uuid
+          readOnly: true
+        engineerName:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ReportStatus'
+          readOnly: true
+        submittedAt:
+          type: string
+          format: date-time
+        runningHours:
+          type: number
+          format: double
+        workDone:
+          type: string
+          readOnly: true
+        attachmentCount:
+          type: integer
+          readOnly: true
+        failedCount:
+          type: integer
+          readOnly: true
+        attentionCount:
+          type: integer
+          readOnly: true
+        outOfRangeCount:
+          type: integer
+          readOnly: true
+      required:
+      - attachmentCount
+      - attentionCount
+      - engineerName
+      - equipmentId
+      - failedCount
+      - id
+      - jobId
+      - jobType
+      - number
+      - outOfRangeCount
+      - runningHours
+      - status
+      - submittedAt
+      - workDone
+    Role:
+      enum:
+      - visitor
+      - customer
+      - coordinator
+      - service_engineer
+      - sales_engineer
+      type: string
+    ServiceReport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        jobId:
+          type: string
+          format: uuid
+          readOnly: true
+        equipmentId:
+          type: string
+          format: uuid
+          readOnly: true
+        engineerId:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ReportStatus'
+          readOnly: true
+        startedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        number:
+          type: integer
+          readOnly: true
+        jobType:
+          allOf:
+          - $ref: '#/components/schemas/JobType'
+          readOnly: true
+        equipment:
+          $ref: '#/components/schemas/EquipmentSummary'
+        engineerName:
+          type: string
+          readOnly: true
+        parameters:
+          type: array
+          items:
+            $ref: '#/components/schemas/ParameterReading'
+        checklist:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistEntry'
+        workDone:
+          type: string
+          readOnly: true
+        partsReplaced:
+          type: string
+          readOnly: true
+        runningHours:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: -1000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+          nullable: true
+        equipmentStatus:
+          allOf:
+          - $ref: '#/components/schemas/OperatingStatus'
+          readOnly: true
+          nullable: true
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+          readOnly: true
+        customerRepName:
+          type: string
+          readOnly: true
+        signatureFileId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        isCorrectedAfterSigning:
+          type: boolean
+          readOnly: true
+        submittedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        receivedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - attachments
+      - checklist
+      - customerRepName
+      - engineerId
+      - engineerName
+      - equipment
+      - equipmentId
+      - equipmentStatus
+      - id
+      - isCorrectedAfterSigning
+      - jobId
+      - jobType
+      - lat
+      - lng
+      - number
+      - parameters
+      - partsReplaced
+      - receivedAt
+      - runningHours
+      - signatureFileId
+      - startedAt
+      - status
+      - submittedAt
+      - workDone
+    SignInChallenge:
+      type: object
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+      required:
+      - challengeId
+    SignInStartRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    SignInVerifyRequest:
+      type: object
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+      required:
+      - challengeId
+      - code
+    Site:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        customerId:
+          type: string
+          format: uuid
+          readOnly: true
+        label:
+          type: string
+          readOnly: true
+        address:
+          type: string
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+      required:
+      - address
+      - customerId
+      - id
+      - label
+      - lat
+      - lng
+    TemplateItem:
+      type: object
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+      required:
+      - key
+      - label
+    Token:
+      type: object
+      properties:
+        token:
+          type: string
+      required:
+      - token
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        authSubject:
+          type: string
+          format: email
+          readOnly: true
+          title: Sign-in email
+        name:
+          type: string
+          readOnly: true
+        mobile:
+          type: string
+          readOnly: true
+        companyName:
+          type: string
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        role:
+          allOf:
+          - $ref: '#/components/schemas/Role'
+          readOnly: true
+        customerId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        customerName:
+          type: string
+          readOnly: true
+          nullable: true
+        isLinkConfirmed:
+          type: boolean
+          readOnly: true
+        onboardingStatus:
+          allOf:
+          - $ref: '#/components/schemas/OnboardingStatus'
+          readOnly: true
+        rejectReason:
+          type: string
+          readOnly: true
+        timeZone:
+          type: string
+          description: The dealer's IANA time zone, in which the app shows every date.
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - authSubject
+      - companyName
+      - createdAt
+      - customerId
+      - customerName
+      - email
+      - id
+      - isLinkConfirmed
+      - mobile
+      - name
+      - onboardingStatus
+      - rejectReason
+      - role
+      - timeZone
+    Visit:
+      type: object
+      properties:
+        jobId:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/JobType'
+        scheduledAt:
+          type: string
+          format: date-time
+        engineerName:
+          type: string
+      required:
+      - engineerName
+      - jobId
+      - scheduledAt
+      - type
+  securitySchemes:
+    tokenAuth:
+      type: apiKey
+      in: header
+      name: Authorization
+      description: Token-based authentication with required prefix "Token"

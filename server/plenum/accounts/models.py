@@ -1,0 +1,66 @@
+from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.db import models
+
+from plenum.accounts import policies
+from plenum.core.models import BaseModel
+from plenum.core.roles import Role
+from plenum.core.row_security import RowSecurity
+from plenum.customers.models import Customer
+
+
+class OnboardingStatus(models.TextChoices):
+    PENDING = "pending"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+
+
+class User(BaseModel, AbstractBaseUser):
+    # The verified, lowercased sign-in address. `email` is contact data and never identity.
+    auth_subject = models.EmailField("sign-in email", unique=True)
+    name = models.CharField(max_length=120, blank=True)
+    mobile = models.CharField(max_length=16, blank=True, db_index=True)
+    company_name = models.CharField(max_length=200, blank=True)
+    email = models.EmailField(blank=True)
+    role = models.CharField(max_length=20, choices=Role, default=Role.VISITOR)
+    customer = models.ForeignKey(
+        Customer, models.PROTECT, null=True, blank=True, related_name="users"
+    )
+    is_link_confirmed = models.BooleanField(default=False)
+    onboarding_status = models.CharField(
+        max_length=10, choices=OnboardingStatus, default=OnboardingStatus.PENDING
+    )
+    reject_reason = models.CharField(max_length=500, blank=True)
+    is_active = models.BooleanField(default=True)
+
+    objects = BaseUserManager["User"]()
+
+    USERNAME_FIELD = "auth_subject"
+
+    class Meta:
+        constraints = policies.USER_POLICIES
+
+    def __str__(self) -> str:
+        return self.name or self.auth_subject
+
+
+class SignInChallenge(BaseModel):
+    email = models.EmailField()
+    ip_address = models.CharField(max_length=64)
+    code_hash = models.CharField(max_length=64)
+    is_used = models.BooleanField(default=False)
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["email", "created_at"]),
+            models.Index(fields=["ip_address", "created_at"]),
+        ]
+        constraints = [RowSecurity(name="sign_in_challenge_system_only")]
+
+
+class SignInFailure(BaseModel):
+    """One incorrect code entered for a challenge."""
+
+    challenge = models.ForeignKey(SignInChallenge, models.CASCADE, related_name="failures")
+
+    class Meta:
+        constraints = [RowSecurity(name="sign_in_failure_system_only")]

@@ -1,0 +1,56 @@
+from django.conf import settings
+from rest_framework import serializers
+
+from plenum.accounts.models import User
+
+
+class SignInStartSerializer(serializers.Serializer):
+    email = serializers.EmailField(max_length=254)
+
+
+class SignInChallengeSerializer(serializers.Serializer):
+    challenge_id = serializers.UUIDField(source="id")
+
+
+class SignInVerifySerializer(serializers.Serializer):
+    challenge_id = serializers.UUIDField()
+    code = serializers.CharField(max_length=20)
+
+    def validate_code(self, code: str) -> str:
+        return "".join(code.split())
+
+
+class TokenSerializer(serializers.Serializer):
+    token = serializers.CharField(source="key")
+
+
+class UserSerializer(serializers.ModelSerializer[User]):
+    customer_id = serializers.UUIDField(read_only=True, allow_null=True)
+    customer_name = serializers.CharField(
+        source="customer.company_name", read_only=True, allow_null=True
+    )
+    time_zone = serializers.SerializerMethodField()
+
+    class Meta:
+        model = User
+        fields = [
+            "id",
+            "auth_subject",
+            "name",
+            "mobile",
+            "company_name",
+            "email",
+            "role",
+            "customer_id",
+            "customer_name",
+            "is_link_confirmed",
+            "onboarding_status",
+            "reject_reason",
+            "time_zone",
+            "created_at",
+        ]
+        read_only_fields = fields
+
+    def get_time_zone(self, user: User) -> str:
+        """The dealer's IANA time zone, in which the app shows every date."""
+        return str(settings.TIME_ZONE)

@@ -1,0 +1,49 @@
+from uuid import UUID
+
+from django.http import HttpResponse
+from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
+from drf_spectacular.utils import extend_schema
+from rest_framework.decorators import action
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from plenum.accounts.authentication import get_request_user
+from plenum.attachment_api.services import upload_attachment
+from plenum.attachments.models import Attachment
+from plenum.attachments.serializers import AttachmentSerializer, AttachmentUploadSerializer
+from plenum.core.errors import NotFoundError
+from plenum.core.roles import SERVICE_ROLES, Role
+from plenum.core.serializers import parse_body
+from plenum.core.views import RowSecurityViewSet, build_file_response
+
+
+class AttachmentViewSet(RowSecurityViewSet[Attachment]):
+    queryset = Attachment.objects.all()
+    parser_classes = [CamelCaseMultiPartParser]
+    roles_by_action = {
+        "create": [Role.SERVICE_ENGINEER],
+        "retrieve": SERVICE_ROLES,
+        "get_thumbnail": SERVICE_ROLES,
+    }
+
+    @extend_schema(
+        request=AttachmentUploadSerializer,
+        responses={200: AttachmentSerializer, 201: AttachmentSerializer},
+    )
+    def create(self, request: Request) -> Response:
+        body = parse_body(AttachmentUploadSerializer, request)
+        attachment, is_created = upload_attachment(user=get_request_user(request), **body)
+        return Response(AttachmentSerializer(attachment).data, status=201 if is_created else 200)
+
+    @extend_schema(responses={(200, "*/*"): bytes})
+    def retrieve(self, request: Request, pk: UUID) -> HttpResponse:
+        attachment = self.get_object()
+        return build_file_response(attachment.file_key, attachment.mime)
+
+    @extend_schema(responses={(200, "image/jpeg"): bytes})
+    @action(detail=True, url_path="thumbnail")
+    def get_thumbnail(self, request: Request, pk: UUID) -> HttpResponse:
+        thumbnail_key = self.get_object().thumbnail_key
+        if not thumbnail_key:
+            raise NotFoundError
+        return build_file_response(thumbnail_key, "image/jpeg")

@@ -1,0 +1,130 @@
+"""Settings shared by every environment."""
+
+from typing import Any
+
+import django_stubs_ext
+import environ
+
+# Allows generic parameters on Django classes, such as ModelAdmin[User], at run time.
+django_stubs_ext.monkeypatch()
+
+env = environ.Env()
+
+
+def build_database_settings(database_url: str) -> dict[str, Any]:
+    """Return the DATABASES entry for database_url.
+
+    Connections start as app_anonymous, which has no privileges, so code that sets no identity
+    is denied. manage.py sets DATABASE_CONNECT_AS_OWNER for migrations and commands.
+    """
+    database: dict[str, Any] = env.db_url_config(database_url)
+    database["ATOMIC_REQUESTS"] = True
+    database["CONN_HEALTH_CHECKS"] = True
+    if not env.bool("DATABASE_CONNECT_AS_OWNER", default=False):
+        database.setdefault("OPTIONS", {}).update(
+            # Policy subqueries inflate cost estimates, which would trigger JIT on short queries.
+            options="-c role=app_anonymous -c jit=off",
+            pool={"min_size": 2, "max_size": env.int("DATABASE_POOL_SIZE", default=10)},
+        )
+    return database
+
+
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "django_filters",
+    "drf_spectacular",
+    "rest_framework",
+    "rest_framework.authtoken",
+    "plenum.accounts",
+    "plenum.assignments",
+    "plenum.attachment_api",
+    "plenum.attachments",
+    "plenum.core",
+    "plenum.customers",
+    "plenum.dispatch",
+    "plenum.equipment",
+    "plenum.equipment_api",
+    "plenum.jobs",
+    "plenum.products",
+    "plenum.reports",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
+]
+
+ROOT_URLCONF = "plenum.config.urls"
+AUTH_USER_MODEL = "accounts.User"
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+TIME_ZONE = env.str("TIME_ZONE", default="Asia/Kolkata")
+USE_I18N = False
+
+EMAIL_TIMEOUT = 15
+
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_TASK_ACKS_LATE = True
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "max_retries": 0}
+CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1}
+
+SIGN_IN_CODES_PER_ADDRESS_PER_HOUR = 5
+SIGN_IN_CODES_PER_IP_PER_HOUR = 60
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["plenum.accounts.authentication.RowSecurityAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "plenum.core.negotiation.JsonContentNegotiation",
+    "DEFAULT_FILTER_BACKENDS": [
+        "django_filters.rest_framework.DjangoFilterBackend",
+        "rest_framework.filters.SearchFilter",
+    ],
+    "DEFAULT_PAGINATION_CLASS": "plenum.core.pagination.ForwardCursorPagination",
+    "DEFAULT_SCHEMA_CLASS": "plenum.core.schema.ApiSchema",
+    "DEFAULT_METADATA_CLASS": None,
+    "EXCEPTION_HANDLER": "plenum.core.exception_handler.handle_api_exception",
+    "COERCE_DECIMAL_TO_STRING": False,
+    "NUM_PROXIES": env.int("NUM_PROXIES", default=0),
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+}
+
+# The keys of `specs` are user data and keep their spelling.
+JSON_CAMEL_CASE = {"JSON_UNDERSCOREIZE": {"ignore_fields": ("specs",)}}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Plenum API",
+    "VERSION": "0.1.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
+        "drf_spectacular.hooks.postprocess_schema_enums",
+    ],
+    "ENUM_NAME_OVERRIDES": {
+        "AttachmentKind": "plenum.attachments.models.AttachmentKind",
+        "AttachmentParentType": "plenum.attachments.models.ParentType",
+        "ChecklistResult": "plenum.reports.models.ChecklistResult",
+        "EquipmentStatus": "plenum.equipment.models.EquipmentStatus",
+        "JobStatus": "plenum.jobs.models.JobStatus",
+        "JobType": "plenum.jobs.models.JobType",
+        "OnboardingStatus": "plenum.accounts.models.OnboardingStatus",
+        "OperatingStatus": "plenum.equipment.models.OPERATING_STATUS_CHOICES",
+        "ReportStatus": "plenum.reports.models.ReportStatus",
+        "Role": "plenum.core.roles.Role",
+    },
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {"django": {"handlers": [], "level": "WARNING"}},
+}

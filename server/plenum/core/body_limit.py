@@ -1,0 +1,50 @@
+"""Caps request bodies. Django's ASGI handler buffers a body of any size before any view runs."""
+
+import json
+from collections.abc import Awaitable, Callable, Mapping
+from typing import Any
+
+Message = Mapping[str, Any]
+Receive = Callable[[], Awaitable[Message]]
+Send = Callable[[Message], Awaitable[None]]
+Application = Callable[[dict[str, Any], Receive, Send], Awaitable[None]]
+
+MAX_BODY_BYTES = 1024 * 1024
+MAX_MULTIPART_BODY_BYTES = 16 * 1024 * 1024
+
+
+class BodyTooLargeError(Exception):
+    pass
+
+
+class BodyLimitMiddleware:
+    def __init__(self, application: Application) -> None:
+        self.application = application
+
+    async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:
+        content_type = dict(scope.get("headers", [])).get(b"content-type", b"")
+        is_multipart = content_type.startswith(b"multipart/form-data")
+        remaining_bytes = MAX_MULTIPART_BODY_BYTES if is_multipart else MAX_BODY_BYTES
+
+        async def receive_within_limit() -> Message:
+            nonlocal remaining_bytes
+            message = await receive()
+            remaining_bytes -= len(message.get("body", b""))
+            if remaining_bytes < 0:
+                raise BodyTooLargeError
+            return message
+
+        try:
+            await self.application(scope, receive_within_limit, send)
+        except BodyTooLargeError:
+            message = (
+                "Files must be 15 MB or less." if is_multipart else "This is too long to send."
+            )
+            await send_rejection(send, message)
+
+
+async def send_rejection(send: Send, message: str) -> None:
+    body = {"errors": [{"code": "body_too_large", "message": message, "field": None}]}
+    headers = [(b"content-type", b"application/json")]
+    await send({"type": "http.response.start", "status": 413, "headers": headers})
+    await send({"type": "http.response.body", "body": json.dumps(body).encode()})

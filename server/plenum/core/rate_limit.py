@@ -1,0 +1,38 @@
+import math
+from datetime import timedelta
+from typing import Any
+
+from django.db import connection
+from django.db.models import QuerySet
+from django.utils import timezone
+from django.utils.timesince import timeuntil
+
+from plenum.core.errors import RateLimitError
+
+
+def acquire_transaction_lock(key: str) -> None:
+    """Serialize the transactions that use the same key."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [key])
+
+
+def enforce_rate_limit(
+    events: QuerySet[Any], *, limit: int, window: timedelta, code: str, reason: str
+) -> None:
+    """Raise 429 if `limit` rows of `events` were created within `window`.
+
+    Call acquire_transaction_lock first, so that concurrent requests cannot exceed the limit.
+    """
+    now = timezone.now()
+    recent_events = events.filter(created_at__gt=now - window).order_by("-created_at")
+    limiting_time = recent_events.values_list("created_at", flat=True)[limit - 1 : limit].first()
+    if limiting_time is None:
+        return
+    retry_at = limiting_time + window
+    # timeuntil rounds down to whole minutes.
+    delay_text = timeuntil(retry_at + timedelta(seconds=59), now)
+    raise RateLimitError(
+        code,
+        f"{reason} Try again in {delay_text}.",
+        retry_after_seconds=math.ceil((retry_at - now).total_seconds()),
+    )

@@ -1,0 +1,37 @@
+import math
+from typing import Any
+
+from rest_framework import serializers
+from rest_framework.request import Request
+
+
+class FiniteFloatField(serializers.FloatField):
+    """Rejects NaN, which passes FloatField's min_value and max_value checks, and infinity."""
+
+    def to_internal_value(self, data: Any) -> float:
+        value = super().to_internal_value(data)
+        if isinstance(data, bool) or not math.isfinite(value):
+            self.fail("invalid")
+        return value
+
+
+class CoordinatesSerializer(serializers.Serializer):
+    lat = FiniteFloatField(min_value=-90, max_value=90, allow_null=True, default=None)
+    lng = FiniteFloatField(min_value=-180, max_value=180, allow_null=True, default=None)
+
+
+class ErrorDetailSerializer(serializers.Serializer):
+    code = serializers.CharField()
+    message = serializers.CharField()
+    field = serializers.CharField(allow_null=True)
+
+
+class ErrorResponseSerializer(serializers.Serializer):
+    errors = ErrorDetailSerializer(many=True)  # type: ignore[assignment]
+
+
+def parse_body(serializer_class: type[serializers.Serializer], request: Request) -> dict[str, Any]:
+    """Return the validated body of request, or raise a 400 error."""
+    serializer = serializer_class(data=request.data, partial=request.method == "PATCH")
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)

@@ -1,0 +1,45 @@
+from django.conf import settings
+from django.db import models
+
+from plenum.core.models import BaseModel, CoordinatesModel
+from plenum.customers import policies
+
+
+class Customer(BaseModel):
+    company_name = models.CharField(max_length=200, db_index=True)
+    tax_id = models.CharField(max_length=40, blank=True)
+    verified = models.BooleanField(default=True)
+    created_by = models.ForeignKey(settings.AUTH_USER_MODEL, models.PROTECT, related_name="+")
+
+    class Meta:
+        constraints = policies.CUSTOMER_POLICIES
+
+    def __str__(self) -> str:
+        return self.company_name
+
+
+class CustomerContact(BaseModel):
+    customer = models.ForeignKey(Customer, models.CASCADE, related_name="contacts")
+    name = models.CharField(max_length=120)
+    mobile = models.CharField(max_length=16, unique=True)
+    role = models.CharField(max_length=80, blank=True)
+    email = models.EmailField(blank=True)
+
+    class Meta:
+        ordering = ["created_at"]
+        constraints = policies.CONTACT_POLICIES
+
+    def __str__(self) -> str:
+        return self.name
+
+
+class Site(BaseModel, CoordinatesModel):
+    customer = models.ForeignKey(Customer, models.CASCADE, related_name="sites")
+    label = models.CharField(max_length=120)
+    address = models.CharField(max_length=500)
+
+    class Meta:
+        constraints = policies.SITE_POLICIES
+
+    def __str__(self) -> str:
+        return self.label

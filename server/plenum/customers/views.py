@@ -1,0 +1,29 @@
+from django_filters import rest_framework as filters
+from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+
+from plenum.core.roles import SERVICE_ROLES, Role
+from plenum.core.views import RowSecurityViewSet
+from plenum.customers.models import Customer, Site
+from plenum.customers.serializers import CustomerNameSerializer, SiteSerializer
+
+
+class CustomerNameViewSet(ListModelMixin, RowSecurityViewSet[Customer]):
+    # Sales engineers hold the SELECT privilege on these two columns only.
+    queryset = Customer.objects.only("id", "company_name")
+    serializer_class = CustomerNameSerializer
+    search_fields = ["company_name"]
+    ordering = ["company_name", "id"]
+    roles_by_action = {"list": [Role.COORDINATOR, Role.SALES_ENGINEER]}
+
+
+class SiteFilter(filters.FilterSet):
+    customer_id = filters.UUIDFilter()
+
+
+class SiteViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Site]):
+    queryset = Site.objects.all()
+    serializer_class = SiteSerializer
+    filterset_class = SiteFilter
+    search_fields = ["label", "address", "customer__company_name"]
+    ordering = ["label", "id"]
+    roles_by_action = {"list": SERVICE_ROLES, "retrieve": SERVICE_ROLES}

@@ -1,0 +1,77 @@
+from django.db import models
+from django.db.models.expressions import RawSQL
+
+from plenum.core.models import BaseModel
+from plenum.customers.models import Customer, Site
+from plenum.equipment import policies
+from plenum.products.models import Product
+
+SERVICE_INTERVAL_DAYS = 90
+
+# Stopped equipment first, then by next service date. The serial number makes the key unique.
+SORT_KEY_SQL = (
+    "CASE status WHEN 'down' THEN '0' WHEN 'under_service' THEN '1'"
+    " WHEN 'running' THEN '2' ELSE '3' END"
+    " || lpad(COALESCE(next_service_date - DATE '0001-01-01', 9999999)::text, 7, '0')"
+    " || serial_no"
+)
+
+
+class EquipmentStatus(models.TextChoices):
+    RUNNING = "running"
+    UNDER_SERVICE = "under_service", "Under service"
+    DOWN = "down"
+    DECOMMISSIONED = "decommissioned"
+
+
+OPERATING_STATUS_CHOICES = [
+    choice for choice in EquipmentStatus.choices if choice[0] != EquipmentStatus.DECOMMISSIONED
+]
+
+
+class Equipment(BaseModel):
+    customer = models.ForeignKey(Customer, models.PROTECT, related_name="equipment")
+    site = models.ForeignKey(Site, models.PROTECT, related_name="equipment")
+    product = models.ForeignKey(Product, models.PROTECT, related_name="equipment")
+    serial_no = models.CharField("serial number", max_length=60, unique=True)
+    install_date = models.DateField(null=True, blank=True)
+    # The value and time of the latest HoursReading.
+    running_hours = models.DecimalField(max_digits=8, decimal_places=2)
+    hours_recorded_at = models.DateTimeField()
+    status = models.CharField(
+        max_length=20, choices=EquipmentStatus, default=EquipmentStatus.RUNNING
+    )
+    next_service_date = models.DateField(null=True, blank=True, db_index=True)
+    notes = models.TextField(max_length=2000, blank=True)
+    sort_key = models.GeneratedField(
+        expression=RawSQL(SORT_KEY_SQL, []), output_field=models.TextField(), db_persist=True
+    )
+
+    class Meta:
+        verbose_name_plural = "equipment"
+        indexes = [models.Index(fields=["sort_key"]), models.Index(fields=["status", "sort_key"])]
+        constraints = policies.EQUIPMENT_POLICIES
+
+    def __str__(self) -> str:
+        return self.serial_no
+
+
+class ReadingSource(models.TextChoices):
+    REGISTRATION = "registration"
+    REPORT = "report"
+    CORRECTION = "correction"
+
+
+class HoursReading(BaseModel):
+    """One value of an hour meter. The log is append-only."""
+
+    equipment = models.ForeignKey(
+        Equipment, models.CASCADE, related_name="hours_readings", db_index=False
+    )
+    running_hours = models.DecimalField(max_digits=8, decimal_places=2)
+    recorded_at = models.DateTimeField()
+    source = models.CharField(max_length=20, choices=ReadingSource)
+
+    class Meta:
+        indexes = [models.Index(fields=["equipment", "recorded_at"])]
+        constraints = policies.HOURS_READING_POLICIES

@@ -1,0 +1,37 @@
+from decimal import Decimal
+from typing import Any
+
+from rest_framework import serializers
+
+from plenum.customers.serializers import SiteSerializer
+from plenum.equipment.models import Equipment
+from plenum.products.serializers import ProductSummarySerializer
+
+# select_related() paths for a model that nests EquipmentSummarySerializer as `equipment`.
+EQUIPMENT_SUMMARY_RELATIONS = ["equipment__customer", "equipment__product", "equipment__site"]
+
+
+class RunningHoursField(serializers.DecimalField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_digits=8, decimal_places=2, min_value=Decimal(0), **kwargs)
+
+
+class EquipmentSummarySerializer(serializers.ModelSerializer[Equipment]):
+    customer_name = serializers.CharField(source="customer.company_name")
+    product = ProductSummarySerializer()
+    site = SiteSerializer()
+
+    class Meta:
+        model = Equipment
+        fields = [
+            "id",
+            "serial_no",
+            "status",
+            "running_hours",
+            "hours_recorded_at",
+            "customer_id",
+            "customer_name",
+            "product",
+            "site",
+        ]
+        read_only_fields = fields

@@ -1,0 +1,38 @@
+from rest_framework import serializers
+
+from plenum.equipment.models import EquipmentStatus
+from plenum.equipment.serializers import EquipmentSummarySerializer
+from plenum.jobs.models import JobType
+from plenum.products.serializers import ProductSerializer
+
+
+class VisitSerializer(serializers.Serializer):
+    job_id = serializers.UUIDField()
+    type = serializers.ChoiceField(JobType.choices)
+    scheduled_at = serializers.DateTimeField()
+    engineer_name = serializers.CharField()
+
+
+class EquipmentListItemSerializer(EquipmentSummarySerializer):
+    next_visit = VisitSerializer(allow_null=True)
+
+    class Meta(EquipmentSummarySerializer.Meta):
+        fields = [
+            *EquipmentSummarySerializer.Meta.fields,
+            "site_id",
+            "product_id",
+            "install_date",
+            "next_service_date",
+            "next_visit",
+            "notes",
+        ]
+        read_only_fields = fields
+
+
+class EquipmentSerializer(EquipmentListItemSerializer):
+    product = ProductSerializer()
+
+
+class EquipmentStatusCountSerializer(serializers.Serializer):
+    status = serializers.ChoiceField(EquipmentStatus.choices)
+    count = serializers.IntegerField()

@@ -1,0 +1,63 @@
+from django.db import models
+
+from plenum.accounts.models import User
+from plenum.core.models import BaseModel
+from plenum.customers.models import Customer
+from plenum.equipment.models import Equipment
+from plenum.jobs import policies
+from plenum.products.models import ChecklistTemplate, ParameterTemplate
+
+
+class JobType(models.TextChoices):
+    BREAKDOWN = "breakdown"
+    PREVENTIVE = "preventive", "Preventive service"
+    INSTALLATION = "installation"
+    AUDIT = "audit"
+
+
+class JobStatus(models.TextChoices):
+    ASSIGNED = "assigned"
+    IN_PROGRESS = "in_progress", "In progress"
+    SUBMITTED = "submitted"
+    CANCELLED = "cancelled"
+
+
+OPEN_JOB_STATUSES = [JobStatus.ASSIGNED, JobStatus.IN_PROGRESS]
+
+
+class Job(BaseModel):
+    number = models.IntegerField(
+        unique=True,
+        editable=False,
+        db_default=models.Func(
+            models.Value("jobs_job_number"), function="nextval", output_field=models.IntegerField()
+        ),
+    )
+    equipment = models.ForeignKey(Equipment, models.PROTECT, related_name="jobs", db_index=False)
+    # Copied from the equipment, so that policies need no join.
+    customer = models.ForeignKey(Customer, models.PROTECT, related_name="jobs")
+    type = models.CharField(max_length=20, choices=JobType)
+    status = models.CharField(max_length=20, choices=JobStatus, default=JobStatus.ASSIGNED)
+    scheduled_at = models.DateTimeField()
+    description = models.TextField(max_length=2000, blank=True)
+    engineer = models.ForeignKey(
+        User, models.PROTECT, null=True, blank=True, related_name="jobs", db_index=False
+    )
+    # Copied from the engineer, whose row customers cannot read.
+    engineer_name = models.CharField(max_length=120, blank=True)
+    parameter_template = models.ForeignKey(ParameterTemplate, models.PROTECT, related_name="jobs")
+    checklist_template = models.ForeignKey(ChecklistTemplate, models.PROTECT, related_name="jobs")
+    created_by = models.ForeignKey(User, models.PROTECT, related_name="+")
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["equipment", "status"]),
+            models.Index(fields=["status", "scheduled_at"]),
+            models.Index(fields=["engineer", "status", "scheduled_at"]),
+            models.Index(fields=["engineer", "equipment", "status"]),
+            models.Index(fields=["engineer", "customer", "status"]),
+        ]
+        constraints = policies.JOB_POLICIES
+
+    def __str__(self) -> str:
+        return f"Job {self.number}"

@@ -1,0 +1,70 @@
+from typing import TypedDict
+
+from django.db import models
+
+from plenum.core.models import BaseModel
+from plenum.products import policies
+
+
+class ParameterItem(TypedDict):
+    key: str
+    label: str
+    unit: str
+    min: float | None
+    max: float | None
+    required: bool
+
+
+class ChecklistItem(TypedDict):
+    key: str
+    label: str
+
+
+class Template(BaseModel):
+    """One version of a report template. Jobs pin a version, so its items must not change."""
+
+    name = models.CharField(max_length=120)
+    version = models.PositiveIntegerField(default=1)
+    items = models.JSONField(default=list)
+
+    class Meta:
+        abstract = True
+
+    def __str__(self) -> str:
+        return f"{self.name} (version {self.version})"
+
+
+class ParameterTemplate(Template):
+    """`items` is a list of ParameterItem."""
+
+    class Meta:
+        constraints = policies.PARAMETER_TEMPLATE_POLICIES
+
+
+class ChecklistTemplate(Template):
+    """`items` is a list of ChecklistItem."""
+
+    class Meta:
+        constraints = policies.CHECKLIST_TEMPLATE_POLICIES
+
+
+class Product(BaseModel):
+    model = models.CharField(max_length=120, unique=True)
+    category = models.CharField(max_length=80)
+    spec_line = models.CharField("specification line", max_length=120, blank=True)
+    # A list of [label, value] pairs, because jsonb does not keep the order of object keys.
+    spec_rows = models.JSONField(default=list, blank=True)
+    photo = models.ImageField(upload_to="products", blank=True)
+    parameter_template = models.ForeignKey(
+        ParameterTemplate, models.PROTECT, related_name="products"
+    )
+    checklist_template = models.ForeignKey(
+        ChecklistTemplate, models.PROTECT, related_name="products"
+    )
+    active = models.BooleanField(default=True)
+
+    class Meta:
+        constraints = policies.PRODUCT_POLICIES
+
+    def __str__(self) -> str:
+        return self.model

@@ -1,0 +1,107 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from plenum.attachments.models import AttachmentKind
+from plenum.attachments.serializers import AttachmentSerializer
+from plenum.equipment.serializers import EquipmentSummarySerializer
+from plenum.products.serializers import MeasurementSerializer, TemplateItemSerializer
+from plenum.reports.models import ChecklistResult, ServiceReport
+
+
+class ParameterReadingSerializer(MeasurementSerializer):
+    value = serializers.FloatField()
+    out_of_range = serializers.BooleanField()
+
+
+class ChecklistEntrySerializer(TemplateItemSerializer):
+    result = serializers.ChoiceField(ChecklistResult.choices)
+    comment = serializers.CharField()
+
+
+class ReportStateSerializer(serializers.ModelSerializer[ServiceReport]):
+    class Meta:
+        model = ServiceReport
+        fields = [
+            "id",
+            "job_id",
+            "equipment_id",
+            "engineer_id",
+            "status",
+            "started_at",
+            "lat",
+            "lng",
+        ]
+        read_only_fields = fields
+
+
+class ReportSummarySerializer(serializers.ModelSerializer[ServiceReport]):
+    submitted_at = serializers.DateTimeField()
+    running_hours = serializers.FloatField()
+    failed_count = serializers.SerializerMethodField()
+    attention_count = serializers.SerializerMethodField()
+    out_of_range_count = serializers.SerializerMethodField()
+
+    class Meta:
+        model = ServiceReport
+        fields = [
+            "id",
+            "number",
+            "job_id",
+            "job_type",
+            "equipment_id",
+            "engineer_name",
+            "status",
+            "submitted_at",
+            "running_hours",
+            "work_done",
+            "attachment_count",
+            "failed_count",
+            "attention_count",
+            "out_of_range_count",
+        ]
+        read_only_fields = fields
+
+    def get_failed_count(self, report: ServiceReport) -> int:
+        return sum(entry["result"] == ChecklistResult.FAILED for entry in report.checklist)
+
+    def get_attention_count(self, report: ServiceReport) -> int:
+        return sum(entry["result"] == ChecklistResult.ATTENTION for entry in report.checklist)
+
+    def get_out_of_range_count(self, report: ServiceReport) -> int:
+        return sum(reading["out_of_range"] for reading in report.parameters)
+
+
+class ServiceReportSerializer(ReportStateSerializer):
+    equipment = EquipmentSummarySerializer()
+    parameters = ParameterReadingSerializer(many=True)
+    checklist = ChecklistEntrySerializer(many=True)
+    attachments = serializers.SerializerMethodField()
+
+    class Meta(ReportStateSerializer.Meta):
+        fields = [
+            *ReportStateSerializer.Meta.fields,
+            "number",
+            "job_type",
+            "equipment",
+            "engineer_name",
+            "parameters",
+            "checklist",
+            "work_done",
+            "parts_replaced",
+            "running_hours",
+            "equipment_status",
+            "attachments",
+            "customer_rep_name",
+            "signature_file_id",
+            "is_corrected_after_signing",
+            "submitted_at",
+            "received_at",
+        ]
+        read_only_fields = fields
+
+    @extend_schema_field(AttachmentSerializer(many=True))
+    def get_attachments(self, report: ServiceReport) -> Any:
+        attachments = report.get_attachments().exclude(kind=AttachmentKind.SIGNATURE)
+        return AttachmentSerializer(attachments, many=True).data

@@ -1,0 +1,67 @@
+from uuid import UUID
+
+from django.db.models import QuerySet
+from drf_spectacular.utils import extend_schema
+from rest_framework.decorators import action
+from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.serializers import ModelSerializer
+
+from plenum.accounts.authentication import get_request_user
+from plenum.core.roles import SERVICE_ROLES, Role
+from plenum.core.serializers import parse_body
+from plenum.core.views import RowSecurityViewSet
+from plenum.equipment.serializers import EQUIPMENT_SUMMARY_RELATIONS
+from plenum.reports.drafts import delete_draft, start_draft
+from plenum.reports.filters import ReportFilter
+from plenum.reports.models import ReportStatus, ServiceReport
+from plenum.reports.request_serializers import ReportStartSerializer, ReportSubmitSerializer
+from plenum.reports.serializers import (
+    ReportStateSerializer,
+    ReportSummarySerializer,
+    ServiceReportSerializer,
+)
+from plenum.reports.submission import Submission, submit_report
+
+
+class ReportViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[ServiceReport]):
+    queryset = ServiceReport.objects.all()
+    filterset_class = ReportFilter
+    ordering = ["-submitted_at", "id"]
+    roles_by_action = {
+        "list": SERVICE_ROLES,
+        "retrieve": SERVICE_ROLES,
+        "create": [Role.SERVICE_ENGINEER],
+        "destroy": [Role.SERVICE_ENGINEER],
+        "submit_draft": [Role.SERVICE_ENGINEER],
+    }
+
+    def get_queryset(self) -> QuerySet[ServiceReport]:
+        reports = super().get_queryset()
+        if self.action == "list":
+            return reports.filter(status=ReportStatus.SUBMITTED)
+        return reports.select_related(*EQUIPMENT_SUMMARY_RELATIONS)
+
+    def get_serializer_class(self) -> type[ModelSerializer[ServiceReport]]:
+        return ReportSummarySerializer if self.action == "list" else ServiceReportSerializer
+
+    @extend_schema(
+        request=ReportStartSerializer,
+        responses={200: ReportStateSerializer, 201: ReportStateSerializer},
+    )
+    def create(self, request: Request) -> Response:
+        body = parse_body(ReportStartSerializer, request)
+        report, is_created = start_draft(engineer=get_request_user(request), **body)
+        return Response(ReportStateSerializer(report).data, status=201 if is_created else 200)
+
+    def destroy(self, request: Request, pk: UUID) -> Response:
+        delete_draft(report_id=pk)
+        return Response(status=204)
+
+    @extend_schema(request=ReportSubmitSerializer)
+    @action(detail=True, methods=["post"], url_path="submit")
+    def submit_draft(self, request: Request, pk: UUID) -> Response:
+        submission = Submission(**parse_body(ReportSubmitSerializer, request))
+        submit_report(engineer=get_request_user(request), report_id=pk, submission=submission)
+        return Response(ServiceReportSerializer(self.get_object()).data)

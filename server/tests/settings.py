@@ -1,0 +1,18 @@
+import os
+
+# Tests arrange rows as the owner. ApiClient switches to app_anonymous for each request.
+os.environ["DATABASE_CONNECT_AS_OWNER"] = "true"
+
+from dev.settings import *
+from plenum.config.settings import base
+
+SIGN_IN_CODES_PER_ADDRESS_PER_HOUR = base.SIGN_IN_CODES_PER_ADDRESS_PER_HOUR
+SIGN_IN_CODES_PER_IP_PER_HOUR = base.SIGN_IN_CODES_PER_IP_PER_HOUR
+
+CELERY_BROKER_URL = "memory://"
+CELERY_TASK_ALWAYS_EAGER = True
+STORAGES = {
+    "default": {"BACKEND": "django.core.files.storage.InMemoryStorage"},
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
+TIME_ZONE = "Asia/Kolkata"
