@@ -2235,6 +2235,11 @@ components:
           type: string
           description: The dealer's IANA time zone, in which the app shows every date.
           readOnly: true
+        phoneRegion:
+          type: string
+          description: The ISO 3166 country of mobile numbers that are typed without
+            a country code.
+          readOnly: true
         createdAt:
           type: string
           format: date-time
@@ -2251,6 +2256,7 @@ components:
       - mobile
       - name
       - onboardingStatus
+      - phoneRegion
       - rejectReason
       - role
       - timeZone

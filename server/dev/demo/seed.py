@@ -2,11 +2,16 @@ from random import Random
 
 from django.db import transaction
 
+from dev.demo.back_office import seed_back_office
 from dev.demo.catalog import seed_catalog
+from dev.demo.dispatch import seed_dispatch
 from dev.demo.equipment import seed_equipment
 from dev.demo.jobs import seed_open_jobs
+from dev.demo.onboarding import seed_onboarding
 from dev.demo.people import seed_people
+from dev.demo.queries import seed_queries
 from dev.demo.reports import seed_reports
+from dev.demo.sales import seed_sales
 
 
 @transaction.atomic
@@ -18,3 +23,8 @@ def seed_demo_data() -> None:
     seed_equipment(random)
     seed_reports(random)
     seed_open_jobs()
+    seed_onboarding()
+    seed_queries()
+    seed_sales()
+    seed_back_office()
+    seed_dispatch()

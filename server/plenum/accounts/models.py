@@ -31,6 +31,7 @@ class User(BaseModel, AbstractBaseUser):
     )
     reject_reason = models.CharField(max_length=500, blank=True)
     is_active = models.BooleanField(default=True)
+    is_staff = models.BooleanField("back office access", default=False)
 
     objects = BaseUserManager["User"]()
 
@@ -41,6 +42,13 @@ class User(BaseModel, AbstractBaseUser):
 
     def __str__(self) -> str:
         return self.name or self.auth_subject
+
+    def has_perm(self, perm: str, obj: object = None) -> bool:
+        """Back office access is all or nothing."""
+        return self.is_active and self.is_staff
+
+    def has_module_perms(self, app_label: str) -> bool:
+        return self.is_active and self.is_staff
 
 
 class SignInChallenge(BaseModel):

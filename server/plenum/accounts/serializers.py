@@ -30,6 +30,7 @@ class UserSerializer(serializers.ModelSerializer[User]):
         source="customer.company_name", read_only=True, allow_null=True
     )
     time_zone = serializers.SerializerMethodField()
+    phone_region = serializers.SerializerMethodField()
 
     class Meta:
         model = User
@@ -47,9 +48,14 @@ class UserSerializer(serializers.ModelSerializer[User]):
             "onboarding_status",
             "reject_reason",
             "time_zone",
+            "phone_region",
             "created_at",
         ]
         read_only_fields = fields
+
+    def get_phone_region(self, user: User) -> str:
+        """The ISO 3166 country of mobile numbers that are typed without a country code."""
+        return str(settings.DEFAULT_PHONE_REGION)
 
     def get_time_zone(self, user: User) -> str:
         """The dealer's IANA time zone, in which the app shows every date."""

@@ -3,12 +3,12 @@ from uuid import UUID, uuid4
 
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
-from django.db import transaction
 
 from plenum.accounts.models import User
 from plenum.attachments.models import Attachment, AttachmentKind
 from plenum.attachments.processing import ProcessedFile, process_file
 from plenum.core.errors import InvalidInputError
+from plenum.core.transactions import run_after_commit
 
 
 def create_attachment(
@@ -40,7 +40,7 @@ def delete_attachments(attachments: Iterable[Attachment]) -> None:
             if attachment.thumbnail_key:
                 default_storage.delete(attachment.thumbnail_key)
 
-    transaction.on_commit(delete_files, robust=True)
+    run_after_commit(delete_files)
 
 
 def store_file(file: ProcessedFile) -> dict[str, str | int]:

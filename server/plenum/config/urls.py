@@ -5,10 +5,15 @@ urlpatterns = [
     path("", include("plenum.assignments.urls")),
     path("", include("plenum.attachment_api.urls")),
     path("", include("plenum.customers.urls")),
+    path("", include("plenum.dealer.urls")),
     path("", include("plenum.dispatch.urls")),
     path("", include("plenum.equipment_api.urls")),
+    path("", include("plenum.onboarding.urls")),
     path("", include("plenum.products.urls")),
+    path("", include("plenum.queries.urls")),
+    path("", include("plenum.report_pdf.urls")),
     path("", include("plenum.reports.urls")),
+    path("", include("plenum.sales.urls")),
 ]
 
 handler404 = "plenum.core.exception_handler.handle_unknown_path"

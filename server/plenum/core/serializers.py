@@ -4,6 +4,13 @@ from typing import Any
 from rest_framework import serializers
 from rest_framework.request import Request
 
+from plenum.core.mobile import normalize_mobile_number
+
+
+class MobileNumberField(serializers.CharField):
+    def to_internal_value(self, data: Any) -> str:
+        return normalize_mobile_number(super().to_internal_value(data))
+
 
 class FiniteFloatField(serializers.FloatField):
     """Rejects NaN, which passes FloatField's min_value and max_value checks, and infinity."""

@@ -1,4 +1,4 @@
-from plenum.core.identity import CURRENT_CUSTOMER_ID
+from plenum.core.identity import CONFIRMED_CUSTOMER_ID, CURRENT_CUSTOMER_ID
 from plenum.core.roles import Role
 from plenum.core.row_security import RowSecurityPolicy
 
@@ -48,6 +48,13 @@ CONTACT_POLICIES = (
 )
 
 SITE_POLICIES = (
+    RowSecurityPolicy(
+        name="site_update_customer",
+        roles=[Role.CUSTOMER],
+        command="UPDATE",
+        using=f"customer_id = {CONFIRMED_CUSTOMER_ID}",
+        columns=["label"],
+    ),
     RowSecurityPolicy(
         name="site_select_coordinator", roles=[Role.COORDINATOR], command="SELECT", using="true"
     ),

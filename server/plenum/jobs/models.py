@@ -6,6 +6,7 @@ from plenum.customers.models import Customer
 from plenum.equipment.models import Equipment
 from plenum.jobs import policies
 from plenum.products.models import ChecklistTemplate, ParameterTemplate
+from plenum.queries.models import Query
 
 
 class JobType(models.TextChoices):
@@ -47,6 +48,16 @@ class Job(BaseModel):
     engineer_name = models.CharField(max_length=120, blank=True)
     parameter_template = models.ForeignKey(ParameterTemplate, models.PROTECT, related_name="jobs")
     checklist_template = models.ForeignKey(ChecklistTemplate, models.PROTECT, related_name="jobs")
+    source_query = models.ForeignKey(
+        Query, models.PROTECT, null=True, blank=True, related_name="jobs"
+    )
+    follow_up_report = models.ForeignKey(
+        "reports.ServiceReport",
+        models.PROTECT,
+        null=True,
+        blank=True,
+        related_name="follow_up_jobs",
+    )
     created_by = models.ForeignKey(User, models.PROTECT, related_name="+")
 
     class Meta:

@@ -41,14 +41,21 @@ INSTALLED_APPS = [
     "plenum.assignments",
     "plenum.attachment_api",
     "plenum.attachments",
+    "plenum.back_office",
     "plenum.core",
     "plenum.customers",
+    "plenum.data_import",
+    "plenum.dealer",
     "plenum.dispatch",
     "plenum.equipment",
     "plenum.equipment_api",
     "plenum.jobs",
+    "plenum.onboarding",
     "plenum.products",
+    "plenum.queries",
+    "plenum.report_pdf",
     "plenum.reports",
+    "plenum.sales",
 ]
 
 MIDDLEWARE = [
@@ -61,6 +68,7 @@ AUTH_USER_MODEL = "accounts.User"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 TIME_ZONE = env.str("TIME_ZONE", default="Asia/Kolkata")
+DEFAULT_PHONE_REGION = env.str("DEFAULT_PHONE_REGION", default="IN")
 USE_I18N = False
 
 EMAIL_TIMEOUT = 15
@@ -100,6 +108,7 @@ SPECTACULAR_SETTINGS = {
     "TITLE": "Plenum API",
     "VERSION": "0.1.0",
     "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_SUFFIX": "",
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "POSTPROCESSING_HOOKS": [
@@ -110,11 +119,14 @@ SPECTACULAR_SETTINGS = {
         "AttachmentKind": "plenum.attachments.models.AttachmentKind",
         "AttachmentParentType": "plenum.attachments.models.ParentType",
         "ChecklistResult": "plenum.reports.models.ChecklistResult",
+        "EnquiryStatus": "plenum.sales.models.EnquiryStatus",
         "EquipmentStatus": "plenum.equipment.models.EquipmentStatus",
         "JobStatus": "plenum.jobs.models.JobStatus",
         "JobType": "plenum.jobs.models.JobType",
         "OnboardingStatus": "plenum.accounts.models.OnboardingStatus",
         "OperatingStatus": "plenum.equipment.models.OPERATING_STATUS_CHOICES",
+        "QueryStatus": "plenum.queries.models.QueryStatus",
+        "ReadingSource": "plenum.equipment.models.ReadingSource",
         "ReportStatus": "plenum.reports.models.ReportStatus",
         "Role": "plenum.core.roles.Role",
     },
@@ -126,5 +138,5 @@ LOGGING = {
     "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    "loggers": {"django": {"handlers": [], "level": "WARNING"}},
+    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
 }

@@ -1,0 +1,2 @@
+def seed_back_office() -> None:
+    """Add the demo rows of this feature."""

@@ -1,0 +1,2 @@
+def seed_dispatch() -> None:
+    """Add the demo rows of this feature."""

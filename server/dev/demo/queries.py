@@ -1,0 +1,2 @@
+def seed_queries() -> None:
+    """Add the demo rows of this feature."""

@@ -1,0 +1,2 @@
+def seed_sales() -> None:
+    """Add the demo rows of this feature."""

@@ -1,0 +1,13 @@
+from collections.abc import Callable
+
+from django.db import transaction
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Run callback after the transaction commits. A failure is logged and the request succeeds."""
+
+    # Django's error log reads __qualname__, which a functools.partial does not have.
+    def run_callback() -> None:
+        callback()
+
+    transaction.on_commit(run_callback, robust=True)
