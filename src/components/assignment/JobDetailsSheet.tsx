@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useRef } from 'react';
+import { View } from 'react-native';
+
+import { useExternalLinks } from '../../hooks/device/useExternalLinks';
+import type { Assignment } from '../../types/api';
+import { formatDateTime } from '../../utils/dates';
+import { formatEquipmentName } from '../../utils/equipment';
+import { formatMobile } from '../../utils/mobile';
+import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
+import { AppText } from '../display/AppText';
+import { Divider } from '../display/Card';
+import { IconText } from '../display/IconText';
+import { ListRow } from '../display/ListRow';
+import { Sheet } from '../overlay/Sheet';
+import { ProductPhoto } from '../product/ProductPhoto';
+
+type Props = {
+  assignment: Assignment;
+  isVisible: boolean;
+  onClose(): void;
+  onDeleteDraft?(): void;
+};
+
+export function JobDetailsSheet({
+  assignment,
+  isVisible,
+  onClose,
+  onDeleteDraft,
+}: Props): ReactNode {
+  const navigation = useNavigation();
+  const { callNumber, openDirections } = useExternalLinks();
+  const { equipment, contacts, description } = assignment;
+  const deferredActionRef = useRef<(() => void) | null>(null);
+
+  const closeAndRun = (action: () => void): void => {
+    deferredActionRef.current = action;
+    onClose();
+  };
+  const handleHidden = (): void => {
+    deferredActionRef.current?.();
+    deferredActionRef.current = null;
+  };
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={`Job ${assignment.number}`}
+      onClose={onClose}
+      onHidden={handleHidden}
+      footer={
+        onDeleteDraft && (
+          <Button
+            label="Delete draft"
+            icon="trash-outline"
+            variant="dangerSecondary"
+            onPress={() => closeAndRun(onDeleteDraft)}
+          />
+        )
+      }
+    >
+      <IconText icon="calendar-outline">{formatDateTime(assignment.scheduledAt)}</IconText>
+      {!!description && <AppText>{description}</AppText>}
+      <View>
+        <Divider />
+        <ListRow
+          title={`${equipment.customerName} · ${equipment.site.label}`}
+          subtitle={equipment.site.address}
+          trailing={
+            <IconButton
+              isTinted
+              icon="navigate"
+              label="Directions"
+              onPress={() => openDirections(equipment.site)}
+            />
+          }
+        />
+        {contacts.map(({ id, name, role, mobile }) => (
+          <ListRow
+            key={id}
+            title={name}
+            subtitle={[role, formatMobile(mobile)].filter(Boolean).join('\n')}
+            trailing={
+              <IconButton
+                isTinted
+                icon="call"
+                label={`Call ${name}`}
+                onPress={() => callNumber(mobile)}
+              />
+            }
+          />
+        ))}
+        <Divider />
+        <ListRow
+          leading={<ProductPhoto photoUrl={equipment.product.photoUrl} height={48} />}
+          title="Maintenance history"
+          subtitle={formatEquipmentName(equipment)}
+          onPress={() =>
+            closeAndRun(() => navigation.navigate('EquipmentDetail', { equipmentId: equipment.id }))
+          }
+        />
+      </View>
+    </Sheet>
+  );
+}

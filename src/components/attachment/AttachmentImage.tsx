@@ -1,0 +1,53 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import {
+  useImageFailure,
+  useLocalUri,
+  useRemoteSource,
+} from '../../hooks/attachment/useImageSource';
+import { colors } from '../../theme';
+import { Icon } from '../display/Icon';
+
+/** A picture on the server or, if `path` is set, on this phone. */
+export type Picture = { id: string; path?: string; caption?: string };
+
+type Props = {
+  picture: Picture;
+  label: string;
+  isThumbnail?: boolean;
+  style: StyleProp<ViewStyle>;
+};
+
+export function AttachmentImage({ picture, label, isThumbnail, style }: Props): ReactNode {
+  const localUri = useLocalUri(picture.path);
+  const remoteSource = useRemoteSource(
+    picture.path ? null : `/attachments/${picture.id}${isThumbnail ? '/thumbnail' : ''}`,
+  );
+  const { hasFailed, onError } = useImageFailure();
+  return (
+    <View
+      role="img"
+      accessible
+      aria-label={hasFailed ? `${label} (not loaded)` : label}
+      style={[styles.frame, style]}
+    >
+      {hasFailed ? (
+        <Icon name="cloud-offline-outline" size={28} color={colors.inputBorder} />
+      ) : (
+        <Image
+          source={localUri ?? remoteSource}
+          alt=""
+          contentFit={isThumbnail ? 'cover' : 'contain'}
+          onError={onError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

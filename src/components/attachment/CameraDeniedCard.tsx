@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { useDevice } from '../../context/DeviceContext';
+import { colors, spacing } from '../../theme';
+import { Button } from '../controls/Button';
+import { AppText } from '../display/AppText';
+import { Card } from '../display/Card';
+import { IconTile } from '../display/IconTile';
+import { Column, Row } from '../layout/Stack';
+
+export function CameraDeniedCard({ onPickFiles }: { onPickFiles(): unknown }): ReactNode {
+  const { externalApps } = useDevice();
+  return (
+    <Card>
+      <Row gap={spacing.md}>
+        <IconTile icon="camera" tone="warning" />
+        <Column gap={0} isFlexible>
+          <AppText variant="bodyStrong">Camera access is off</AppText>
+          <AppText variant="bodySmall" color={colors.textSecondary}>
+            Allow the camera in Settings, or attach a file that is already on this phone.
+          </AppText>
+        </Column>
+      </Row>
+      <Row isWrapping>
+        <Button label="Pick from files" variant="secondary" isFlexible onPress={onPickFiles} />
+        <Button label="Open settings" isFlexible onPress={externalApps.openSettings} />
+      </Row>
+    </Card>
+  );
+}

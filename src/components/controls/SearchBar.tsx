@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { colors, radius, sizes, spacing } from '../../theme';
+import { Icon } from '../display/Icon';
+import { BareInput } from '../fields/BareInput';
+import { Row } from '../layout/Stack';
+
+type Props = {
+  value: string;
+  onChange(text: string): void;
+  placeholder: string;
+  trailing?: ReactNode;
+};
+
+export function SearchBar({ value, onChange, placeholder, trailing }: Props): ReactNode {
+  return (
+    <Row style={styles.bar}>
+      <Icon name="search" />
+      <BareInput
+        role="searchbox"
+        aria-label={placeholder}
+        placeholder={placeholder}
+        value={value}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={100}
+      />
+      {value ? (
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          color={colors.textSecondary}
+          onPress={() => onChange('')}
+        />
+      ) : (
+        trailing
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BackButton } from './BackButton';
+import { GradientHeader } from './GradientHeader';
+import { colors, spacing } from '../../theme';
+import { AppText } from '../display/AppText';
+import { Column, Row, SplitRow } from '../layout/Stack';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  image?: ReactNode;
+  badge?: ReactNode;
+  actions?: ReactNode;
+  figures?: { value: string; label: string }[];
+};
+
+export function DetailHeader({
+  title,
+  subtitle,
+  image,
+  badge,
+  actions,
+  figures,
+}: Props): ReactNode {
+  return (
+    <GradientHeader>
+      <SplitRow style={styles.toolbar}>
+        <BackButton color={colors.textInverse} />
+        <Row gap={0}>{actions}</Row>
+      </SplitRow>
+      <Row gap={spacing.lg}>
+        {image}
+        <Column gap={2} isFlexible>
+          <SplitRow>
+            <AppText variant="title" role="heading" color={colors.textInverse} numberOfLines={2}>
+              {title}
+            </AppText>
+            {!image && badge}
+          </SplitRow>
+          {!!subtitle && (
+            <AppText variant="bodySmall" color={colors.textInverse} numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          )}
+          {!!image && <Row style={styles.badge}>{badge}</Row>}
+        </Column>
+      </Row>
+      {figures && (
+        <SplitRow>
+          {figures.map(({ value, label }) => (
+            <Column key={label} gap={0} accessible style={styles.figure}>
+              <AppText variant="heading" color={colors.textInverse}>
+                {value}
+              </AppText>
+              <AppText variant="caption" color={colors.textInverse}>
+                {label}
+              </AppText>
+            </Column>
+          ))}
+        </SplitRow>
+      )}
+    </GradientHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { marginRight: -spacing.md, marginBottom: -spacing.md },
+  badge: { marginTop: spacing.xs },
+  figure: { flexGrow: 1 },
+});

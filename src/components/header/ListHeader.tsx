@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BackButton } from './BackButton';
+import { GradientHeader } from './GradientHeader';
+import { useCurrentUser } from '../../context/UserContext';
+import { useIsInsideTabs } from '../../hooks/layout/useBottomInset';
+import { colors, spacing } from '../../theme';
+import { formatGreeting } from '../../utils/dates';
+import { Touchable } from '../controls/Touchable';
+import { AppText } from '../display/AppText';
+import { Avatar } from '../display/Avatar';
+import { Column, Row } from '../layout/Stack';
+
+type Props = {
+  title: string;
+  /** On a tab, defaults to the user's company or a greeting. */
+  overline?: string;
+  actions?: ReactNode;
+  children?: ReactNode;
+};
+
+/** The header of a top-level list. It shows the avatar on a tab and a back button elsewhere. */
+export function ListHeader({ title, overline, actions, children }: Props): ReactNode {
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const isTab = useIsInsideTabs();
+  const overlineText = overline ?? (isTab ? (user.customerName ?? formatGreeting(user.name)) : '');
+  return (
+    <GradientHeader>
+      <Row gap={0} style={styles.titleRow}>
+        {!isTab && <BackButton color={colors.textInverse} />}
+        <Column gap={0} isFlexible>
+          {!!overlineText && (
+            <AppText variant="bodySmall" color={colors.textInverse} numberOfLines={1}>
+              {overlineText}
+            </AppText>
+          )}
+          <AppText variant={isTab ? 'display' : 'title'} role="heading" color={colors.textInverse}>
+            {title}
+          </AppText>
+        </Column>
+        {actions}
+        {isTab && (
+          <Touchable
+            aria-label="Open profile"
+            onPress={() => navigation.navigate('Profile')}
+            style={styles.avatar}
+          >
+            <Avatar name={user.name || user.authSubject} />
+          </Touchable>
+        )}
+      </Row>
+      {children}
+    </GradientHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { marginTop: spacing.sm },
+  avatar: { padding: spacing.xs, marginRight: -spacing.xs },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useIsInsideTabs } from '../../hooks/layout/useBottomInset';
+import { colors, spacing } from '../../theme';
+import type { User } from '../../types/api';
+import { ROLE_LABELS } from '../../utils/roles';
+import { AppText } from '../display/AppText';
+import { Avatar } from '../display/Avatar';
+import { BackButton } from '../header/BackButton';
+import { GradientHeader } from '../header/GradientHeader';
+import { Column, Row } from '../layout/Stack';
+
+export function ProfileHeader({ user }: { user: User }): ReactNode {
+  const isTab = useIsInsideTabs();
+  return (
+    <GradientHeader>
+      <Row gap={0} style={styles.row}>
+        {!isTab && <BackButton color={colors.textInverse} />}
+        <Avatar name={user.name || user.authSubject} size={64} />
+        <Column gap={0} isFlexible style={styles.identity}>
+          <AppText variant="title" role="heading" color={colors.textInverse} numberOfLines={2}>
+            {user.name || 'Your profile'}
+          </AppText>
+          <AppText variant="bodySmall" color={colors.textInverse}>
+            {ROLE_LABELS[user.role]}
+          </AppText>
+        </Column>
+      </Row>
+    </GradientHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginTop: spacing.lg },
+  identity: { marginLeft: spacing.lg },
+});

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { Equipment } from '../../types/api';
+import { toEquipmentOption } from '../../utils/equipment';
+import { Button } from '../controls/Button';
+
+/** A customer's pinned buttons on the equipment screen. */
+export function EquipmentQueryActions({ equipment }: { equipment: Equipment }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Button
+      label="Raise query"
+      variant="secondary"
+      isFlexible
+      onPress={() => navigation.navigate('QueryForm', { equipment: toEquipmentOption(equipment) })}
+    />
+  );
+}

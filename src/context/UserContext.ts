@@ -1,0 +1,24 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from './useRequiredContext';
+import type { UserStorage } from '../storage/userStorage';
+import type { SyncWorker } from '../sync/SyncWorker';
+import type { User } from '../types/api';
+
+/** The signed-in user with the resources that belong to them alone. */
+export type ActiveSession = {
+  token: string;
+  user: User;
+  storage: UserStorage;
+  syncWorker: SyncWorker;
+};
+
+export const UserContext = createContext<ActiveSession | null>(null);
+
+export function useActiveSession(): ActiveSession {
+  return useRequiredContext(UserContext, 'UserContext');
+}
+
+export function useCurrentUser(): User {
+  return useActiveSession().user;
+}

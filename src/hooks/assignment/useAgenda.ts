@@ -1,0 +1,50 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useAssignments } from './useAssignments';
+import { useIsOnline } from '../../context/connectivityStore';
+import { selectDrafts } from '../../storage/drafts';
+import { selectReportUploads } from '../../sync/reportQueue';
+import type { Assignment } from '../../types/api';
+import type { ListQuery } from '../../types/list';
+import type { ReportUpload } from '../../types/sync';
+import { type AgendaItem, buildAgenda } from '../../utils/agenda';
+import { useLocalQuery } from '../data/useLocalQuery';
+import { prefetchEquipment } from '../equipment/useEquipment';
+import { prefetchReports } from '../report/useReports';
+
+export function useAgenda(): { query: ListQuery<AgendaItem>; uploads: ReportUpload[] } {
+  const { data, error, refetch } = useAssignments();
+  const drafts = useLocalQuery(selectDrafts);
+  const uploads = useLocalQuery(selectReportUploads);
+  useHistoryPrefetch(data);
+
+  // Without a cache, such as offline after an app update, drafts supply their own jobs.
+  const assignments =
+    data ?? (error && drafts?.length ? drafts.map(({ assignment }) => assignment) : undefined);
+  const items = assignments && drafts && uploads && buildAgenda(assignments, drafts, uploads);
+  return { query: { items, error, refetch }, uploads: uploads ?? [] };
+}
+
+/** Caches each job's equipment and history for offline use, one job at a time. */
+function useHistoryPrefetch(assignments: Assignment[] | undefined): void {
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    let isCancelled = !isOnline;
+    const prefetchAll = async (): Promise<void> => {
+      for (const { equipment } of assignments ?? []) {
+        if (isCancelled) return;
+        await Promise.all([
+          prefetchEquipment(queryClient, equipment.id),
+          prefetchReports(queryClient, { equipmentId: equipment.id }),
+        ]);
+      }
+    };
+    void prefetchAll();
+    return () => {
+      isCancelled = true;
+    };
+  }, [assignments, isOnline, queryClient]);
+}

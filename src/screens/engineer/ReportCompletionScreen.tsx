@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '../../components/controls/Button';
+import { StatusBadge } from '../../components/display/Badge';
+import { RowCard } from '../../components/display/Card';
+import { DetailRow } from '../../components/display/DetailRow';
+import { EquipmentRow } from '../../components/equipment/EquipmentRow';
+import { EmptyState, type EmptyStateProps } from '../../components/feedback/EmptyState';
+import { FocusedStatusBar } from '../../components/header/FocusedStatusBar';
+import { Screen } from '../../components/layout/Screen';
+import { useIsOnline } from '../../context/connectivityStore';
+import { useUploads } from '../../hooks/sync/useUploads';
+import { spacing } from '../../theme';
+import type { ScreenProps } from '../../types/navigation';
+import type { QueueRow } from '../../types/sync';
+import { isBlocked } from '../../utils/queue';
+
+function describeOutcome(row: QueueRow | undefined, isOnline: boolean): EmptyStateProps {
+  if (!row)
+    return {
+      icon: 'checkmark-done',
+      tone: 'success',
+      title: 'Report sent',
+      message: "It's locked, and the customer can read it now.",
+    };
+  if (isBlocked(row)) {
+    return {
+      icon: 'alert-circle-outline',
+      tone: 'danger',
+      title: 'Report not sent',
+      message: `${row.error?.message ?? "A file couldn't be uploaded."} The report is still on this phone.`,
+    };
+  }
+  const message = isOnline
+    ? "It's being sent now. You can carry on with your next job."
+    : "It's safe on this phone and will send when you reconnect.";
+  return { icon: 'checkmark', tone: 'success', title: 'Report saved', message };
+}
+
+export function ReportCompletionScreen({
+  navigation,
+  route,
+}: ScreenProps<'ReportCompletion'>): ReactNode {
+  const { reportId, equipment } = route.params;
+  const { top } = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const uploads = useUploads().items;
+  if (!uploads) return null;
+  const row = uploads.find(({ id }) => id === reportId)?.currentRow;
+
+  return (
+    <Screen
+      header={<FocusedStatusBar style="dark" />}
+      footer={
+        <>
+          {row ? (
+            <Button
+              label="View uploads"
+              variant="secondary"
+              isFlexible
+              onPress={() => navigation.replace('Uploads')}
+            />
+          ) : (
+            <Button
+              label="View report"
+              variant="secondary"
+              isFlexible
+              onPress={() => navigation.replace('ReportDetail', { reportId })}
+            />
+          )}
+          <Button
+            label="Back to jobs"
+            isFlexible
+            onPress={() => navigation.popTo('Tabs', { screen: 'MyJobsTab' })}
+          />
+        </>
+      }
+    >
+      <ScrollView style={{ marginTop: top }} contentContainerStyle={styles.content}>
+        <EmptyState {...describeOutcome(row, isOnline)} />
+        <RowCard>
+          <EquipmentRow equipment={equipment} />
+          <DetailRow label="Customer" value={equipment.customerName} />
+          <DetailRow label="Report" value={<StatusBadge status={row?.status ?? 'submitted'} />} />
+        </RowCard>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: spacing.gutter },
+});

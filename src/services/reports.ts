@@ -1,0 +1,38 @@
+import { apiClient, getJson, postJson } from './apiClient';
+import type {
+  operations,
+  ReportStartRequest,
+  ReportState,
+  ReportSubmitRequest,
+  ReportSummary,
+  ServiceReport,
+} from '../types/api';
+import type { Page } from '../types/list';
+import { ApiError } from '../utils/apiError';
+
+export type ReportFilters = NonNullable<operations['reports_list']['parameters']['query']>;
+
+export function fetchReportPage(filters: ReportFilters): Promise<Page<ReportSummary>> {
+  return getJson('/reports', filters);
+}
+
+export function fetchReport(reportId: string): Promise<ServiceReport> {
+  return getJson(`/reports/${reportId}`);
+}
+
+export function startReport(body: ReportStartRequest, signal: AbortSignal): Promise<ReportState> {
+  return postJson('/reports', body, signal);
+}
+
+export function submitReport(
+  reportId: string,
+  body: ReportSubmitRequest,
+  signal: AbortSignal,
+): Promise<ServiceReport> {
+  return postJson(`/reports/${reportId}/submit`, body, signal);
+}
+
+export async function deleteReport(reportId: string, signal: AbortSignal): Promise<void> {
+  const { status } = await apiClient.delete(`/reports/${reportId}`, { signal });
+  if (status !== 204) throw new ApiError('offline');
+}

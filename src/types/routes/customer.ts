@@ -1,0 +1,4 @@
+export type CustomerRoutes = {
+  CustomerList: undefined;
+  CustomerDetail: { customerId: string };
+};

@@ -1,0 +1,4 @@
+export type ProductRoutes = {
+  ProductList: undefined;
+  ProductDetail: { productId: string };
+};

@@ -1,0 +1,4 @@
+export type SalesRoutes = {
+  MeetingDetail: { meetingId: string };
+  EnquiryDetail: { enquiryId: string };
+};
