@@ -1,0 +1,107 @@
+import { API_URL } from '../support/addresses';
+import { ACCOUNTS, createApiClient, createJob } from '../support/api';
+import {
+  disconnectApi,
+  getButton,
+  getText,
+  launchApp,
+  openTab,
+  reconnectApi,
+  setCondition,
+  test,
+} from '../support/app';
+import { captureScreen } from '../support/capture';
+import {
+  drawSignature,
+  fillReadings,
+  fillSummary,
+  markChecklistOk,
+  openJob,
+  PHOTO_PATHS,
+  takePhotos,
+} from '../support/reportEditor';
+
+test('sign-in', async ({ page }) => {
+  await page.goto('/');
+  await getButton(page, 'Sign in').waitFor();
+  await captureScreen(page, 'sign-in');
+  await page.getByLabel('Email').fill(ACCOUNTS.engineer);
+  await disconnectApi(page);
+  await getButton(page, 'Sign in').click();
+  await captureScreen(page, 'sign-in-unreachable');
+  await reconnectApi(page);
+  await getButton(page, 'Sign in').click();
+  await page.getByLabel('6-digit code').fill('000000');
+  await captureScreen(page, 'sign-in-wrong-code');
+});
+
+test('report', async ({ page }) => {
+  const job = await createJob('VS22-10482', {
+    scheduledAt: new Date().toISOString(),
+    description: 'Quarterly service. Carry an oil filter.',
+  });
+  await launchApp(page, ACCOUNTS.engineer);
+  await getText(page, 'Overdue').waitFor();
+  await captureScreen(page, 'my-jobs');
+  await openJob(page, job);
+  await fillReadings(page, { 'Discharge pressure': '12' });
+  await captureScreen(page, 'editor-parameters');
+  await getButton(page, 'Job details').click();
+  await captureScreen(page, 'editor-job-details');
+  await getButton(page, 'Close').click();
+  await markChecklistOk(page);
+  await page.getByRole('radio', { name: 'Air filter: Failed' }).click();
+  await page.getByRole('radio', { name: 'Oil filter: Attention' }).click();
+  await getButton(page, 'Media').click();
+  await captureScreen(page, 'editor-media-empty');
+  await setCondition(page, 'cameraDenied', true);
+  await getButton(page, 'Take photo').click();
+  await captureScreen(page, 'editor-camera-denied');
+  await setCondition(page, 'cameraDenied', false);
+  await takePhotos(page, PHOTO_PATHS);
+  await page.getByLabel('Caption for Photo 3').fill('Cooler after cleaning');
+  await captureScreen(page, 'editor-media');
+  await fillSummary(page, { runningHours: job.equipment.runningHours + 200 });
+  await captureScreen(page, 'editor-summary');
+  await getButton(page, 'Submit report').click();
+  await captureScreen(page, 'editor-checklist-error');
+  await page.getByLabel('Comment on Air filter').fill('Element is torn.');
+  await getButton(page, 'Summary').click();
+  await drawSignature(page);
+  await captureScreen(page, 'editor-signature');
+  await getButton(page, 'Save signature').click();
+  await getButton(page, 'Sign again').waitFor();
+  await disconnectApi(page);
+  await getButton(page, 'Submit report').click();
+  await captureScreen(page, 'editor-status-prompt');
+  await getButton(page, 'Running').click();
+  await getText(page, 'Report saved').waitFor();
+  await captureScreen(page, 'completion-queued');
+  await getButton(page, 'Back to jobs').click();
+  await getButton(page, /^Offline/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'my-jobs-offline');
+  await getButton(page, /^Offline/).click();
+  await captureScreen(page, 'uploads-queued');
+
+  const coordinator = await createApiClient(ACCOUNTS.coordinator);
+  await coordinator.postJson(`/jobs/${job.id}/cancel`);
+  await reconnectApi(page);
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'uploads-rejected');
+  await coordinator.postJson(`/jobs/${job.id}/assign`, { engineerId: job.engineerId });
+  await getButton(page, 'Retry').click();
+  await getText(page, 'Everything is sent').waitFor();
+  await captureScreen(page, 'uploads-empty');
+});
+
+test('loading, error and profile', async ({ page }) => {
+  const pendingRoutes = [];
+  await page.route(`${API_URL}/assignments`, (route) => pendingRoutes.push(route));
+  await launchApp(page, ACCOUNTS.engineer);
+  await page.getByLabel('Loading').waitFor();
+  await captureScreen(page, 'my-jobs-loading');
+  await Promise.all(pendingRoutes.map((route) => route.fulfill({ status: 500 })));
+  await captureScreen(page, 'my-jobs-error');
+  await openTab(page, 'Profile');
+  await captureScreen(page, 'profile');
+});

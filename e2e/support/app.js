@@ -1,0 +1,79 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { API_URL } from './addresses';
+import { createApiClient } from './api';
+
+// Chromium logs every refused or aborted request as a console error.
+const NETWORK_ERROR = /Failed to load resource|WebSocket connection/;
+
+/** Fails a test if the app throws or logs an error. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error' && !NETWORK_ERROR.test(message.text()))
+        errors.push(message.text());
+    });
+    await runTest(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+/** Launches the app signed in as `email` and returns that user's API client. */
+export async function launchApp(page, email) {
+  const client = await createApiClient(email);
+  // Metro's status page gives access to the origin's storage without loading the app.
+  await page.goto('/status');
+  await page.evaluate(
+    (session) => localStorage.setItem('session', session),
+    JSON.stringify({ token: client.token, user: client.user }),
+  );
+  await page.goto('/');
+  return client;
+}
+
+export function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+/** Screens under the top one stay mounted but hidden, so only visible text is matched. */
+export function getText(scope, text) {
+  return scope.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export function openTab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
+export function setCondition(page, condition, isActive) {
+  return page.evaluate(
+    ([key, value]) => localStorage.setItem(key, value),
+    [condition, String(isActive)],
+  );
+}
+
+/** Blocks the API only, so that the page can still be reloaded to simulate a restart. */
+export function disconnectApi(page) {
+  return page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
+}
+
+export async function reconnectApi(page) {
+  await page.unroute(`${API_URL}/**`);
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+}
+
+export async function chooseFiles(page, buttonName, files) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, buttonName).click();
+  await (await fileChooser).setFiles(files);
+}
+
+/** Waits until the phone's database file contains `text`; the cache is written once a second. */
+export function waitForStoredText(page, text) {
+  const readDatabases = async () => {
+    const responses = await (await caches.open('databases')).matchAll();
+    return (await Promise.all(responses.map((response) => response.text()))).join();
+  };
+  return expect.poll(async () => (await page.evaluate(readDatabases)).includes(text)).toBe(true);
+}

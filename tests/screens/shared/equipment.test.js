@@ -1,0 +1,148 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  buildCustomerUser,
+  buildEquipment,
+  buildParameterItem,
+  buildReport,
+  buildSite,
+} from '../../support/builders';
+import { buildPage, buildResponse } from '../../support/fakeNetwork';
+import {
+  advanceTime,
+  pressButton,
+  pressRadio,
+  pressTab,
+  renderApp,
+  typeText,
+} from '../../support/renderApp';
+
+function renderEquipmentList({
+  equipment = buildEquipment(),
+  report = buildReport(),
+  routes,
+} = {}) {
+  return renderApp({
+    user: buildCustomerUser(),
+    routes: {
+      'GET /equipment': buildPage([equipment]),
+      'GET /equipment/status-counts': [{ status: 'down', count: 1 }],
+      'GET /equipment/equipment-1': equipment,
+      'GET /sites': buildPage([buildSite({ id: 'site-2', label: 'Workshop' })]),
+      'GET /reports': buildPage([report]),
+      'GET /reports/report-1': report,
+      ...routes,
+    },
+  });
+}
+
+async function openReport(report) {
+  const app = await renderEquipmentList({ report });
+  await pressButton(/VS22-10482/);
+  await pressButton(/Oil changed/);
+  return app;
+}
+
+test('search and filters are sent to the server', async () => {
+  const { network } = await renderEquipmentList();
+
+  await typeText('Serial number or model', ' vs22 ');
+  await pressRadio(/Down/);
+  await pressButton('All sites');
+  await pressButton(/Workshop/);
+
+  expect(network.getRequests('GET /equipment').at(-1).params).toEqual({
+    search: 'vs22',
+    status: 'down',
+    siteId: 'site-2',
+  });
+});
+
+test.each([
+  ['2027-01-10', 'Service overdue by 1 day'],
+  ['2027-01-11', 'Service due today'],
+  ['2027-01-13', 'Service due in 2 days'],
+  ['2027-03-18', 'Next service 18 Mar 2027'],
+])('describes a service date of %s', async (nextServiceDate, expectedText) => {
+  await renderEquipmentList({ equipment: buildEquipment({ nextServiceDate }) });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('an empty list shows guidance', async () => {
+  await renderEquipmentList({ routes: { 'GET /equipment': buildPage([]) } });
+
+  expect(screen.getByText('Your coordinator will add units after onboarding.')).toBeOnTheScreen();
+});
+
+test('Retry loads the list after a server error', async () => {
+  const { network } = await renderEquipmentList({
+    routes: { 'GET /equipment': buildResponse(500, '') },
+  });
+  network.routes['GET /equipment'] = buildPage([buildEquipment()]);
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('VS22-10482')).toBeOnTheScreen();
+});
+
+test('sign-out deletes cached reads from the phone', async () => {
+  const { device } = await renderEquipmentList();
+  await advanceTime(3000);
+  await pressTab('Profile');
+
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+  await advanceTime(3000);
+
+  const connection = await device.openDatabase('user-2.db');
+  expect(await connection.getAllAsync('SELECT * FROM query_cache', [])).toEqual([]);
+});
+
+test('the history opens a report with its out-of-range flag', async () => {
+  await openReport(
+    buildReport({ parameters: [buildParameterItem({ value: 12, outOfRange: true })] }),
+  );
+
+  expect(screen.getByText('12 bar')).toBeOnTheScreen();
+  expect(screen.getByText('Out of range')).toBeOnTheScreen();
+});
+
+test('the photo viewer moves to the next photo', async () => {
+  const attachments = ['Gauge', 'Filter'].map((caption) => ({
+    id: caption,
+    caption,
+    kind: 'photo',
+    mime: 'image/jpeg',
+  }));
+  await openReport(buildReport({ attachments }));
+  await pressButton('View Gauge');
+
+  await pressButton('Next photo');
+
+  expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+});
+
+test("a document is downloaded with the token and opened in the phone's viewer", async () => {
+  const attachments = [
+    {
+      id: 'pdf-1',
+      caption: 'Certificate',
+      kind: 'document',
+      mime: 'application/pdf',
+      sizeBytes: 2048,
+    },
+  ];
+  const { device } = await openReport(buildReport({ attachments }));
+
+  await pressButton(/Certificate/);
+
+  expect(device.files.downloadFile.mock.calls[0][0]).toEqual({
+    uri: 'https://api.plenum.test/attachments/pdf-1',
+    headers: { Authorization: 'Token token-user-2' },
+  });
+  expect(device.externalApps.openDocument).toHaveBeenCalledWith(
+    'file:///downloads/pdf-1/Document.pdf',
+    'application/pdf',
+  );
+});

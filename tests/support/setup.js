@@ -1,0 +1,21 @@
+import { configure } from '@testing-library/react-native';
+
+import { useConnectivityStore } from '../../src/context/connectivityStore';
+import { useDialogStore } from '../../src/context/dialogStore';
+import { useToastStore } from '../../src/context/toastStore';
+import { setDealerTimeZone } from '../../src/utils/dates';
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+
+// With fake timers this is simulated time, so a slow machine cannot cause a timeout.
+configure({ asyncUtilTimeout: 3000 });
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-11T09:00:00+05:30') });
+  setDealerTimeZone('Asia/Kolkata');
+  for (const store of [useConnectivityStore, useDialogStore, useToastStore])
+    store.setState(store.getInitialState());
+});
+
+afterEach(() => jest.clearAllTimers());
