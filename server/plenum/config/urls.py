@@ -1,6 +1,8 @@
+from django.contrib import admin
 from django.urls import include, path
 
 urlpatterns = [
+    path("admin/", admin.site.urls),
     path("", include("plenum.accounts.urls")),
     path("", include("plenum.assignments.urls")),
     path("", include("plenum.attachment_api.urls")),

@@ -32,7 +32,10 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
 INSTALLED_APPS = [
     "django.contrib.auth",
     "django.contrib.contenttypes",
+    "django.contrib.messages",
     "django.contrib.postgres",
+    "django.contrib.sessions",
+    "django.contrib.staticfiles",
     "django_filters",
     "drf_spectacular",
     "rest_framework",
@@ -56,12 +59,37 @@ INSTALLED_APPS = [
     "plenum.report_pdf",
     "plenum.reports",
     "plenum.sales",
+    # Last, so that plenum.back_office overrides the admin's templates.
+    "plenum.back_office.apps.BackOfficeAdminConfig",
 ]
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "whitenoise.middleware.WhiteNoiseMiddleware",
+    "plenum.back_office.middleware.AdminSystemRoleMiddleware",
+    # Sessions, users and messages load lazily, so they cost an API request no SQL statement.
+    "django.contrib.sessions.middleware.SessionMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.contrib.auth.middleware.AuthenticationMiddleware",
+    "django.contrib.messages.middleware.MessageMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
 ]
+
+TEMPLATES = [
+    {
+        "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "APP_DIRS": True,
+        "OPTIONS": {
+            "context_processors": [
+                "django.template.context_processors.request",
+                "django.contrib.auth.context_processors.auth",
+                "django.contrib.messages.context_processors.messages",
+            ]
+        },
+    }
+]
+STATIC_URL = "/static/"
 
 ROOT_URLCONF = "plenum.config.urls"
 AUTH_USER_MODEL = "accounts.User"
