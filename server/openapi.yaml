@@ -246,6 +246,295 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /customers:
+    get:
+      operationId: customers_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - customers
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCustomerListItemList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: customers_create
+      tags:
+      - customers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomerCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Customer'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /customers/{id}:
+    get:
+      operationId: customers_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - customers
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Customer'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    put:
+      operationId: customers_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - customers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomerUpdateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Customer'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /customers/{id}/contacts:
+    post:
+      operationId: customers_contacts_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - customers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContactWriteRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /customers/{id}/contacts/{contact_id}:
+    put:
+      operationId: customers_contacts_update
+      parameters:
+      - in: path
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - customers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContactWriteRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: customers_contacts_destroy
+      parameters:
+      - in: path
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - customers
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /customers/{id}/sites:
+    post:
+      operationId: customers_sites_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - customers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomerSiteCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /customers/{id}/sites/{site_id}:
+    put:
+      operationId: customers_sites_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - customers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomerSiteUpdateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /equipment:
     get:
       operationId: equipment_list
@@ -557,6 +846,254 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /onboarding:
+    get:
+      operationId: onboarding_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: isLinked
+        schema:
+          type: boolean
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - onboarding
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedApplicantList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /onboarding/{id}:
+    get:
+      operationId: onboarding_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - onboarding
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Applicant'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /onboarding/{id}/approve:
+    post:
+      operationId: onboarding_approve_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - onboarding
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApprovalRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Applicant'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /onboarding/{id}/approve-new-customer:
+    post:
+      operationId: onboarding_approve_new_customer_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - onboarding
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomerCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Applicant'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /onboarding/{id}/confirm:
+    post:
+      operationId: onboarding_confirm_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - onboarding
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Applicant'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /onboarding/{id}/reject:
+    post:
+      operationId: onboarding_reject_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - onboarding
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RejectionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Applicant'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /onboarding/{id}/unlink:
+    post:
+      operationId: onboarding_unlink_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - onboarding
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Applicant'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /onboarding/counts:
+    get:
+      operationId: onboarding_counts_retrieve
+      parameters:
+      - in: query
+        name: isLinked
+        schema:
+          type: boolean
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - onboarding
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApplicantCounts'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /parameter-templates/{id}:
     get:
       operationId: parameter_templates_retrieve
@@ -669,6 +1206,32 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /profile:
+    put:
+      operationId: profile_update
+      tags:
+      - profile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
           description: ''
         default:
           description: The request was refused or failed.
@@ -894,6 +1457,118 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    Applicant:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        authSubject:
+          type: string
+          format: email
+          readOnly: true
+          title: Sign-in email
+        name:
+          type: string
+          readOnly: true
+        mobile:
+          type: string
+          readOnly: true
+        companyName:
+          type: string
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        role:
+          allOf:
+          - $ref: '#/components/schemas/Role'
+          readOnly: true
+        customerId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        customerName:
+          type: string
+          readOnly: true
+          nullable: true
+        isLinkConfirmed:
+          type: boolean
+          readOnly: true
+        onboardingStatus:
+          allOf:
+          - $ref: '#/components/schemas/OnboardingStatus'
+          readOnly: true
+        rejectReason:
+          type: string
+          readOnly: true
+        timeZone:
+          type: string
+          description: The dealer's IANA time zone, in which the app shows every date.
+          readOnly: true
+        phoneRegion:
+          type: string
+          description: The ISO 3166 country of mobile numbers that are typed without
+            a country code.
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        requestedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        contactMatches:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactMatch'
+          readOnly: true
+        similarCustomers:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomerName'
+          readOnly: true
+      required:
+      - authSubject
+      - companyName
+      - contactMatches
+      - createdAt
+      - customerId
+      - customerName
+      - email
+      - id
+      - isLinkConfirmed
+      - mobile
+      - name
+      - onboardingStatus
+      - phoneRegion
+      - rejectReason
+      - requestedAt
+      - role
+      - similarCustomers
+      - timeZone
+    ApplicantCounts:
+      type: object
+      properties:
+        approvalCount:
+          type: integer
+        confirmationCount:
+          type: integer
+      required:
+      - approvalCount
+      - confirmationCount
+    ApprovalRequest:
+      type: object
+      properties:
+        customerId:
+          type: string
+          format: uuid
+      required:
+      - customerId
     Assignment:
       type: object
       description: An open job with everything that its engineer needs to file the
@@ -1107,6 +1782,178 @@ components:
       - mobile
       - name
       - role
+    ContactMatch:
+      type: object
+      properties:
+        customerId:
+          type: string
+          format: uuid
+        companyName:
+          type: string
+        name:
+          type: string
+        mobile:
+          type: string
+        email:
+          type: string
+        isClaimed:
+          type: boolean
+          description: Another account is linked as this contact.
+      required:
+      - companyName
+      - customerId
+      - email
+      - isClaimed
+      - mobile
+      - name
+    ContactWriteRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        mobile:
+          type: string
+          minLength: 1
+        role:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 80
+        email:
+          nullable: true
+          oneOf:
+          - type: string
+            format: email
+            default: ''
+            maxLength: 254
+          - type: string
+            maxLength: 0
+      required:
+      - mobile
+      - name
+    Customer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        companyName:
+          type: string
+          readOnly: true
+        taxId:
+          type: string
+          readOnly: true
+        verified:
+          type: boolean
+          readOnly: true
+        createdBy:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        sites:
+          type: array
+          items:
+            $ref: '#/components/schemas/Site'
+          readOnly: true
+        contacts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Contact'
+          readOnly: true
+        users:
+          type: array
+          items:
+            $ref: '#/components/schemas/LinkedUser'
+          readOnly: true
+      required:
+      - companyName
+      - contacts
+      - createdAt
+      - createdBy
+      - id
+      - sites
+      - taxId
+      - users
+      - verified
+    CustomerCreateRequest:
+      type: object
+      properties:
+        companyName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        taxId:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 40
+        id:
+          type: string
+          format: uuid
+        sites:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomerSiteCreateRequest'
+          maxItems: 50
+        contacts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactWriteRequest'
+          maxItems: 50
+      required:
+      - companyName
+      - contacts
+      - sites
+    CustomerListItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        companyName:
+          type: string
+          readOnly: true
+        taxId:
+          type: string
+          readOnly: true
+        verified:
+          type: boolean
+          readOnly: true
+        createdBy:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        sites:
+          type: array
+          items:
+            $ref: '#/components/schemas/Site'
+          readOnly: true
+        contacts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Contact'
+          readOnly: true
+      required:
+      - companyName
+      - contacts
+      - createdAt
+      - createdBy
+      - id
+      - sites
+      - taxId
+      - verified
     CustomerName:
       type: object
       properties:
@@ -1120,6 +1967,51 @@ components:
       required:
       - companyName
       - id
+    CustomerSiteCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+          minLength: 1
+          maxLength: 120
+        address:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - address
+      - label
+    CustomerSiteUpdateRequest:
+      type: object
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 120
+        address:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - address
+      - label
+    CustomerUpdateRequest:
+      type: object
+      properties:
+        companyName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        taxId:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 40
+      required:
+      - companyName
     Equipment:
       type: object
       properties:
@@ -1473,6 +2365,33 @@ components:
       - installation
       - audit
       type: string
+    LinkedUser:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        authSubject:
+          type: string
+          format: email
+          readOnly: true
+          title: Sign-in email
+        mobile:
+          type: string
+          readOnly: true
+        isLinkConfirmed:
+          type: boolean
+          readOnly: true
+      required:
+      - authSubject
+      - id
+      - isLinkConfirmed
+      - mobile
+      - name
     OnboardingStatus:
       enum:
       - pending
@@ -1485,6 +2404,20 @@ components:
       - under_service
       - down
       type: string
+    PaginatedApplicantList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Applicant'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedAssignmentList:
       type: object
       required:
@@ -1495,6 +2428,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Assignment'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedCustomerListItemList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomerListItem'
         next:
           type: string
           format: uri
@@ -1762,6 +2709,42 @@ components:
       - id
       - model
       - photoUrl
+    ProfileRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        mobile:
+          type: string
+          minLength: 1
+        companyName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        email:
+          nullable: true
+          oneOf:
+          - type: string
+            format: email
+            default: ''
+            maxLength: 254
+          - type: string
+            maxLength: 0
+      required:
+      - companyName
+      - mobile
+      - name
+    RejectionRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - reason
     ReportStartRequest:
       type: object
       properties:

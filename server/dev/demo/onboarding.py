@@ -1,2 +1,33 @@
+from datetime import timedelta
+
+from django.utils import timezone
+
+from plenum.accounts.models import User
+from plenum.customers.models import Customer
+from plenum.onboarding.profiles import save_profile
+from plenum.onboarding.reviews import reject_request
+
+# Sign-in address, name, mobile, company and the request's age in hours.
+APPLICANTS = [
+    ("lata@sahyadri.example", "Lata Gokhale", "+919822030002", "Sahyadri Dairy Pvt Ltd", 2),
+    ("ganesh@pavana.example", "Ganesh Shinde", "+919822030003", "Pavana Auto", 5),
+    ("dinesh.more@mail.example", "Dinesh More", "+919822021001", "Deccan Forge", 26),
+    ("tanvi@mail.example", "Tanvi Bhosale", "+919822030004", "TB", 70),
+]
+
+
 def seed_onboarding() -> None:
-    """Add the demo rows of this feature."""
+    """Add a likely match, a link by number, a contact with another address and a rejection."""
+    Customer.objects.filter(company_name="Kaveri Textiles").update(tax_id="27AAPFU0939F1ZV")
+    Customer.objects.get(company_name="Pavana Auto Components").contacts.create(
+        name="Ganesh Shinde", mobile="+919822030003", role="Maintenance fitter"
+    )
+    for auth_subject, name, mobile, company_name, age_hours in APPLICANTS:
+        user = User.objects.create(auth_subject=auth_subject)
+        save_profile(user_id=user.id, name=name, mobile=mobile, company_name=company_name, email="")
+        requested_at = timezone.now() - timedelta(hours=age_hours)
+        User.objects.filter(id=user.id).update(requested_at=requested_at)
+    reject_request(
+        user=User.objects.get(auth_subject="tanvi@mail.example"),
+        reason="We couldn't verify your company. Enter its full registered name.",
+    )

@@ -1,17 +1,27 @@
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
+from django.utils import timezone
 
 from plenum.accounts import policies
 from plenum.core.models import BaseModel
 from plenum.core.roles import Role
 from plenum.core.row_security import RowSecurity
-from plenum.customers.models import Customer
+from plenum.customers.models import Customer, CustomerContact
 
 
 class OnboardingStatus(models.TextChoices):
     PENDING = "pending"
     APPROVED = "approved"
     REJECTED = "rejected"
+
+
+# A visitor without a number has not saved a profile yet.
+AWAITING_APPROVAL = models.Q(
+    role=Role.VISITOR, onboarding_status=OnboardingStatus.PENDING, is_active=True
+) & ~models.Q(mobile="")
+AWAITING_CONFIRMATION = models.Q(role=Role.CUSTOMER, is_link_confirmed=False, is_active=True)
+AWAITING_REVIEW = AWAITING_APPROVAL | AWAITING_CONFIRMATION
 
 
 class User(BaseModel, AbstractBaseUser):
@@ -25,11 +35,19 @@ class User(BaseModel, AbstractBaseUser):
     customer = models.ForeignKey(
         Customer, models.PROTECT, null=True, blank=True, related_name="users"
     )
+    # The contact that the user was linked through. It outlasts a change of either number.
+    contact = models.ForeignKey(
+        CustomerContact, models.SET_NULL, null=True, editable=False, related_name="+"
+    )
     is_link_confirmed = models.BooleanField(default=False)
     onboarding_status = models.CharField(
         max_length=10, choices=OnboardingStatus, default=OnboardingStatus.PENDING
     )
     reject_reason = models.CharField(max_length=500, blank=True)
+    requested_at = models.DateTimeField(default=timezone.now, editable=False)
+    # The distinct numbers that the user has entered as a visitor.
+    attempted_mobiles = ArrayField(models.CharField(max_length=16), default=list, editable=False)
+    is_auto_link_blocked = models.BooleanField(default=False, editable=False)
     is_active = models.BooleanField(default=True)
     is_staff = models.BooleanField("back office access", default=False)
 
@@ -38,6 +56,11 @@ class User(BaseModel, AbstractBaseUser):
     USERNAME_FIELD = "auth_subject"
 
     class Meta:
+        indexes = [
+            models.Index(
+                name="user_awaiting_review", fields=["requested_at"], condition=AWAITING_REVIEW
+            )
+        ]
         constraints = policies.USER_POLICIES
 
     def __str__(self) -> str:

@@ -1,6 +1,11 @@
+import re
+
 import phonenumbers
 from django.conf import settings
 from django.core.exceptions import ValidationError
+
+# phonenumbers would read these letters as the digits of a telephone keypad.
+LETTER_AFTER_DIGIT = re.compile(r"\d[\W_]*[A-Za-z]")
 
 
 def normalize_mobile_number(text: str) -> str:
@@ -10,6 +15,7 @@ def normalize_mobile_number(text: str) -> str:
         number = phonenumbers.parse(text, settings.DEFAULT_PHONE_REGION)
     except phonenumbers.NumberParseException as parse_error:
         raise error from parse_error
-    if number.extension or not phonenumbers.is_valid_number(number):
+    has_suffix = number.extension or LETTER_AFTER_DIGIT.search(text)
+    if has_suffix or not phonenumbers.is_valid_number(number):
         raise error
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)

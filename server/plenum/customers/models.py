@@ -1,5 +1,7 @@
 from django.conf import settings
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
+from django.db.models.functions import Upper
 
 from plenum.core.models import BaseModel, CoordinatesModel
 from plenum.customers import policies
@@ -12,6 +14,11 @@ class Customer(BaseModel):
     created_by = models.ForeignKey(settings.AUTH_USER_MODEL, models.PROTECT, related_name="+")
 
     class Meta:
+        indexes = [
+            GinIndex(
+                name="customer_name_trigrams", fields=["company_name"], opclasses=["gin_trgm_ops"]
+            )
+        ]
         constraints = policies.CUSTOMER_POLICIES
 
     def __str__(self) -> str:
@@ -27,6 +34,7 @@ class CustomerContact(BaseModel):
 
     class Meta:
         ordering = ["created_at"]
+        indexes = [models.Index(Upper("email"), name="contact_email_upper")]
         constraints = policies.CONTACT_POLICIES
 
     def __str__(self) -> str:

@@ -1,4 +1,4 @@
-from plenum.core.identity import CONFIRMED_CUSTOMER_ID, CURRENT_CUSTOMER_ID
+from plenum.core.identity import CONFIRMED_CUSTOMER_ID, CURRENT_CUSTOMER_ID, CURRENT_USER_ID
 from plenum.core.roles import Role
 from plenum.core.row_security import RowSecurityPolicy
 
@@ -7,6 +7,19 @@ from plenum.core.row_security import RowSecurityPolicy
 CUSTOMER_POLICIES = (
     RowSecurityPolicy(
         name="customer_select_coordinator", roles=[Role.COORDINATOR], command="SELECT", using="true"
+    ),
+    RowSecurityPolicy(
+        name="customer_insert_coordinator",
+        roles=[Role.COORDINATOR],
+        command="INSERT",
+        check=f"created_by_id = {CURRENT_USER_ID}",
+    ),
+    RowSecurityPolicy(
+        name="customer_update_coordinator",
+        roles=[Role.COORDINATOR],
+        command="UPDATE",
+        using="true",
+        columns=["company_name", "tax_id"],
     ),
     RowSecurityPolicy(
         name="customer_select_sales",
@@ -37,6 +50,16 @@ CONTACT_POLICIES = (
         name="contact_select_coordinator", roles=[Role.COORDINATOR], command="SELECT", using="true"
     ),
     RowSecurityPolicy(
+        name="contact_insert_coordinator", roles=[Role.COORDINATOR], command="INSERT", check="true"
+    ),
+    RowSecurityPolicy(
+        name="contact_update_coordinator",
+        roles=[Role.COORDINATOR],
+        command="UPDATE",
+        using="true",
+        columns=["name", "mobile", "role", "email"],
+    ),
+    RowSecurityPolicy(
         name="contact_select_engineer",
         roles=[Role.SERVICE_ENGINEER],
         command="SELECT",
@@ -57,6 +80,16 @@ SITE_POLICIES = (
     ),
     RowSecurityPolicy(
         name="site_select_coordinator", roles=[Role.COORDINATOR], command="SELECT", using="true"
+    ),
+    RowSecurityPolicy(
+        name="site_insert_coordinator", roles=[Role.COORDINATOR], command="INSERT", check="true"
+    ),
+    RowSecurityPolicy(
+        name="site_update_coordinator",
+        roles=[Role.COORDINATOR],
+        command="UPDATE",
+        using="true",
+        columns=["label", "address", "lat", "lng"],
     ),
     RowSecurityPolicy(
         name="site_select_customer",

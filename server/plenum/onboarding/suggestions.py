@@ -1,0 +1,55 @@
+"""Annotations of a user queryset with the customers that each user is likely to belong to."""
+
+from django.contrib.postgres.expressions import ArraySubquery
+from django.contrib.postgres.search import TrigramSimilarity
+from django.db.models import CharField, Exists, Func, OuterRef, Q, Value
+from django.db.models.functions import JSONObject, Lower
+
+from plenum.accounts.models import User
+from plenum.customers.models import Customer, CustomerContact
+
+MAX_SIMILAR_CUSTOMER_COUNT = 3
+# Words that unrelated company names share. \y is PostgreSQL's word boundary.
+GENERIC_WORDS = r"\y(m/s|the|pvt|private|ltd|limited|llp|inc|co|company|industries|enterprises)\y"
+
+DISTINCTIVE_COMPANY_NAME = Func(
+    OuterRef("company_name"),
+    Value(GENERIC_WORDS),
+    Value(""),
+    Value("gi"),
+    function="regexp_replace",
+    output_field=CharField(),
+)
+
+SIMILAR_CUSTOMERS = ArraySubquery(
+    Customer.objects.filter(
+        Q(company_name__trigram_similar=DISTINCTIVE_COMPANY_NAME)
+        | Q(company_name__trigram_word_similar=DISTINCTIVE_COMPANY_NAME)
+    )
+    .annotate(similarity=TrigramSimilarity("company_name", DISTINCTIVE_COMPANY_NAME))
+    .order_by("-similarity", "company_name")
+    .values(row=JSONObject(id="id", company_name="company_name"))[:MAX_SIMILAR_CUSTOMER_COUNT]
+)
+
+IS_CLAIMED_BY_OTHER_USER = Exists(
+    User.objects.filter(
+        Q(contact=OuterRef("pk")) | Q(mobile=OuterRef("mobile")),
+        ~Q(pk=OuterRef(OuterRef("pk"))),
+        customer=OuterRef("customer"),
+    )
+)
+
+CONTACT_MATCHES = ArraySubquery(
+    CustomerContact.objects.filter(
+        Q(mobile=OuterRef("mobile")) | Q(email__iexact=OuterRef("auth_subject"))
+    ).values(
+        row=JSONObject(
+            customer_id="customer_id",
+            company_name="customer__company_name",
+            name="name",
+            mobile="mobile",
+            email=Lower("email"),
+            is_claimed=IS_CLAIMED_BY_OTHER_USER,
+        )
+    )
+)

@@ -1,0 +1,100 @@
+import pytest
+from django.db import ProgrammingError
+
+from tests.api import assume_user_identity, authenticate_client, execute_sql
+from tests.factories import (
+    ContactFactory,
+    CoordinatorFactory,
+    CustomerFactory,
+    CustomerUserFactory,
+    EngineerFactory,
+    SalesEngineerFactory,
+    SiteFactory,
+)
+from tests.onboarding.helpers import ApplicantFactory
+
+OTHER_ROLE_FACTORIES = [
+    ApplicantFactory,
+    CustomerUserFactory,
+    EngineerFactory,
+    SalesEngineerFactory,
+]
+
+
+@pytest.mark.parametrize("factory", OTHER_ROLE_FACTORIES)
+@pytest.mark.parametrize(
+    "route",
+    [
+        "GET /onboarding",
+        "GET /onboarding/counts",
+        "GET /onboarding/{user.id}",
+        "POST /onboarding/{user.id}/approve",
+        "POST /onboarding/{user.id}/approve-new-customer",
+        "POST /onboarding/{user.id}/reject",
+        "POST /onboarding/{user.id}/confirm",
+        "POST /onboarding/{user.id}/unlink",
+        "GET /customers",
+        "POST /customers",
+        "GET /customers/{customer.id}",
+        "PUT /customers/{customer.id}",
+        "POST /customers/{customer.id}/sites",
+        "PUT /customers/{customer.id}/sites/{site.id}",
+        "POST /customers/{customer.id}/contacts",
+        "PUT /customers/{customer.id}/contacts/{contact.id}",
+        "DELETE /customers/{customer.id}/contacts/{contact.id}",
+    ],
+)
+def test_route_is_for_coordinators_only(factory, route):
+    user = factory()
+    customer = user.customer or CustomerFactory()
+    site, contact = SiteFactory(customer=customer), ContactFactory(customer=customer)
+    method, path = route.format(user=user, customer=customer, site=site, contact=contact).split()
+
+    assert authenticate_client(user).generic(method, path).status_code == 403
+
+
+@pytest.mark.parametrize("factory", [ApplicantFactory, CustomerUserFactory, CoordinatorFactory])
+@pytest.mark.parametrize(
+    "assignment",
+    [
+        "role = 'coordinator'",
+        "customer_id = NULL",
+        "is_link_confirmed = true",
+        "is_auto_link_blocked = false",
+        "attempted_mobiles = '{}'",
+    ],
+)
+def test_database_refuses_write_to_link_column(factory, assignment):
+    user = factory()
+
+    with pytest.raises(ProgrammingError, match="permission denied"), assume_user_identity(user):
+        execute_sql(f"UPDATE accounts_user SET {assignment}")
+
+
+@pytest.mark.parametrize("factory", OTHER_ROLE_FACTORIES)
+@pytest.mark.parametrize(
+    "statement",
+    [
+        "INSERT INTO customers_customer DEFAULT VALUES",
+        "INSERT INTO customers_customercontact DEFAULT VALUES",
+        "INSERT INTO customers_site DEFAULT VALUES",
+        "UPDATE customers_customer SET company_name = 'Renamed'",
+        "UPDATE customers_customercontact SET email = 'me@mail.test'",
+        "UPDATE customers_site SET address = 'Elsewhere'",
+        "DELETE FROM customers_customercontact",
+    ],
+)
+def test_database_refuses_customer_writes_by_other_roles(factory, statement):
+    user = factory()
+
+    with pytest.raises(ProgrammingError, match="permission denied"), assume_user_identity(user):
+        execute_sql(statement)
+
+
+@pytest.mark.parametrize("factory", OTHER_ROLE_FACTORIES)
+def test_database_hides_other_users(factory):
+    user = factory()
+    ApplicantFactory()
+
+    with assume_user_identity(user):
+        assert execute_sql("SELECT id FROM accounts_user") == [(user.id,)]
