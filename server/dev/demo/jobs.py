@@ -6,7 +6,9 @@ from dev.demo.dates import get_local_time
 from plenum.accounts.models import User
 from plenum.core.roles import Role
 from plenum.equipment.models import Equipment, EquipmentStatus
-from plenum.jobs.models import Job, JobStatus, JobType
+from plenum.jobs.models import OPEN_JOB_STATUSES, Job, JobStatus, JobType
+
+VISIT_DURATION = timedelta(hours=2)
 
 # Serial number, type, (day offset, hour, minute), engineer, description.
 OPEN_JOBS = [
@@ -96,6 +98,7 @@ def create_demo_job(
     status: JobStatus = JobStatus.ASSIGNED,
 ) -> Job:
     """Insert a backdated job without the side effects of the dispatch service."""
+    visit_end = min(scheduled_at + VISIT_DURATION, timezone.now())
     return Job.objects.create(
         equipment=equipment,
         customer_id=equipment.customer_id,
@@ -109,4 +112,5 @@ def create_demo_job(
         checklist_template=equipment.product.checklist_template,
         created_by=User.objects.filter(role=Role.COORDINATOR).earliest("created_at"),
         created_at=min(scheduled_at, timezone.now()) - timedelta(days=2),
+        closed_at=None if status in OPEN_JOB_STATUSES else visit_end,
     )

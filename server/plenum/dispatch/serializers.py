@@ -1,12 +1,16 @@
 from rest_framework import serializers
 
+from plenum.accounts.models import User
 from plenum.equipment.serializers import EquipmentSummarySerializer
-from plenum.jobs.models import Job, JobType
+from plenum.jobs.conditions import JobGroup
+from plenum.jobs.models import Job
 
 
-class JobSerializer(serializers.ModelSerializer[Job]):
+class JobListItemSerializer(serializers.ModelSerializer[Job]):
     equipment = EquipmentSummarySerializer()
     engineer_id = serializers.UUIDField(allow_null=True)
+    source_query_id = serializers.UUIDField(allow_null=True)
+    follow_up_report_id = serializers.UUIDField(allow_null=True)
 
     class Meta:
         model = Job
@@ -23,18 +27,33 @@ class JobSerializer(serializers.ModelSerializer[Job]):
             "engineer_name",
             "parameter_template_id",
             "checklist_template_id",
+            "source_query_id",
+            "follow_up_report_id",
+            "version",
             "created_at",
+            "closed_at",
         ]
         read_only_fields = fields
 
 
-class JobCreateSerializer(serializers.Serializer):
-    equipment_id = serializers.UUIDField()
-    type = serializers.ChoiceField(JobType.choices)
-    scheduled_at = serializers.DateTimeField()
-    engineer_id = serializers.UUIDField(allow_null=True, default=None)
-    description = serializers.CharField(max_length=2000, allow_blank=True, default="")
+class JobSerializer(JobListItemSerializer):
+    report_id = serializers.UUIDField(source="submitted_report_id", allow_null=True)
+    engineer_mobile = serializers.CharField(allow_null=True)
+
+    class Meta(JobListItemSerializer.Meta):
+        fields = [*JobListItemSerializer.Meta.fields, "report_id", "engineer_mobile"]
+        read_only_fields = fields
 
 
-class JobAssignSerializer(serializers.Serializer):
-    engineer_id = serializers.UUIDField(allow_null=True)
+class JobGroupCountSerializer(serializers.Serializer):
+    job_group = serializers.ChoiceField(JobGroup.choices)
+    count = serializers.IntegerField()
+
+
+class EngineerSerializer(serializers.ModelSerializer[User]):
+    job_count = serializers.IntegerField()
+
+    class Meta:
+        model = User
+        fields = ["id", "name", "job_count"]
+        read_only_fields = fields

@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from django.db.models import Func, IntegerField, OuterRef, QuerySet, Subquery
+from django_filters.rest_framework import DjangoFilterBackend
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
@@ -7,44 +9,123 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from plenum.accounts.authentication import get_request_user
+from plenum.accounts.models import User
 from plenum.core.roles import SERVICE_ROLES, Role
 from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet
 from plenum.dispatch import services
 from plenum.dispatch.filters import JobFilter
-from plenum.dispatch.serializers import JobAssignSerializer, JobCreateSerializer, JobSerializer
+from plenum.dispatch.request_serializers import (
+    EngineerParametersSerializer,
+    JobAssignSerializer,
+    JobChangeSerializer,
+    JobCreateSerializer,
+    JobRescheduleSerializer,
+)
+from plenum.dispatch.serializers import (
+    EngineerSerializer,
+    JobGroupCountSerializer,
+    JobListItemSerializer,
+    JobSerializer,
+)
 from plenum.equipment.serializers import EQUIPMENT_SUMMARY_RELATIONS
-from plenum.jobs.models import Job
+from plenum.jobs.conditions import (
+    OPEN_JOB_GROUPS,
+    build_scheduled_day_condition,
+    count_jobs_by_group,
+)
+from plenum.jobs.models import OPEN_JOB_STATUSES, Job, JobStatus
 from plenum.jobs.services import create_job
+from plenum.reports.models import ReportStatus, ServiceReport
+
+# Each is null if a policy hides its row from the caller.
+DETAIL_ANNOTATIONS = {
+    "submitted_report_id": Subquery(
+        ServiceReport.objects.filter(job=OuterRef("pk"), status=ReportStatus.SUBMITTED).values("id")
+    ),
+    "engineer_mobile": Subquery(User.objects.filter(id=OuterRef("engineer")).values("mobile")),
+}
 
 
 class JobViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Job]):
     queryset = Job.objects.select_related(*EQUIPMENT_SUMMARY_RELATIONS)
-    serializer_class = JobSerializer
+    filter_backends = [DjangoFilterBackend]
     filterset_class = JobFilter
-    ordering = ["-scheduled_at", "id"]
     roles_by_action = {
         "list": SERVICE_ROLES,
         "retrieve": SERVICE_ROLES,
+        "count_by_group": [Role.COORDINATOR],
         "create": [Role.COORDINATOR],
         "assign_job": [Role.COORDINATOR],
+        "reschedule_job": [Role.COORDINATOR],
         "cancel_job": [Role.COORDINATOR],
     }
 
-    @extend_schema(request=JobCreateSerializer, responses={201: JobSerializer})
+    @property
+    def ordering(self) -> list[str]:
+        is_open_group = self.request.query_params.get("group") in OPEN_JOB_GROUPS
+        return ["scheduled_at" if is_open_group else "-scheduled_at", "number"]
+
+    def get_queryset(self) -> QuerySet[Job]:
+        jobs = super().get_queryset()
+        return jobs if self.action == "list" else jobs.annotate(**DETAIL_ANNOTATIONS)
+
+    def get_serializer_class(self) -> type[JobListItemSerializer]:
+        return JobListItemSerializer if self.action == "list" else JobSerializer
+
+    @extend_schema(responses=JobGroupCountSerializer(many=True))
+    @action(detail=False, url_path="group-counts", pagination_class=None)
+    def count_by_group(self, request: Request) -> Response:
+        """Count open jobs and jobs closed in the last 30 days."""
+        counts = count_jobs_by_group(self.filter_queryset(Job.objects.all()))
+        rows = [{"job_group": group, "count": count} for group, count in counts.items()]
+        return Response(JobGroupCountSerializer(rows, many=True).data)
+
+    @extend_schema(request=JobCreateSerializer, responses={200: JobSerializer, 201: JobSerializer})
     def create(self, request: Request) -> Response:
         body = parse_body(JobCreateSerializer, request)
-        job = create_job(coordinator=get_request_user(request), **body)
-        return Response(JobSerializer(job).data, status=201)
+        job, is_created = create_job(coordinator=get_request_user(request), **body)
+        serializer = JobSerializer(self.get_queryset().get(id=job.id))
+        return Response(serializer.data, status=201 if is_created else 200)
 
     @extend_schema(request=JobAssignSerializer)
     @action(detail=True, methods=["post"], url_path="assign")
     def assign_job(self, request: Request, pk: UUID) -> Response:
         services.assign_job(job=self.get_object(), **parse_body(JobAssignSerializer, request))
-        return Response(JobSerializer(self.get_object()).data)
+        return self.retrieve(request)
 
-    @extend_schema(request=None)
+    @extend_schema(request=JobRescheduleSerializer)
+    @action(detail=True, methods=["post"], url_path="reschedule")
+    def reschedule_job(self, request: Request, pk: UUID) -> Response:
+        body = parse_body(JobRescheduleSerializer, request)
+        services.reschedule_job(job=self.get_object(), **body)
+        return self.retrieve(request)
+
+    @extend_schema(request=JobChangeSerializer)
     @action(detail=True, methods=["post"], url_path="cancel")
     def cancel_job(self, request: Request, pk: UUID) -> Response:
-        services.cancel_job(job=self.get_object())
-        return Response(JobSerializer(self.get_object()).data)
+        services.cancel_job(job=self.get_object(), **parse_body(JobChangeSerializer, request))
+        return self.retrieve(request)
+
+
+@extend_schema(parameters=[EngineerParametersSerializer])
+class EngineerViewSet(ListModelMixin, RowSecurityViewSet[User]):
+    queryset = User.objects.filter(role=Role.SERVICE_ENGINEER, is_active=True)
+    serializer_class = EngineerSerializer
+    search_fields = ["name"]
+    ordering = ["name", "id"]
+    roles_by_action = {"list": [Role.COORDINATOR]}
+
+    def get_queryset(self) -> QuerySet[User]:
+        parameters = EngineerParametersSerializer(data=self.request.query_params)
+        parameters.is_valid(raise_exception=True)
+        jobs = Job.objects.filter(engineer=OuterRef("pk"))
+        if day := parameters.validated_data.get("day"):
+            jobs = jobs.filter(
+                build_scheduled_day_condition(day),
+                status__in=[*OPEN_JOB_STATUSES, JobStatus.SUBMITTED],
+            )
+        else:
+            jobs = jobs.filter(status__in=OPEN_JOB_STATUSES)
+        job_count = jobs.values(count=Func("id", function="COUNT", output_field=IntegerField()))
+        return super().get_queryset().annotate(job_count=Subquery(job_count))

@@ -3,7 +3,7 @@
 from datetime import datetime
 from decimal import Decimal
 
-from plenum.equipment.models import Equipment, HoursReading
+from plenum.equipment.models import Equipment, HoursReading, ReadingSource
 
 
 def get_minimum_hours(equipment: Equipment, recorded_at: datetime) -> Decimal:
@@ -15,7 +15,13 @@ def get_minimum_hours(equipment: Equipment, recorded_at: datetime) -> Decimal:
         .order_by("-recorded_at")
         .first()
     )
-    return previous_reading.running_hours if previous_reading else Decimal(0)
+    if previous_reading is None:
+        return Decimal(0)
+    # A later correction can mean that previous_reading was a typo.
+    corrected_values = equipment.hours_readings.filter(
+        source=ReadingSource.CORRECTION, recorded_at__gt=recorded_at
+    ).values_list("running_hours", flat=True)
+    return min([previous_reading.running_hours, *corrected_values])
 
 
 def record_reading(reading: HoursReading) -> None:

@@ -1,5 +1,7 @@
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
 from django.db.models.expressions import RawSQL
+from django.db.models.functions import Trim, Upper
 
 from plenum.core.models import BaseModel
 from plenum.customers.models import Customer, Site
@@ -7,6 +9,9 @@ from plenum.equipment import policies
 from plenum.products.models import Product
 
 SERVICE_INTERVAL_DAYS = 90
+
+# Serial numbers that differ only by case or surrounding spaces are duplicates.
+NORMALIZED_SERIAL_NO = Upper(Trim("serial_no"))
 
 # Stopped equipment first, then by next service date. The serial number makes the key unique.
 SORT_KEY_SQL = (
@@ -49,8 +54,22 @@ class Equipment(BaseModel):
 
     class Meta:
         verbose_name_plural = "equipment"
-        indexes = [models.Index(fields=["sort_key"]), models.Index(fields=["status", "sort_key"])]
-        constraints = policies.EQUIPMENT_POLICIES
+        indexes = [
+            models.Index(fields=["sort_key"]),
+            models.Index(fields=["status", "sort_key"]),
+            # Serves serial_no__icontains.
+            GinIndex(
+                OpClass(Upper("serial_no"), name="gin_trgm_ops"), name="equipment_serial_no_trigram"
+            ),
+        ]
+        constraints = [
+            *policies.EQUIPMENT_POLICIES,
+            models.UniqueConstraint(
+                NORMALIZED_SERIAL_NO,
+                name="equipment_unique_normalized_serial_no",
+                violation_error_message="This serial number is already registered.",
+            ),
+        ]
 
     def __str__(self) -> str:
         return self.serial_no
@@ -71,6 +90,10 @@ class HoursReading(BaseModel):
     running_hours = models.DecimalField(max_digits=8, decimal_places=2)
     recorded_at = models.DateTimeField()
     source = models.CharField(max_length=20, choices=ReadingSource)
+    # Set on corrections only.
+    previous_hours = models.DecimalField(max_digits=8, decimal_places=2, null=True, blank=True)
+    reason = models.CharField(max_length=500, blank=True, default="", db_default="")
+    author_name = models.CharField(max_length=120, blank=True, default="", db_default="")
 
     class Meta:
         indexes = [models.Index(fields=["equipment", "recorded_at"])]

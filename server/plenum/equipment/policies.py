@@ -1,5 +1,5 @@
-from plenum.core.identity import CURRENT_CUSTOMER_ID
-from plenum.core.roles import SERVICE_ROLES, Role
+from plenum.core.identity import CONFIRMED_CUSTOMER_ID, CURRENT_CUSTOMER_ID
+from plenum.core.roles import Role
 from plenum.core.row_security import RowSecurityPolicy
 
 EQUIPMENT_POLICIES = (
@@ -25,6 +25,19 @@ EQUIPMENT_POLICIES = (
         ),
     ),
     RowSecurityPolicy(
+        name="equipment_insert_coordinator",
+        roles=[Role.COORDINATOR],
+        command="INSERT",
+        check="true",
+    ),
+    RowSecurityPolicy(
+        name="equipment_update_customer",
+        roles=[Role.CUSTOMER],
+        command="UPDATE",
+        using=f"customer_id = {CONFIRMED_CUSTOMER_ID}",
+        columns=["notes"],
+    ),
+    RowSecurityPolicy(
         name="equipment_update_coordinator",
         roles=[Role.COORDINATOR],
         command="UPDATE",
@@ -45,12 +58,28 @@ EQUIPMENT_POLICIES = (
 HOURS_READING_POLICIES = (
     RowSecurityPolicy(
         name="hours_reading_select",
-        roles=SERVICE_ROLES,
+        roles=[Role.COORDINATOR, Role.SERVICE_ENGINEER],
         command="SELECT",
         using=(
             "EXISTS (SELECT FROM equipment_equipment equipment"
             " WHERE equipment.id = equipment_hoursreading.equipment_id)"
         ),
+    ),
+    RowSecurityPolicy(
+        name="hours_reading_select_customer",
+        roles=[Role.CUSTOMER],
+        command="SELECT",
+        using=(
+            "EXISTS (SELECT FROM equipment_equipment equipment"
+            " WHERE equipment.id = equipment_hoursreading.equipment_id"
+            f" AND equipment.customer_id = {CONFIRMED_CUSTOMER_ID})"
+        ),
+    ),
+    RowSecurityPolicy(
+        name="hours_reading_insert_coordinator",
+        roles=[Role.COORDINATOR],
+        command="INSERT",
+        check="source IN ('registration', 'correction')",
     ),
     RowSecurityPolicy(
         name="hours_reading_insert_engineer",

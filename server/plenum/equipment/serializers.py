@@ -1,3 +1,4 @@
+from datetime import date
 from decimal import Decimal
 from typing import Any
 
@@ -9,6 +10,17 @@ from plenum.products.serializers import ProductSummarySerializer
 
 # select_related() paths for a model that nests EquipmentSummarySerializer as `equipment`.
 EQUIPMENT_SUMMARY_RELATIONS = ["equipment__customer", "equipment__product", "equipment__site"]
+
+MIN_YEAR = 1950
+MAX_YEAR = 2100
+
+
+def validate_year(value: date) -> None:
+    """Reject mistyped years, including those that would overflow date arithmetic."""
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise serializers.ValidationError(
+            f"Choose a date between {MIN_YEAR} and {MAX_YEAR}.", code="year_out_of_range"
+        )
 
 
 class RunningHoursField(serializers.DecimalField):

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from plenum.equipment.models import EquipmentStatus
+from plenum.equipment.models import EquipmentStatus, HoursReading
 from plenum.equipment.serializers import EquipmentSummarySerializer
 from plenum.jobs.models import JobType
 from plenum.products.serializers import ProductSerializer
@@ -36,3 +36,12 @@ class EquipmentSerializer(EquipmentListItemSerializer):
 class EquipmentStatusCountSerializer(serializers.Serializer):
     status = serializers.ChoiceField(EquipmentStatus.choices)
     count = serializers.IntegerField()
+
+
+class HoursCorrectionSerializer(serializers.ModelSerializer[HoursReading]):
+    previous_hours = serializers.FloatField()
+
+    class Meta:
+        model = HoursReading
+        fields = ["id", "previous_hours", "running_hours", "reason", "author_name", "recorded_at"]
+        read_only_fields = fields

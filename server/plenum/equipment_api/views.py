@@ -1,19 +1,31 @@
+from uuid import UUID
+
 from django.db.models import Count, OuterRef, Subquery
 from django.db.models.functions import JSONObject
+from django_filters.rest_framework import DjangoFilterBackend
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from plenum.core.roles import SERVICE_ROLES
+from plenum.accounts.authentication import get_request_user
+from plenum.core.roles import SERVICE_ROLES, Role
+from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet
-from plenum.equipment.models import Equipment
+from plenum.equipment.models import Equipment, ReadingSource
+from plenum.equipment_api import services
 from plenum.equipment_api.filters import EquipmentFilter
+from plenum.equipment_api.request_serializers import (
+    EquipmentCreateSerializer,
+    EquipmentUpdateSerializer,
+    HoursCorrectionCreateSerializer,
+)
 from plenum.equipment_api.serializers import (
     EquipmentListItemSerializer,
     EquipmentSerializer,
     EquipmentStatusCountSerializer,
+    HoursCorrectionSerializer,
 )
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job
 
@@ -32,13 +44,19 @@ class EquipmentViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Eq
     queryset = Equipment.objects.select_related("customer", "product", "site").annotate(
         next_visit=NEXT_VISIT
     )
+    filter_backends = [DjangoFilterBackend]
     filterset_class = EquipmentFilter
-    search_fields = ["serial_no", "product__model", "customer__company_name"]
     ordering = ["sort_key"]
     roles_by_action = {
         "list": SERVICE_ROLES,
         "retrieve": SERVICE_ROLES,
         "count_by_status": SERVICE_ROLES,
+        "list_hours_corrections": SERVICE_ROLES,
+        "create": [Role.COORDINATOR],
+        "partial_update": [Role.COORDINATOR, Role.CUSTOMER],
+        "correct_hours": [Role.COORDINATOR],
+        "decommission_equipment": [Role.COORDINATOR],
+        "recommission_equipment": [Role.COORDINATOR],
     }
 
     def get_serializer_class(self) -> type[EquipmentListItemSerializer]:
@@ -50,3 +68,48 @@ class EquipmentViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Eq
         equipment = self.filter_queryset(Equipment.objects.all())
         counts = equipment.values("status").annotate(count=Count("*")).order_by("status")
         return Response(EquipmentStatusCountSerializer(counts, many=True).data)
+
+    @extend_schema(
+        request=EquipmentCreateSerializer,
+        responses={200: EquipmentSerializer, 201: EquipmentSerializer},
+    )
+    def create(self, request: Request) -> Response:
+        body = parse_body(EquipmentCreateSerializer, request)
+        equipment, is_created = services.register_equipment(**body)
+        serializer = EquipmentSerializer(self.get_queryset().get(id=equipment.id))
+        return Response(serializer.data, status=201 if is_created else 200)
+
+    @extend_schema(request=EquipmentUpdateSerializer)
+    def partial_update(self, request: Request, pk: UUID) -> Response:
+        body = parse_body(EquipmentUpdateSerializer, request)
+        services.edit_equipment(equipment=self.get_object(), **body)
+        return self.retrieve(request)
+
+    @extend_schema(request=None)
+    @action(detail=True, methods=["post"], url_path="decommission")
+    def decommission_equipment(self, request: Request, pk: UUID) -> Response:
+        services.decommission_equipment(equipment=self.get_object())
+        return self.retrieve(request)
+
+    @extend_schema(request=None)
+    @action(detail=True, methods=["post"], url_path="recommission")
+    def recommission_equipment(self, request: Request, pk: UUID) -> Response:
+        services.recommission_equipment(equipment=self.get_object())
+        return self.retrieve(request)
+
+    @extend_schema(request=HoursCorrectionCreateSerializer)
+    @action(detail=True, methods=["post"], url_path="correct-hours")
+    def correct_hours(self, request: Request, pk: UUID) -> Response:
+        services.correct_running_hours(
+            coordinator=get_request_user(request),
+            equipment=self.get_object(),
+            **parse_body(HoursCorrectionCreateSerializer, request),
+        )
+        return self.retrieve(request)
+
+    @extend_schema(responses=HoursCorrectionSerializer(many=True))
+    @action(detail=True, url_path="hours-corrections", pagination_class=None, filter_backends=[])
+    def list_hours_corrections(self, request: Request, pk: UUID) -> Response:
+        readings = self.get_object().hours_readings.order_by("-recorded_at")
+        corrections = readings.filter(source=ReadingSource.CORRECTION)
+        return Response(HoursCorrectionSerializer(corrections, many=True).data)

@@ -59,10 +59,16 @@ class Job(BaseModel):
         related_name="follow_up_jobs",
     )
     created_by = models.ForeignKey(User, models.PROTECT, related_name="+")
+    # When the job was submitted or cancelled; null while it is open.
+    closed_at = models.DateTimeField(null=True, blank=True, editable=False)
+    # Incremented by every change, for optimistic locking.
+    version = models.PositiveIntegerField(default=1, db_default=1, editable=False)
 
     class Meta:
         indexes = [
             models.Index(fields=["equipment", "status"]),
+            models.Index(fields=["scheduled_at"]),
+            models.Index(fields=["closed_at"]),
             models.Index(fields=["status", "scheduled_at"]),
             models.Index(fields=["engineer", "status", "scheduled_at"]),
             models.Index(fields=["engineer", "equipment", "status"]),

@@ -2,6 +2,8 @@ from plenum.core.identity import CONFIRMED_CUSTOMER_ID, CURRENT_USER_ID
 from plenum.core.roles import Role
 from plenum.core.row_security import RowSecurityPolicy
 
+STATUS_COLUMNS = ["status", "closed_at", "version"]
+
 JOB_POLICIES = (
     RowSecurityPolicy(
         name="job_select_coordinator", roles=[Role.COORDINATOR], command="SELECT", using="true"
@@ -29,7 +31,7 @@ JOB_POLICIES = (
         roles=[Role.COORDINATOR],
         command="UPDATE",
         using="status <> 'submitted'",
-        columns=["status", "scheduled_at", "description", "engineer_id", "engineer_name"],
+        columns=[*STATUS_COLUMNS, "scheduled_at", "description", "engineer_id", "engineer_name"],
     ),
     RowSecurityPolicy(
         name="job_update_engineer",
@@ -37,6 +39,6 @@ JOB_POLICIES = (
         command="UPDATE",
         using=f"engineer_id = {CURRENT_USER_ID} AND status IN ('assigned', 'in_progress')",
         check="status <> 'cancelled'",
-        columns=["status"],
+        columns=STATUS_COLUMNS,
     ),
 )

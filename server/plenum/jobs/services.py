@@ -1,41 +1,103 @@
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
+from django.utils import timezone
+
 from plenum.accounts.models import User
-from plenum.core.errors import InvalidInputError
+from plenum.core.errors import ConflictError, InvalidInputError
 from plenum.core.roles import Role
 from plenum.equipment.models import Equipment, EquipmentStatus
-from plenum.jobs.models import Job, JobStatus
+from plenum.jobs.models import OPEN_JOB_STATUSES, Job, JobStatus
+from plenum.queries.models import Query
 
 
 def create_job(
     *,
     coordinator: User,
+    id: UUID,
     equipment_id: UUID,
     type: str,
     scheduled_at: datetime,
     engineer_id: UUID | None,
     description: str,
-) -> Job:
-    equipment = lock_serviceable_equipment(equipment_id)
+    source_query_id: UUID | None = None,
+    follow_up_report_id: UUID | None = None,
+) -> tuple[Job, bool]:
+    """Return the job and whether this call created it. A replay returns the stored job."""
+    # The lock makes a concurrent replay wait until the first request has committed.
+    equipment = lock_equipment(equipment_id)
+    stored_job = Job.objects.filter(id=id).first()
+    if stored_job is not None:
+        return stored_job, False
+
+    require_serviceable(equipment)
+    if source_query_id:
+        validate_source_query(equipment, source_query_id)
+    if follow_up_report_id:
+        validate_follow_up_report(equipment, follow_up_report_id)
     engineer = get_engineer(engineer_id) if engineer_id else None
-    return Job.objects.create(
-        equipment=equipment,
-        customer_id=equipment.customer_id,
-        type=type,
-        scheduled_at=scheduled_at,
-        description=description,
-        engineer=engineer,
-        engineer_name=engineer.name if engineer else "",
-        parameter_template_id=equipment.product.parameter_template_id,
-        checklist_template_id=equipment.product.checklist_template_id,
-        created_by=coordinator,
+    return Job.objects.get_or_create(
+        id=id,
+        defaults={
+            "equipment": equipment,
+            "customer_id": equipment.customer_id,
+            "type": type,
+            "scheduled_at": scheduled_at,
+            "description": description,
+            "engineer": engineer,
+            "engineer_name": engineer.name if engineer else "",
+            "parameter_template_id": equipment.product.parameter_template_id,
+            "checklist_template_id": equipment.product.checklist_template_id,
+            "source_query_id": source_query_id,
+            "follow_up_report_id": follow_up_report_id,
+            "created_by": coordinator,
+        },
     )
 
 
-def set_job_status(job: Job, status: JobStatus) -> None:
+def validate_source_query(equipment: Equipment, query_id: UUID) -> None:
+    """Require a query about equipment, or one from its customer that names no equipment."""
+    query = Query.objects.filter(id=query_id).first()
+    is_related = query is not None and (
+        query.equipment_id == equipment.id
+        or (query.equipment_id is None and query.customer_id == equipment.customer_id)
+    )
+    if not is_related:
+        raise InvalidInputError(
+            "unrelated_query",
+            "The query isn't about this unit. Choose the unit that the customer asked about.",
+            field="sourceQueryId",
+        )
+    open_job = equipment.jobs.filter(status__in=OPEN_JOB_STATUSES, source_query=query_id).first()
+    if open_job:
+        raise ConflictError("job_exists", f"Job {open_job.number} is already open for this query.")
+
+
+def validate_follow_up_report(equipment: Equipment, report_id: UUID) -> None:
+    if not equipment.jobs.filter(status=JobStatus.SUBMITTED, report__id=report_id).exists():
+        raise InvalidInputError(
+            "unrelated_report",
+            "A follow-up job must be for the same unit as its report.",
+            field="followUpReportId",
+        )
+    open_jobs = equipment.jobs.filter(status__in=OPEN_JOB_STATUSES)
+    open_job = open_jobs.filter(follow_up_report=report_id).first()
+    if open_job:
+        raise ConflictError("job_exists", f"Job {open_job.number} already follows up this report.")
+
+
+def set_job_status(job: Job, status: JobStatus, *, changed_fields: Sequence[str] = ()) -> None:
+    """Save status, together with the changed_fields that the caller has set on job."""
     job.status = status
-    job.save(update_fields=["status"])
+    job.closed_at = None if status in OPEN_JOB_STATUSES else timezone.now()
+    save_job(job, ["status", "closed_at", *changed_fields])
+
+
+def save_job(job: Job, changed_fields: Sequence[str]) -> None:
+    """Save changed_fields as the next version. The caller locks job."""
+    job.version += 1
+    job.save(update_fields=[*changed_fields, "version"])
 
 
 def get_engineer(engineer_id: UUID) -> User:
@@ -48,14 +110,17 @@ def get_engineer(engineer_id: UUID) -> User:
     return engineer
 
 
-def lock_serviceable_equipment(equipment_id: UUID) -> Equipment:
+def lock_equipment(equipment_id: UUID) -> Equipment:
     equipment = Equipment.objects.select_for_update(no_key=True).filter(id=equipment_id).first()
     if equipment is None:
         raise InvalidInputError("unknown_equipment", "Choose a unit.", field="equipmentId")
+    return equipment
+
+
+def require_serviceable(equipment: Equipment) -> None:
     if equipment.status == EquipmentStatus.DECOMMISSIONED:
         raise InvalidInputError(
             "equipment_decommissioned",
             "This unit is decommissioned and takes no new jobs.",
             field="equipmentId",
         )
-    return equipment

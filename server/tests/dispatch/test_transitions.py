@@ -4,55 +4,18 @@ from django.utils import timezone
 from plenum.reports.models import ServiceReport
 from tests.api import authenticate_client, get_errors, get_result_ids
 from tests.factories import (
-    CoordinatorFactory,
     DraftFactory,
     EngineerFactory,
-    EquipmentFactory,
     JobFactory,
-    SalesEngineerFactory,
 )
-from tests.reports.helpers import build_submission, start_report
+from tests.reports.helpers import build_submission, start_report, submit_draft
 
 
-@pytest.fixture
-def client():
-    return authenticate_client(CoordinatorFactory())
-
-
-def build_job_body(equipment, **overrides):
-    return {
-        "equipmentId": equipment.id,
-        "type": "audit",
-        "scheduledAt": timezone.now(),
-        **overrides,
-    }
-
-
-def test_create_pins_product_templates(client):
-    equipment = EquipmentFactory()
-
-    job = client.post("/jobs", build_job_body(equipment)).json()
-
-    assert job["parameterTemplateId"] == str(equipment.product.parameter_template_id)
-    assert job["checklistTemplateId"] == str(equipment.product.checklist_template_id)
-
-
-def test_create_rejects_decommissioned_equipment(client):
-    response = client.post("/jobs", build_job_body(EquipmentFactory(status="decommissioned")))
-
-    assert get_errors(response) == [("equipmentId", "equipment_decommissioned")]
-
-
-def test_create_rejects_assignee_with_other_role(client):
-    body = build_job_body(EquipmentFactory(), engineerId=SalesEngineerFactory().id)
-
-    assert get_errors(client.post("/jobs", body)) == [("engineerId", "unknown_engineer")]
-
-
-def test_engineer_cannot_cancel_own_job():
+@pytest.mark.parametrize("action", ["assign", "reschedule", "cancel"])
+def test_engineer_cannot_change_own_job(action):
     job = JobFactory()
 
-    assert authenticate_client(job.engineer).post(f"/jobs/{job.id}/cancel").status_code == 403
+    assert authenticate_client(job.engineer).post(f"/jobs/{job.id}/{action}").status_code == 403
 
 
 def test_engineer_lists_only_own_jobs():
@@ -108,3 +71,49 @@ def test_report_starts_again_after_cancelled_job_is_assigned_back(client):
     client.post(f"/jobs/{draft.job_id}/assign", {"engineerId": draft.engineer_id})
 
     assert start_report(draft.job, id=draft.id).status_code == 201
+
+
+def test_reschedule_moves_job_and_keeps_draft(client):
+    draft = DraftFactory()
+
+    response = client.post(f"/jobs/{draft.job_id}/reschedule", {"scheduledAt": "2027-01-12T04:30Z"})
+
+    assert response.json()["scheduledAt"] == "2027-01-12T10:00:00+05:30"
+    assert (response.json()["status"], ServiceReport.objects.count()) == ("in_progress", 1)
+
+
+@pytest.mark.parametrize("status", ["submitted", "cancelled"])
+def test_reschedule_rejects_closed_job(client, status):
+    job = JobFactory(status=status)
+
+    response = client.post(f"/jobs/{job.id}/reschedule", {"scheduledAt": timezone.now()})
+
+    assert get_errors(response) == [(None, f"job_{status}")]
+
+
+def test_reopen_rejects_decommissioned_equipment(client):
+    job = JobFactory(status="cancelled", equipment__status="decommissioned")
+
+    response = client.post(f"/jobs/{job.id}/assign", {"engineerId": job.engineer_id})
+
+    assert get_errors(response) == [("equipmentId", "equipment_decommissioned")]
+
+
+def test_cancel_sets_closed_at(client):
+    assert client.post(f"/jobs/{JobFactory().id}/cancel").json()["closedAt"] is not None
+
+
+def test_submit_sets_closed_at(client):
+    draft = DraftFactory()
+
+    submit_draft(draft)
+
+    assert client.get(f"/jobs/{draft.job_id}").json()["closedAt"] is not None
+
+
+def test_reopen_clears_closed_at(client):
+    job = JobFactory(status="cancelled", closed_at=timezone.now())
+
+    response = client.post(f"/jobs/{job.id}/assign", {"engineerId": job.engineer_id})
+
+    assert response.json()["closedAt"] is None

@@ -1,19 +1,14 @@
 import pytest
+import time_machine
 
 from tests.api import authenticate_client, get_result_ids
 from tests.factories import (
-    CoordinatorFactory,
     CustomerUserFactory,
     EquipmentFactory,
     JobFactory,
     SalesEngineerFactory,
     UserFactory,
 )
-
-
-@pytest.fixture
-def client():
-    return authenticate_client(CoordinatorFactory())
 
 
 def test_customer_lists_only_own_equipment():
@@ -129,3 +124,23 @@ def test_specs_keep_their_spelling_and_order(client):
     specs = client.get(f"/equipment/{equipment.id}").json()["product"]["specs"]
 
     assert list(specs) == ["Power (kW)", "air_flow"]
+
+
+@time_machine.travel("2021-01-01T02:00+05:30")
+def test_due_soon_filter_includes_overdue_and_excludes_decommissioned(client):
+    EquipmentFactory(serial_no="overdue", next_service_date="2020-06-01")
+    EquipmentFactory(serial_no="day 30", next_service_date="2021-01-31")
+    EquipmentFactory(serial_no="day 31", next_service_date="2021-02-01")
+    EquipmentFactory(serial_no="no date")
+    EquipmentFactory(status="decommissioned", next_service_date="2021-01-02")
+
+    rows = client.get("/equipment?isDueSoon=true").json()["results"]
+
+    assert [row["serialNo"] for row in rows] == ["overdue", "day 30"]
+
+
+def test_serviceable_filter_excludes_decommissioned(client):
+    equipment = EquipmentFactory(status="down")
+    EquipmentFactory(status="decommissioned")
+
+    assert get_result_ids(client.get("/equipment?isServiceable=true")) == [str(equipment.id)]

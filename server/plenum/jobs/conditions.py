@@ -1,0 +1,61 @@
+"""Conditions on Job, shared by the lists and the figures that count them."""
+
+from datetime import date, datetime, time, timedelta
+
+from django.db import models
+from django.db.models import Count, Q, QuerySet
+from django.utils import timezone
+
+from plenum.jobs.models import OPEN_JOB_STATUSES, Job, JobStatus
+
+RECENT_DAYS = 30
+
+
+class JobGroup(models.TextChoices):
+    """OPEN is the union of UNASSIGNED, ASSIGNED and IN_PROGRESS. The others do not overlap."""
+
+    OPEN = "open"
+    UNASSIGNED = "unassigned"
+    ASSIGNED = "assigned"
+    IN_PROGRESS = "in_progress", "In progress"
+    SUBMITTED = "submitted"
+    CANCELLED = "cancelled"
+
+
+OPEN_JOB_GROUPS = [JobGroup.OPEN, JobGroup.UNASSIGNED, JobGroup.ASSIGNED, JobGroup.IN_PROGRESS]
+
+CONDITION_BY_JOB_GROUP: dict[str, Q] = {
+    JobGroup.OPEN: Q(status__in=OPEN_JOB_STATUSES),
+    JobGroup.UNASSIGNED: Q(status=JobStatus.ASSIGNED, engineer__isnull=True),
+    JobGroup.ASSIGNED: Q(status=JobStatus.ASSIGNED, engineer__isnull=False),
+    JobGroup.IN_PROGRESS: Q(status=JobStatus.IN_PROGRESS),
+    JobGroup.SUBMITTED: Q(status=JobStatus.SUBMITTED),
+    JobGroup.CANCELLED: Q(status=JobStatus.CANCELLED),
+}
+
+
+def build_recent_condition() -> Q:
+    """Match open jobs, and jobs closed in the last RECENT_DAYS calendar days including today."""
+    first_day = timezone.localdate() - timedelta(days=RECENT_DAYS - 1)
+    return Q(status__in=OPEN_JOB_STATUSES) | Q(closed_at__gte=get_day_start(first_day))
+
+
+def build_scheduled_day_condition(day: date) -> Q:
+    return Q(
+        scheduled_at__gte=get_day_start(day),
+        scheduled_at__lt=get_day_start(day + timedelta(days=1)),
+    )
+
+
+def count_jobs_by_group(jobs: QuerySet[Job]) -> dict[str, int]:
+    """Count the open and recently closed rows of jobs in each JobGroup."""
+    return jobs.filter(build_recent_condition()).aggregate(
+        **{
+            str(group): Count("id", filter=condition)
+            for group, condition in CONDITION_BY_JOB_GROUP.items()
+        }
+    )
+
+
+def get_day_start(day: date) -> datetime:
+    return datetime.combine(day, time.min, timezone.get_current_timezone())

@@ -1,0 +1,14 @@
+import pytest
+
+from tests.api import authenticate_client
+from tests.factories import CoordinatorFactory
+
+
+@pytest.fixture
+def client():
+    return authenticate_client(CoordinatorFactory())
+
+
+@pytest.fixture
+def other_client():
+    return authenticate_client(CoordinatorFactory())

@@ -1,0 +1,135 @@
+import pytest
+import time_machine
+from django.utils import timezone
+
+from tests.api import authenticate_client, get_errors, get_result_ids
+from tests.factories import (
+    CustomerUserFactory,
+    DraftFactory,
+    EngineerFactory,
+    JobFactory,
+    ReportFactory,
+)
+
+
+@pytest.fixture
+def jobs():
+    return {
+        "unassigned": JobFactory(engineer=None),
+        "assigned": JobFactory(),
+        "in_progress": JobFactory(status="in_progress"),
+        "submitted": JobFactory(status="submitted", closed_at=timezone.now()),
+        "cancelled": JobFactory(status="cancelled", closed_at="2020-01-01T10:00Z"),
+    }
+
+
+@pytest.mark.parametrize(
+    "group", ["unassigned", "assigned", "in_progress", "submitted", "cancelled"]
+)
+def test_group_filter(client, jobs, group):
+    assert get_result_ids(client.get("/jobs", {"group": group})) == [str(jobs[group].id)]
+
+
+def test_open_jobs_are_listed_earliest_first(client):
+    later_job = JobFactory(scheduled_at="2027-01-12T10:00Z")
+    earlier_job = JobFactory(scheduled_at="2027-01-11T10:00Z")
+
+    response = client.get("/jobs?group=open")
+
+    assert get_result_ids(response) == [str(earlier_job.id), str(later_job.id)]
+
+
+def test_counts_cover_open_and_recently_closed_jobs(client, jobs):
+    rows = client.get("/jobs/group-counts").json()
+
+    assert {row["jobGroup"]: row["count"] for row in rows} == {
+        "open": 3,
+        "unassigned": 1,
+        "assigned": 1,
+        "in_progress": 1,
+        "submitted": 1,
+        "cancelled": 0,
+    }
+
+
+@time_machine.travel("2021-01-31T02:00+05:30")
+def test_recent_filter_uses_dealer_calendar_days(client):
+    job = JobFactory(status="submitted", closed_at="2021-01-02T00:00+05:30")
+    JobFactory(status="submitted", closed_at="2021-01-01T23:59+05:30")
+
+    assert get_result_ids(client.get("/jobs?isRecent=true")) == [str(job.id)]
+
+
+@pytest.mark.parametrize("search", ["777", "#777", " Job 777", "10482", "kaveri s22"])
+def test_search_matches_number_and_equipment(client, search):
+    job = JobFactory(
+        number=777,
+        equipment__serial_no="VS22-10482",
+        equipment__customer__company_name="Kaveri Textiles",
+    )
+    JobFactory(
+        number=778,
+        equipment__serial_no="VP5",
+        equipment__product__model="Piston",
+        equipment__customer__company_name="Mula Pharma",
+    )
+
+    assert get_result_ids(client.get("/jobs", {"search": search})) == [str(job.id)]
+
+
+def test_search_by_number_omits_other_jobs_of_the_equipment(client):
+    job = JobFactory()
+    JobFactory(equipment=job.equipment)
+
+    assert get_result_ids(client.get("/jobs", {"search": f"#{job.number}"})) == [str(job.id)]
+
+
+def test_detail_links_submitted_report(client):
+    report = ReportFactory()
+
+    assert client.get(f"/jobs/{report.job_id}").json()["reportId"] == str(report.id)
+
+
+def test_detail_omits_draft(client):
+    assert client.get(f"/jobs/{DraftFactory().job_id}").json()["reportId"] is None
+
+
+def test_detail_hides_engineer_mobile_from_customer():
+    job = JobFactory(engineer__mobile="+919800000010")
+    client = authenticate_client(CustomerUserFactory(customer=job.customer))
+
+    assert client.get(f"/jobs/{job.id}").json()["engineerMobile"] is None
+
+
+def test_engineer_job_count_covers_dealer_day_without_cancelled_jobs(client):
+    engineer = EngineerFactory()
+    JobFactory(engineer=engineer, scheduled_at="2027-01-11T02:00+05:30")
+    JobFactory(engineer=engineer, scheduled_at="2027-01-11T09:00+05:30", status="submitted")
+    JobFactory(engineer=engineer, scheduled_at="2027-01-11T12:00+05:30", status="cancelled")
+    JobFactory(engineer=engineer, scheduled_at="2027-01-12T00:00+05:30")
+
+    [row] = client.get("/engineers?day=2027-01-11").json()["results"]
+
+    assert row["jobCount"] == 2
+
+
+def test_engineer_job_count_defaults_to_open_jobs(client):
+    JobFactory(engineer=JobFactory().engineer, status="submitted")
+
+    assert client.get("/engineers").json()["results"][0]["jobCount"] == 1
+
+
+def test_engineer_list_omits_inactive_engineers(client):
+    engineer = EngineerFactory()
+    EngineerFactory(is_active=False)
+
+    assert get_result_ids(client.get("/engineers")) == [str(engineer.id)]
+
+
+def test_engineer_list_rejects_invalid_day(client):
+    assert get_errors(client.get("/engineers?day=2027-02-31")) == [("day", "invalid")]
+
+
+@pytest.mark.parametrize("user_factory", [CustomerUserFactory, EngineerFactory])
+def test_only_coordinator_lists_engineers(user_factory):
+    assert authenticate_client(user_factory()).get("/engineers").status_code == 403
