@@ -535,6 +535,46 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /engineers:
+    get:
+      operationId: engineers_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: day
+        schema:
+          type: string
+          format: date
+        description: jobCount covers this day's jobs that are not cancelled; by default,
+          open jobs.
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - engineers
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEngineerList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /equipment:
     get:
       operationId: equipment_list
@@ -550,12 +590,21 @@ paths:
         schema:
           type: string
           format: uuid
-      - name: search
-        required: false
-        in: query
-        description: A search term.
+      - in: query
+        name: isDueSoon
+        schema:
+          type: boolean
+        description: Overdue or due within 30 days; not decommissioned.
+      - in: query
+        name: isServiceable
+        schema:
+          type: boolean
+        description: Not decommissioned.
+      - in: query
+        name: search
         schema:
           type: string
+        description: Parts of a serial number, model or customer name.
       - in: query
         name: siteId
         schema:
@@ -580,6 +629,37 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedEquipmentListItemList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: equipment_create
+      tags:
+      - equipment
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EquipmentCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Equipment'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Equipment'
           description: ''
         default:
           description: The request was refused or failed.
@@ -614,6 +694,153 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: equipment_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - equipment
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedEquipmentUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Equipment'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /equipment/{id}/correct-hours:
+    post:
+      operationId: equipment_correct_hours_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - equipment
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HoursCorrectionCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Equipment'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /equipment/{id}/decommission:
+    post:
+      operationId: equipment_decommission_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - equipment
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Equipment'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /equipment/{id}/hours-corrections:
+    get:
+      operationId: equipment_hours_corrections_list
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - equipment
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/HoursCorrection'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /equipment/{id}/recommission:
+    post:
+      operationId: equipment_recommission_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - equipment
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Equipment'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /equipment/status-counts:
     get:
       operationId: equipment_status_counts_list
@@ -623,12 +850,21 @@ paths:
         schema:
           type: string
           format: uuid
-      - name: search
-        required: false
-        in: query
-        description: A search term.
+      - in: query
+        name: isDueSoon
+        schema:
+          type: boolean
+        description: Overdue or due within 30 days; not decommissioned.
+      - in: query
+        name: isServiceable
+        schema:
+          type: boolean
+        description: Not decommissioned.
+      - in: query
+        name: search
         schema:
           type: string
+        description: Parts of a serial number, model or customer name.
       - in: query
         name: siteId
         schema:
@@ -682,12 +918,41 @@ paths:
         schema:
           type: string
           format: uuid
-      - name: search
-        required: false
-        in: query
-        description: A search term.
+      - in: query
+        name: followUpReportId
         schema:
           type: string
+          format: uuid
+      - in: query
+        name: group
+        schema:
+          type: string
+          enum:
+          - assigned
+          - cancelled
+          - in_progress
+          - open
+          - submitted
+          - unassigned
+        description: |+
+          Open groups are listed earliest first; all other lists latest first.
+
+      - in: query
+        name: isRecent
+        schema:
+          type: boolean
+        description: Open, or closed in the last 30 days.
+      - in: query
+        name: search
+        schema:
+          type: string
+        description: A job number, or parts of a serial number, model or customer
+          name.
+      - in: query
+        name: sourceQueryId
+        schema:
+          type: string
+          format: uuid
       - in: query
         name: status
         schema:
@@ -706,7 +971,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PaginatedJobList'
+                $ref: '#/components/schemas/PaginatedJobListItemList'
           description: ''
         default:
           description: The request was refused or failed.
@@ -727,6 +992,12 @@ paths:
       security:
       - tokenAuth: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
         '201':
           content:
             application/json:
@@ -811,6 +1082,11 @@ paths:
         required: true
       tags:
       - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobChangeRequest'
       security:
       - tokenAuth: []
       responses:
@@ -819,6 +1095,117 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Job'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /jobs/{id}/reschedule:
+    post:
+      operationId: jobs_reschedule_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobRescheduleRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /jobs/group-counts:
+    get:
+      operationId: jobs_group_counts_list
+      description: Count open jobs and jobs closed in the last 30 days.
+      parameters:
+      - in: query
+        name: engineerId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: equipmentId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: followUpReportId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: group
+        schema:
+          type: string
+          enum:
+          - assigned
+          - cancelled
+          - in_progress
+          - open
+          - submitted
+          - unassigned
+        description: |+
+          Open groups are listed earliest first; all other lists latest first.
+
+      - in: query
+        name: isRecent
+        schema:
+          type: boolean
+        description: Open, or closed in the last 30 days.
+      - in: query
+        name: search
+        schema:
+          type: string
+        description: A job number, or parts of a serial number, model or customer
+          name.
+      - in: query
+        name: sourceQueryId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - assigned
+          - cancelled
+          - in_progress
+          - submitted
+      tags:
+      - jobs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/JobGroupCount'
           description: ''
         default:
           description: The request was refused or failed.
@@ -2012,6 +2399,22 @@ components:
           maxLength: 40
       required:
       - companyName
+    Engineer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        jobCount:
+          type: integer
+      required:
+      - id
+      - jobCount
+      - name
     Equipment:
       type: object
       properties:
@@ -2090,6 +2493,53 @@ components:
       - site
       - siteId
       - status
+    EquipmentCreateRequest:
+      type: object
+      properties:
+        siteId:
+          type: string
+          format: uuid
+        productId:
+          type: string
+          format: uuid
+        serialNo:
+          type: string
+          minLength: 1
+          maxLength: 60
+        installDate:
+          type: string
+          format: date
+          nullable: true
+        nextServiceDate:
+          type: string
+          format: date
+          nullable: true
+        notes:
+          type: string
+          default: ''
+          maxLength: 2000
+        id:
+          type: string
+          format: uuid
+        customerId:
+          type: string
+          format: uuid
+        runningHours:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: 0
+          exclusiveMaximum: true
+        lastServiceDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - customerId
+      - productId
+      - runningHours
+      - serialNo
+      - siteId
     EquipmentListItem:
       type: object
       properties:
@@ -2255,6 +2705,60 @@ components:
             $ref: '#/components/schemas/ErrorDetail'
       required:
       - errors
+    HoursCorrection:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        previousHours:
+          type: number
+          format: double
+        runningHours:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: -1000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+        reason:
+          type: string
+          readOnly: true
+        authorName:
+          type: string
+          readOnly: true
+        recordedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - authorName
+      - id
+      - previousHours
+      - reason
+      - recordedAt
+      - runningHours
+    HoursCorrectionCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        runningHours:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: 0
+          exclusiveMaximum: true
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - reason
+      - runningHours
     Job:
       type: object
       properties:
@@ -2301,36 +2805,77 @@ components:
           type: string
           format: uuid
           readOnly: true
+        sourceQueryId:
+          type: string
+          format: uuid
+          nullable: true
+        followUpReportId:
+          type: string
+          format: uuid
+          nullable: true
+        version:
+          type: integer
+          readOnly: true
         createdAt:
           type: string
           format: date-time
           readOnly: true
+        closedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        reportId:
+          type: string
+          format: uuid
+          nullable: true
+        engineerMobile:
+          type: string
+          nullable: true
       required:
       - checklistTemplateId
+      - closedAt
       - createdAt
       - description
       - engineerId
+      - engineerMobile
       - engineerName
       - equipment
       - equipmentId
+      - followUpReportId
       - id
       - number
       - parameterTemplateId
+      - reportId
       - scheduledAt
+      - sourceQueryId
       - status
       - type
+      - version
     JobAssignRequest:
       type: object
       properties:
+        version:
+          type: integer
+          description: The version that the caller saw. A stale one gets 409.
         engineerId:
           type: string
           format: uuid
           nullable: true
       required:
       - engineerId
+    JobChangeRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: The version that the caller saw. A stale one gets 409.
     JobCreateRequest:
       type: object
       properties:
+        id:
+          type: string
+          format: uuid
         equipmentId:
           type: string
           format: uuid
@@ -2347,10 +2892,132 @@ components:
           type: string
           default: ''
           maxLength: 2000
+        sourceQueryId:
+          type: string
+          format: uuid
+          nullable: true
+        followUpReportId:
+          type: string
+          format: uuid
+          nullable: true
       required:
       - equipmentId
       - scheduledAt
       - type
+    JobGroup:
+      enum:
+      - open
+      - unassigned
+      - assigned
+      - in_progress
+      - submitted
+      - cancelled
+      type: string
+    JobGroupCount:
+      type: object
+      properties:
+        jobGroup:
+          $ref: '#/components/schemas/JobGroup'
+        count:
+          type: integer
+      required:
+      - count
+      - jobGroup
+    JobListItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        number:
+          type: integer
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/JobType'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/JobStatus'
+          readOnly: true
+        scheduledAt:
+          type: string
+          format: date-time
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        equipmentId:
+          type: string
+          format: uuid
+          readOnly: true
+        equipment:
+          $ref: '#/components/schemas/EquipmentSummary'
+        engineerId:
+          type: string
+          format: uuid
+          nullable: true
+        engineerName:
+          type: string
+          readOnly: true
+        parameterTemplateId:
+          type: string
+          format: uuid
+          readOnly: true
+        checklistTemplateId:
+          type: string
+          format: uuid
+          readOnly: true
+        sourceQueryId:
+          type: string
+          format: uuid
+          nullable: true
+        followUpReportId:
+          type: string
+          format: uuid
+          nullable: true
+        version:
+          type: integer
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        closedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - checklistTemplateId
+      - closedAt
+      - createdAt
+      - description
+      - engineerId
+      - engineerName
+      - equipment
+      - equipmentId
+      - followUpReportId
+      - id
+      - number
+      - parameterTemplateId
+      - scheduledAt
+      - sourceQueryId
+      - status
+      - type
+      - version
+    JobRescheduleRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: The version that the caller saw. A stale one gets 409.
+        scheduledAt:
+          type: string
+          format: date-time
+      required:
+      - scheduledAt
     JobStatus:
       enum:
       - assigned
@@ -2460,6 +3127,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedEngineerList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Engineer'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedEquipmentListItemList:
       type: object
       required:
@@ -2474,7 +3155,7 @@ components:
           type: string
           format: uri
           nullable: true
-    PaginatedJobList:
+    PaginatedJobListItemList:
       type: object
       required:
       - results
@@ -2483,7 +3164,7 @@ components:
         results:
           type: array
           items:
-            $ref: '#/components/schemas/Job'
+            $ref: '#/components/schemas/JobListItem'
         next:
           type: string
           format: uri
@@ -2614,6 +3295,38 @@ components:
       required:
       - id
       - items
+    PatchedEquipmentUpdateRequest:
+      type: object
+      description: A customer may send only `siteLabel` and `notes`.
+      properties:
+        siteId:
+          type: string
+          format: uuid
+        productId:
+          type: string
+          format: uuid
+        serialNo:
+          type: string
+          minLength: 1
+          maxLength: 60
+        installDate:
+          type: string
+          format: date
+          nullable: true
+        nextServiceDate:
+          type: string
+          format: date
+          nullable: true
+        notes:
+          type: string
+          default: ''
+          maxLength: 2000
+        status:
+          $ref: '#/components/schemas/OperatingStatus'
+        siteLabel:
+          type: string
+          minLength: 1
+          maxLength: 120
     PreviousReport:
       type: object
       properties:
@@ -3267,3 +3980,4 @@ components:
       in: header
       name: Authorization
       description: Token-based authentication with required prefix "Token"
+...
