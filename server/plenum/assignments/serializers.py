@@ -4,6 +4,7 @@ from plenum.customers.serializers import ContactSerializer
 from plenum.equipment.serializers import EquipmentSummarySerializer
 from plenum.jobs.models import Job
 from plenum.products.serializers import ChecklistTemplateSerializer, ParameterTemplateSerializer
+from plenum.queries.serializers import QueryMessageSerializer
 from plenum.reports.serializers import ChecklistEntrySerializer, ParameterReadingSerializer
 
 
@@ -14,6 +15,15 @@ class PreviousReportSerializer(serializers.Serializer):
     checklist = ChecklistEntrySerializer(many=True)
 
 
+class ComplaintSerializer(serializers.Serializer):
+    """The query that a job was created from."""
+
+    id = serializers.UUIDField()
+    subject = serializers.CharField()
+    is_urgent = serializers.BooleanField()
+    messages = QueryMessageSerializer(many=True)
+
+
 class AssignmentSerializer(serializers.ModelSerializer[Job]):
     """An open job with everything that its engineer needs to file the report offline."""
 
@@ -22,6 +32,7 @@ class AssignmentSerializer(serializers.ModelSerializer[Job]):
     parameter_template = ParameterTemplateSerializer()
     checklist_template = ChecklistTemplateSerializer()
     previous_report = PreviousReportSerializer(allow_null=True)
+    complaint = ComplaintSerializer(source="source_query", allow_null=True)
 
     class Meta:
         model = Job
@@ -37,5 +48,6 @@ class AssignmentSerializer(serializers.ModelSerializer[Job]):
             "parameter_template",
             "checklist_template",
             "previous_report",
+            "complaint",
         ]
         read_only_fields = fields

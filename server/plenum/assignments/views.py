@@ -1,4 +1,4 @@
-from django.db.models import OuterRef, Subquery
+from django.db.models import OuterRef, Prefetch, Subquery
 from django.db.models.functions import JSONObject
 from rest_framework.mixins import ListModelMixin
 
@@ -7,6 +7,7 @@ from plenum.core.roles import Role
 from plenum.core.views import RowSecurityViewSet
 from plenum.equipment.serializers import EQUIPMENT_SUMMARY_RELATIONS
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job
+from plenum.queries.photos import MESSAGES_WITH_PHOTO_IDS
 from plenum.reports.models import ReportStatus, ServiceReport
 
 PREVIOUS_REPORT = Subquery(
@@ -23,8 +24,13 @@ PREVIOUS_REPORT = Subquery(
 class AssignmentViewSet(ListModelMixin, RowSecurityViewSet[Job]):
     queryset = (
         Job.objects.filter(status__in=OPEN_JOB_STATUSES)
-        .select_related("parameter_template", "checklist_template", *EQUIPMENT_SUMMARY_RELATIONS)
-        .prefetch_related("equipment__customer__contacts")
+        .select_related(
+            "parameter_template", "checklist_template", "source_query", *EQUIPMENT_SUMMARY_RELATIONS
+        )
+        .prefetch_related(
+            "equipment__customer__contacts",
+            Prefetch("source_query__messages", MESSAGES_WITH_PHOTO_IDS),
+        )
         .annotate(previous_report=PREVIOUS_REPORT)
     )
     serializer_class = AssignmentSerializer

@@ -1,14 +1,22 @@
+from datetime import timedelta
 from uuid import UUID
 
 from django.core.files.uploadedfile import UploadedFile
 
 from plenum.accounts.models import User
-from plenum.attachments.models import Attachment
+from plenum.attachments.models import Attachment, ParentType
 from plenum.attachments.services import create_attachment
-from plenum.core.errors import ConflictError
+from plenum.core.errors import ConflictError, ForbiddenError
+from plenum.core.identity import assume_system_role
 from plenum.core.lookup import find_visible_object
-from plenum.core.rate_limit import acquire_transaction_lock
+from plenum.core.rate_limit import acquire_transaction_lock, enforce_rate_limit
+from plenum.core.roles import Role
+from plenum.queries.photos import validate_message_upload
 from plenum.reports.drafts import validate_draft_upload
+
+QUERY_UPLOADS_PER_HOUR = 90
+# Admits 32 reports of 30 attachments and a signature each, queued while offline.
+REPORT_UPLOADS_PER_HOUR = 1000
 
 
 def upload_attachment(
@@ -22,7 +30,14 @@ def upload_attachment(
             raise ConflictError("id_in_use", "This file is already attached elsewhere.", field="id")
         return stored_attachment, False
 
-    validate_draft_upload(report_id=parent_id, kind=kind)
+    if parent_type == ParentType.QUERY:
+        enforce_upload_limit(user, QUERY_UPLOADS_PER_HOUR)
+        validate_message_upload(user=user, message_id=parent_id, kind=kind)
+    elif user.role == Role.SERVICE_ENGINEER:
+        enforce_upload_limit(user, REPORT_UPLOADS_PER_HOUR)
+        validate_draft_upload(report_id=parent_id, kind=kind)
+    else:
+        raise ForbiddenError
     attachment = create_attachment(
         uploaded_by=user,
         id=id,
@@ -32,3 +47,16 @@ def upload_attachment(
         content=file.read(),
     )
     return attachment, True
+
+
+def enforce_upload_limit(user: User, limit: int) -> None:
+    acquire_transaction_lock(f"uploader:{user.id}")
+    # The count includes uploads that the user can no longer read.
+    with assume_system_role():
+        enforce_rate_limit(
+            Attachment.objects.filter(uploaded_by=user),
+            limit=limit,
+            window=timedelta(hours=1),
+            code="too_many_uploads",
+            reason="You've sent too many files.",
+        )

@@ -12,18 +12,18 @@ from plenum.attachment_api.services import upload_attachment
 from plenum.attachments.models import Attachment
 from plenum.attachments.serializers import AttachmentSerializer, AttachmentUploadSerializer
 from plenum.core.errors import NotFoundError
-from plenum.core.roles import SERVICE_ROLES, Role
 from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet, build_file_response
+from plenum.queries.policies import READER_ROLES
 
 
 class AttachmentViewSet(RowSecurityViewSet[Attachment]):
     queryset = Attachment.objects.all()
     parser_classes = [CamelCaseMultiPartParser]
     roles_by_action = {
-        "create": [Role.SERVICE_ENGINEER],
-        "retrieve": SERVICE_ROLES,
-        "get_thumbnail": SERVICE_ROLES,
+        "create": READER_ROLES,
+        "retrieve": READER_ROLES,
+        "get_thumbnail": READER_ROLES,
     }
 
     @extend_schema(

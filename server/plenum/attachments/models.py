@@ -7,6 +7,7 @@ from plenum.core.models import BaseModel
 
 class ParentType(models.TextChoices):
     REPORT = "report"
+    QUERY = "query"
 
 
 class AttachmentKind(models.TextChoices):
@@ -17,6 +18,7 @@ class AttachmentKind(models.TextChoices):
 
 class Attachment(BaseModel):
     parent_type = models.CharField(max_length=10, choices=ParentType)
+    # For a query, the id of one of its messages. The opening message has the query's id.
     parent_id = models.UUIDField(db_index=True)
     kind = models.CharField(max_length=10, choices=AttachmentKind)
     file_key = models.CharField(max_length=100)
@@ -25,8 +27,9 @@ class Attachment(BaseModel):
     mime = models.CharField(max_length=40)
     size_bytes = models.PositiveIntegerField()
     caption = models.CharField(max_length=200, blank=True)
-    uploaded_by = models.ForeignKey(User, models.PROTECT, related_name="+")
+    uploaded_by = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
 
     class Meta:
         ordering = ["created_at"]
+        indexes = [models.Index(fields=["uploaded_by", "created_at"])]
         constraints = policies.ATTACHMENT_POLICIES

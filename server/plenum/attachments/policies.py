@@ -11,8 +11,28 @@ HAS_OWN_DRAFT = (
     "parent_type = 'report' AND EXISTS (SELECT FROM reports_servicereport report"
     " WHERE report.id = parent_id AND report.status = 'draft')"
 )
+HAS_VISIBLE_MESSAGE = (
+    "parent_type = 'query' AND EXISTS (SELECT FROM queries_querymessage message"
+    " WHERE message.id = parent_id)"
+)
+HAS_OWN_MESSAGE = (
+    "parent_type = 'query' AND EXISTS (SELECT FROM queries_querymessage message"
+    " WHERE message.id = parent_id AND message.author_id = uploaded_by_id)"
+)
 
 ATTACHMENT_POLICIES = (
+    RowSecurityPolicy(
+        name="attachment_select_query",
+        roles=[Role.VISITOR, *SERVICE_ROLES],
+        command="SELECT",
+        using=HAS_VISIBLE_MESSAGE,
+    ),
+    RowSecurityPolicy(
+        name="attachment_insert_query",
+        roles=[Role.VISITOR, Role.CUSTOMER, Role.COORDINATOR],
+        command="INSERT",
+        check=f"uploaded_by_id = {CURRENT_USER_ID} AND kind = 'photo' AND {HAS_OWN_MESSAGE}",
+    ),
     RowSecurityPolicy(
         name="attachment_select_report",
         roles=SERVICE_ROLES,

@@ -37,6 +37,11 @@ class ChecklistTemplateSerializer(serializers.ModelSerializer[ChecklistTemplate]
         fields = ["id", "items"]
 
 
+class ProductCategorySerializer(serializers.Serializer):
+    category = serializers.CharField()
+    count = serializers.IntegerField()
+
+
 class ProductSummarySerializer(serializers.ModelSerializer[Product]):
     photo_url = serializers.SerializerMethodField()
 

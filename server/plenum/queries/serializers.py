@@ -1,0 +1,63 @@
+from rest_framework import serializers
+
+from plenum.equipment.serializers import EquipmentSummarySerializer
+from plenum.products.serializers import ProductSummarySerializer
+from plenum.queries.models import Query, QueryStatus
+
+
+class MessagePreviewSerializer(serializers.Serializer):
+    author_id = serializers.UUIDField()
+    author_name = serializers.CharField()
+    body = serializers.CharField()
+
+
+class QueryMessageSerializer(MessagePreviewSerializer):
+    id = serializers.UUIDField()
+    photo_ids = serializers.ListField(child=serializers.UUIDField())
+    created_at = serializers.DateTimeField()
+
+
+class QuerySummarySerializer(serializers.ModelSerializer[Query]):
+    customer_id = serializers.UUIDField(allow_null=True)
+    product_id = serializers.UUIDField(allow_null=True)
+    product = ProductSummarySerializer(allow_null=True)
+    equipment_id = serializers.UUIDField(allow_null=True)
+    equipment = EquipmentSummarySerializer(allow_null=True)
+    last_message = MessagePreviewSerializer()
+
+    class Meta:
+        model = Query
+        fields = [
+            "id",
+            "subject",
+            "status",
+            "is_urgent",
+            "author_id",
+            "author_name",
+            "company_name",
+            "customer_id",
+            "product_id",
+            "product",
+            "equipment_id",
+            "equipment",
+            "last_message",
+            "last_message_at",
+            "created_at",
+        ]
+        read_only_fields = fields
+
+
+class QuerySerializer(QuerySummarySerializer):
+    author_mobile = serializers.CharField(
+        allow_null=True, help_text="Null unless the caller is the author or a coordinator."
+    )
+    messages = QueryMessageSerializer(many=True)
+
+    class Meta(QuerySummarySerializer.Meta):
+        fields = [*QuerySummarySerializer.Meta.fields, "author_mobile", "messages"]
+        read_only_fields = fields
+
+
+class QueryStatusCountSerializer(serializers.Serializer):
+    status = serializers.ChoiceField(QueryStatus.choices)
+    count = serializers.IntegerField()
