@@ -1600,6 +1600,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /products/categories:
+    get:
+      operationId: products_categories_list
+      tags:
+      - products
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ProductCategory'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /profile:
     put:
       operationId: profile_update
@@ -1619,6 +1641,240 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /queries:
+    get:
+      operationId: queries_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: equipmentId
+        schema:
+          type: string
+          format: uuid
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - answered
+          - closed
+          - open
+      tags:
+      - queries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedQuerySummaryList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: queries_create
+      tags:
+      - queries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QueryCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Query'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Query'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /queries/{id}:
+    get:
+      operationId: queries_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - queries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Query'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: queries_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - queries
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /queries/{id}/close:
+    post:
+      operationId: queries_close_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - queries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Query'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /queries/{id}/messages:
+    post:
+      operationId: queries_messages_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - queries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QueryReplyRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Query'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Query'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /queries/status-counts:
+    get:
+      operationId: queries_status_counts_list
+      parameters:
+      - in: query
+        name: equipmentId
+        schema:
+          type: string
+          format: uuid
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - answered
+          - closed
+          - open
+      tags:
+      - queries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/QueryStatusCount'
           description: ''
         default:
           description: The request was refused or failed.
@@ -1997,8 +2253,13 @@ components:
           allOf:
           - $ref: '#/components/schemas/PreviousReport'
           nullable: true
+        complaint:
+          allOf:
+          - $ref: '#/components/schemas/Complaint'
+          nullable: true
       required:
       - checklistTemplate
+      - complaint
       - contacts
       - description
       - equipment
@@ -2048,6 +2309,7 @@ components:
     AttachmentParentType:
       enum:
       - report
+      - query
       type: string
     AttachmentUploadRequest:
       type: object
@@ -2138,6 +2400,26 @@ components:
       required:
       - id
       - items
+    Complaint:
+      type: object
+      description: The query that a job was created from.
+      properties:
+        id:
+          type: string
+          format: uuid
+        subject:
+          type: string
+        isUrgent:
+          type: boolean
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueryMessage'
+      required:
+      - id
+      - isUrgent
+      - messages
+      - subject
     Contact:
       type: object
       properties:
@@ -3059,6 +3341,20 @@ components:
       - isLinkConfirmed
       - mobile
       - name
+    MessagePreview:
+      type: object
+      properties:
+        authorId:
+          type: string
+          format: uuid
+        authorName:
+          type: string
+        body:
+          type: string
+      required:
+      - authorId
+      - authorName
+      - body
     OnboardingStatus:
       enum:
       - pending
@@ -3179,6 +3475,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Product'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedQuerySummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuerySummary'
         next:
           type: string
           format: uri
@@ -3398,6 +3708,16 @@ components:
       - photoUrl
       - specLine
       - specs
+    ProductCategory:
+      type: object
+      properties:
+        category:
+          type: string
+        count:
+          type: integer
+      required:
+      - category
+      - count
     ProductSummary:
       type: object
       properties:
@@ -3449,6 +3769,247 @@ components:
       - companyName
       - mobile
       - name
+    Query:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        subject:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/QueryStatus'
+          readOnly: true
+        isUrgent:
+          type: boolean
+          readOnly: true
+        authorId:
+          type: string
+          format: uuid
+          readOnly: true
+        authorName:
+          type: string
+          readOnly: true
+        companyName:
+          type: string
+          readOnly: true
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        productId:
+          type: string
+          format: uuid
+          nullable: true
+        product:
+          allOf:
+          - $ref: '#/components/schemas/ProductSummary'
+          nullable: true
+        equipmentId:
+          type: string
+          format: uuid
+          nullable: true
+        equipment:
+          allOf:
+          - $ref: '#/components/schemas/EquipmentSummary'
+          nullable: true
+        lastMessage:
+          $ref: '#/components/schemas/MessagePreview'
+        lastMessageAt:
+          type: string
+          format: date-time
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        authorMobile:
+          type: string
+          nullable: true
+          description: Null unless the caller is the author or a coordinator.
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueryMessage'
+      required:
+      - authorId
+      - authorMobile
+      - authorName
+      - companyName
+      - createdAt
+      - customerId
+      - equipment
+      - equipmentId
+      - id
+      - isUrgent
+      - lastMessage
+      - lastMessageAt
+      - messages
+      - product
+      - productId
+      - status
+      - subject
+    QueryCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subject:
+          type: string
+          minLength: 1
+          maxLength: 120
+        message:
+          type: string
+          minLength: 10
+          maxLength: 2000
+        productId:
+          type: string
+          format: uuid
+          nullable: true
+        equipmentId:
+          type: string
+          format: uuid
+          nullable: true
+        isEquipmentDown:
+          type: boolean
+      required:
+      - id
+      - message
+      - subject
+    QueryMessage:
+      type: object
+      properties:
+        authorId:
+          type: string
+          format: uuid
+        authorName:
+          type: string
+        body:
+          type: string
+        id:
+          type: string
+          format: uuid
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - authorId
+      - authorName
+      - body
+      - createdAt
+      - id
+      - photoIds
+    QueryReplyRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        body:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - body
+      - id
+    QueryStatus:
+      enum:
+      - open
+      - answered
+      - closed
+      type: string
+    QueryStatusCount:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/QueryStatus'
+        count:
+          type: integer
+      required:
+      - count
+      - status
+    QuerySummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        subject:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/QueryStatus'
+          readOnly: true
+        isUrgent:
+          type: boolean
+          readOnly: true
+        authorId:
+          type: string
+          format: uuid
+          readOnly: true
+        authorName:
+          type: string
+          readOnly: true
+        companyName:
+          type: string
+          readOnly: true
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        productId:
+          type: string
+          format: uuid
+          nullable: true
+        product:
+          allOf:
+          - $ref: '#/components/schemas/ProductSummary'
+          nullable: true
+        equipmentId:
+          type: string
+          format: uuid
+          nullable: true
+        equipment:
+          allOf:
+          - $ref: '#/components/schemas/EquipmentSummary'
+          nullable: true
+        lastMessage:
+          $ref: '#/components/schemas/MessagePreview'
+        lastMessageAt:
+          type: string
+          format: date-time
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - authorId
+      - authorName
+      - companyName
+      - createdAt
+      - customerId
+      - equipment
+      - equipmentId
+      - id
+      - isUrgent
+      - lastMessage
+      - lastMessageAt
+      - product
+      - productId
+      - status
+      - subject
     RejectionRequest:
       type: object
       properties:
