@@ -1,0 +1,186 @@
+"""Every write locks its meeting first, so concurrent requests on one meeting run in turn."""
+
+from datetime import date, datetime
+from decimal import Decimal
+from typing import Any, TypedDict
+from uuid import UUID
+
+from django.db.models import Count, QuerySet, Sum
+from django.utils import timezone
+
+from plenum.accounts.models import User
+from plenum.core.errors import ConflictError, InvalidInputError
+from plenum.core.lookup import find_visible_object, get_visible_object
+from plenum.core.rate_limit import acquire_transaction_lock
+from plenum.customers.models import Customer
+from plenum.products.models import Product
+from plenum.sales.models import FINAL_ENQUIRY_STATUSES, Enquiry, Meeting
+from plenum.sales.policies import MEETING_DELETION_DAYS
+
+
+class EnquiryInput(TypedDict):
+    id: UUID
+    product_id: UUID | None
+    quantity: int
+    budget: Decimal | None
+    expected_close: date | None
+    status: str
+
+
+def create_meeting(
+    *,
+    sales_engineer: User,
+    id: UUID,
+    company_name: str,
+    customer_id: UUID | None,
+    contact_name: str,
+    contact_mobile: str,
+    at: datetime,
+    lat: float | None,
+    lng: float | None,
+    notes: str,
+    enquiry: EnquiryInput | None,
+) -> bool:
+    """Return whether this call created the meeting. A replay changes nothing."""
+    lock_meeting(id)
+    if find_visible_object(Meeting.objects.all(), id) is not None:
+        return False
+    if customer_id and not Customer.objects.filter(id=customer_id).exists():
+        raise InvalidInputError(
+            "unknown_customer",
+            "This customer no longer exists. Enter the company again.",
+            field="customerId",
+        )
+    if (lat is None) != (lng is None):
+        raise InvalidInputError(
+            "incomplete_location", "A location needs a latitude and a longitude.", field="lat"
+        )
+    Meeting.objects.create(
+        id=id,
+        sales_engineer=sales_engineer,
+        sales_engineer_name=sales_engineer.name,
+        company_name=company_name,
+        customer_id=customer_id,
+        contact_name=contact_name,
+        contact_mobile=contact_mobile,
+        at=at,
+        lat=lat,
+        lng=lng,
+        notes=notes,
+    )
+    if enquiry is not None:
+        create_enquiry(meeting_id=id, **enquiry)
+    return True
+
+
+def delete_meeting(*, meeting_id: UUID) -> None:
+    """Delete the meeting with its enquiries. A missing meeting is a replay and succeeds."""
+    lock_meeting(meeting_id)
+    meeting = find_visible_object(Meeting.objects.all(), meeting_id)
+    if meeting is None:
+        return
+    if timezone.now() >= meeting.deletable_until:
+        raise ConflictError(
+            "deletion_period_over",
+            f"A meeting can be deleted only within {MEETING_DELETION_DAYS} days of saving it.",
+        )
+    meeting.delete()
+
+
+def create_enquiry(
+    *,
+    meeting_id: UUID,
+    id: UUID,
+    product_id: UUID | None,
+    quantity: int,
+    budget: Decimal | None,
+    expected_close: date | None,
+    status: str,
+) -> bool:
+    """Return whether this call created the enquiry. A replay changes nothing."""
+    lock_meeting(meeting_id)
+    acquire_transaction_lock(f"enquiry:{id}")
+    meeting = get_visible_object(Meeting.objects.all(), meeting_id)
+    stored_enquiry = find_visible_object(Enquiry.objects.all(), id)
+    if stored_enquiry is not None:
+        if stored_enquiry.meeting_id != meeting_id:
+            raise ConflictError("id_in_use", "This enquiry belongs to another meeting.", field="id")
+        return False
+    # An inactive product is accepted: it may have been withdrawn while the phone was offline.
+    if product_id and not Product.objects.filter(id=product_id).exists():
+        raise InvalidInputError(
+            "unknown_product",
+            "This model is no longer in the catalogue. Choose another.",
+            field="productId",
+        )
+    meeting.enquiries.create(
+        id=id,
+        sales_engineer_id=meeting.sales_engineer_id,
+        product_id=product_id,
+        quantity=quantity,
+        budget=budget,
+        expected_close=expected_close,
+        status=status,
+        closed_at=timezone.now() if status in FINAL_ENQUIRY_STATUSES else None,
+    )
+    return True
+
+
+def change_enquiry_status(*, user: User, enquiry_id: UUID, status: str, note: str) -> None:
+    """Set the status and record the change. Repeating the latest change changes nothing."""
+    enquiry = lock_enquiry(enquiry_id)
+    latest_change = enquiry.status_changes.last()
+    if latest_change and (latest_change.to_status, latest_change.note) == (status, note):
+        return
+    if enquiry.status in FINAL_ENQUIRY_STATUSES:
+        raise ConflictError(
+            "enquiry_closed",
+            f"This enquiry is {enquiry.status}, which is final. Reopen it to start a new one.",
+        )
+    if enquiry.status == status:
+        raise InvalidInputError(
+            "status_unchanged", f"This enquiry is already {status}.", field="status"
+        )
+    change = enquiry.status_changes.create(
+        from_status=enquiry.status, to_status=status, note=note, by=user, by_name=user.name
+    )
+    enquiry.status = status
+    enquiry.closed_at = change.at if status in FINAL_ENQUIRY_STATUSES else None
+    enquiry.save(update_fields=["status", "closed_at"])
+
+
+def reopen_enquiry(*, enquiry_id: UUID) -> tuple[Enquiry, bool]:
+    """Return the one new enquiry that continues a closed one, and whether this call created it."""
+    enquiry = lock_enquiry(enquiry_id)
+    if enquiry.status not in FINAL_ENQUIRY_STATUSES:
+        raise ConflictError("enquiry_open", "This enquiry is still open.")
+    return Enquiry.objects.get_or_create(
+        reopened_from=enquiry,
+        defaults={
+            "meeting_id": enquiry.meeting_id,
+            "sales_engineer_id": enquiry.sales_engineer_id,
+            "product_id": enquiry.product_id,
+            "quantity": enquiry.quantity,
+            "budget": enquiry.budget,
+        },
+    )
+
+
+def count_enquiries_by_status(enquiries: QuerySet[Enquiry]) -> list[Any]:
+    """Return `{status, count, value}` for each status that occurs in enquiries."""
+    return list(
+        enquiries.values("status")
+        .annotate(count=Count("*"), value=Sum("budget", default=0))
+        .order_by("status")
+    )
+
+
+def lock_meeting(meeting_id: UUID) -> None:
+    # An advisory lock also covers a meeting that is not stored yet.
+    acquire_transaction_lock(f"meeting:{meeting_id}")
+
+
+def lock_enquiry(enquiry_id: UUID) -> Enquiry:
+    lock_meeting(get_visible_object(Enquiry.objects.all(), enquiry_id).meeting_id)
+    # Read again: a concurrent request may have changed or deleted the row while this one waited.
+    return get_visible_object(Enquiry.objects.all(), enquiry_id)
