@@ -575,6 +575,189 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /enquiries:
+    get:
+      operationId: enquiries_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: isRecentlyClosed
+        schema:
+          type: boolean
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - lost
+          - negotiating
+          - new
+          - quoted
+          - won
+      tags:
+      - enquiries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEnquiryListItemList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /enquiries/{id}:
+    get:
+      operationId: enquiries_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - enquiries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Enquiry'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /enquiries/{id}/reopen:
+    post:
+      operationId: enquiries_reopen_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - enquiries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Enquiry'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Enquiry'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /enquiries/{id}/status:
+    post:
+      operationId: enquiries_status_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - enquiries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EnquiryStatusInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Enquiry'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /enquiries/status-counts:
+    get:
+      operationId: enquiries_status_counts_list
+      parameters:
+      - in: query
+        name: isRecentlyClosed
+        schema:
+          type: boolean
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - lost
+          - negotiating
+          - new
+          - quoted
+          - won
+      tags:
+      - enquiries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/EnquiryStatusCount'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /equipment:
     get:
       operationId: equipment_list
@@ -1226,6 +1409,158 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /meetings:
+    get:
+      operationId: meetings_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - meetings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMeetingList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: meetings_create
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MeetingCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meeting'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meeting'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /meetings/{id}:
+    get:
+      operationId: meetings_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meeting'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: meetings_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /meetings/{id}/enquiries:
+    post:
+      operationId: meetings_enquiries_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EnquiryInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Enquiry'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Enquiry'
           description: ''
         default:
           description: The request was refused or failed.
@@ -2697,6 +3032,315 @@ components:
       - id
       - jobCount
       - name
+    Enquiry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        meetingId:
+          type: string
+          format: uuid
+          readOnly: true
+        productId:
+          type: string
+          format: uuid
+          nullable: true
+        product:
+          allOf:
+          - $ref: '#/components/schemas/ProductSummary'
+          nullable: true
+        quantity:
+          type: integer
+          readOnly: true
+        budget:
+          type: number
+          format: double
+          maximum: 10000000000
+          minimum: -10000000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+          nullable: true
+        expectedClose:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/EnquiryStatus'
+          readOnly: true
+        closedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        meeting:
+          $ref: '#/components/schemas/MeetingSummary'
+        statusChanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/EnquiryStatusChange'
+          description: Oldest first.
+        reopenedFromId:
+          type: string
+          format: uuid
+          nullable: true
+        reopenedAsId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - budget
+      - closedAt
+      - createdAt
+      - expectedClose
+      - id
+      - meeting
+      - meetingId
+      - product
+      - productId
+      - quantity
+      - reopenedAsId
+      - reopenedFromId
+      - status
+      - statusChanges
+    EnquiryInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        productId:
+          type: string
+          format: uuid
+          nullable: true
+        quantity:
+          type: integer
+          maximum: 999
+          minimum: 1
+        budget:
+          type: number
+          format: double
+          maximum: 10000000000
+          minimum: 0
+          exclusiveMaximum: true
+          nullable: true
+        expectedClose:
+          type: string
+          format: date
+          nullable: true
+        status:
+          $ref: '#/components/schemas/EnquiryStatus'
+      required:
+      - id
+      - quantity
+      - status
+    EnquiryListItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        meetingId:
+          type: string
+          format: uuid
+          readOnly: true
+        productId:
+          type: string
+          format: uuid
+          nullable: true
+        product:
+          allOf:
+          - $ref: '#/components/schemas/ProductSummary'
+          nullable: true
+        quantity:
+          type: integer
+          readOnly: true
+        budget:
+          type: number
+          format: double
+          maximum: 10000000000
+          minimum: -10000000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+          nullable: true
+        expectedClose:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/EnquiryStatus'
+          readOnly: true
+        closedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        meeting:
+          $ref: '#/components/schemas/MeetingSummary'
+      required:
+      - budget
+      - closedAt
+      - createdAt
+      - expectedClose
+      - id
+      - meeting
+      - meetingId
+      - product
+      - productId
+      - quantity
+      - status
+    EnquiryStatus:
+      enum:
+      - new
+      - quoted
+      - negotiating
+      - won
+      - lost
+      type: string
+    EnquiryStatusChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        enquiryId:
+          type: string
+          format: uuid
+          readOnly: true
+        fromStatus:
+          allOf:
+          - $ref: '#/components/schemas/EnquiryStatus'
+          readOnly: true
+        toStatus:
+          allOf:
+          - $ref: '#/components/schemas/EnquiryStatus'
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+        by:
+          type: string
+          format: uuid
+          readOnly: true
+        byName:
+          type: string
+          readOnly: true
+        at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - at
+      - by
+      - byName
+      - enquiryId
+      - fromStatus
+      - id
+      - note
+      - toStatus
+    EnquiryStatusCount:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/EnquiryStatus'
+        count:
+          type: integer
+        value:
+          type: number
+          format: double
+          description: The sum of the budgets, in rupees.
+      required:
+      - count
+      - status
+      - value
+    EnquiryStatusInputRequest:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/EnquiryStatus'
+        note:
+          type: string
+          default: ''
+          maxLength: 1000
+      required:
+      - status
+    EnquirySummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        meetingId:
+          type: string
+          format: uuid
+          readOnly: true
+        productId:
+          type: string
+          format: uuid
+          nullable: true
+        product:
+          allOf:
+          - $ref: '#/components/schemas/ProductSummary'
+          nullable: true
+        quantity:
+          type: integer
+          readOnly: true
+        budget:
+          type: number
+          format: double
+          maximum: 10000000000
+          minimum: -10000000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+          nullable: true
+        expectedClose:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/EnquiryStatus'
+          readOnly: true
+        closedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - budget
+      - closedAt
+      - createdAt
+      - expectedClose
+      - id
+      - meetingId
+      - product
+      - productId
+      - quantity
+      - status
     Equipment:
       type: object
       properties:
@@ -3341,6 +3985,188 @@ components:
       - isLinkConfirmed
       - mobile
       - name
+    Meeting:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        salesEngineerId:
+          type: string
+          format: uuid
+          readOnly: true
+        salesEngineerName:
+          type: string
+          readOnly: true
+        companyName:
+          type: string
+          readOnly: true
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        contactName:
+          type: string
+          readOnly: true
+        contactMobile:
+          type: string
+          readOnly: true
+        at:
+          type: string
+          format: date-time
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        notes:
+          type: string
+          readOnly: true
+        outcome:
+          allOf:
+          - $ref: '#/components/schemas/EnquiryStatus'
+          nullable: true
+        enquiries:
+          type: array
+          items:
+            $ref: '#/components/schemas/EnquirySummary'
+        deletableUntil:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - at
+      - companyName
+      - contactMobile
+      - contactName
+      - createdAt
+      - customerId
+      - deletableUntil
+      - enquiries
+      - id
+      - lat
+      - lng
+      - notes
+      - outcome
+      - salesEngineerId
+      - salesEngineerName
+    MeetingCreateRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        companyName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        contactName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        contactMobile:
+          type: string
+          minLength: 1
+          maxLength: 16
+        at:
+          type: string
+          format: date-time
+        notes:
+          type: string
+          default: ''
+          maxLength: 5000
+        enquiry:
+          allOf:
+          - $ref: '#/components/schemas/EnquiryInputRequest'
+          nullable: true
+      required:
+      - at
+      - companyName
+      - contactMobile
+      - contactName
+      - id
+    MeetingSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        salesEngineerId:
+          type: string
+          format: uuid
+          readOnly: true
+        salesEngineerName:
+          type: string
+          readOnly: true
+        companyName:
+          type: string
+          readOnly: true
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        contactName:
+          type: string
+          readOnly: true
+        contactMobile:
+          type: string
+          readOnly: true
+        at:
+          type: string
+          format: date-time
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        notes:
+          type: string
+          readOnly: true
+      required:
+      - at
+      - companyName
+      - contactMobile
+      - contactName
+      - customerId
+      - id
+      - lat
+      - lng
+      - notes
+      - salesEngineerId
+      - salesEngineerName
     MessagePreview:
       type: object
       properties:
@@ -3437,6 +4263,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedEnquiryListItemList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/EnquiryListItem'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedEquipmentListItemList:
       type: object
       required:
@@ -3461,6 +4301,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/JobListItem'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedMeetingList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meeting'
         next:
           type: string
           format: uri
