@@ -42,8 +42,11 @@ class Submission:
     is_corrected_after_signing: bool
 
 
-def submit_report(*, engineer: User, report_id: UUID, submission: Submission) -> None:
-    """Validate and lock the report, then update its equipment and job. A replay changes nothing."""
+def submit_report(*, engineer: User, report_id: UUID, submission: Submission) -> bool:
+    """Validate and lock the report, then update its equipment and job.
+
+    Return False for a replay, which changes nothing.
+    """
     report = get_report(report_id)
     if report.engineer_id != engineer.id:
         raise ForbiddenError
@@ -55,7 +58,7 @@ def submit_report(*, engineer: User, report_id: UUID, submission: Submission) ->
     if equipment is None or job is None or draft is None:
         # Read again: a concurrent request may have submitted the report while this one waited.
         if get_report(report_id).status == ReportStatus.SUBMITTED:
-            return
+            return False
         raise build_closed_job_error(report.job_id)
 
     # The phone's clock is not trusted beyond the period in which the job existed.
@@ -81,6 +84,7 @@ def submit_report(*, engineer: User, report_id: UUID, submission: Submission) ->
     finalize_report(draft, job, submission, submitted_at)
     # Last, because the policies of the writes above require an open job.
     set_job_status(job, JobStatus.SUBMITTED)
+    return True
 
 
 def validate_references(

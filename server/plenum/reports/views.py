@@ -2,7 +2,6 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
-from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -16,13 +15,12 @@ from plenum.equipment.serializers import EQUIPMENT_SUMMARY_RELATIONS
 from plenum.reports.drafts import delete_draft, start_draft
 from plenum.reports.filters import ReportFilter
 from plenum.reports.models import ReportStatus, ServiceReport
-from plenum.reports.request_serializers import ReportStartSerializer, ReportSubmitSerializer
+from plenum.reports.request_serializers import ReportStartSerializer
 from plenum.reports.serializers import (
     ReportStateSerializer,
     ReportSummarySerializer,
     ServiceReportSerializer,
 )
-from plenum.reports.submission import Submission, submit_report
 
 
 class ReportViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[ServiceReport]):
@@ -34,7 +32,6 @@ class ReportViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Servi
         "retrieve": SERVICE_ROLES,
         "create": [Role.SERVICE_ENGINEER],
         "destroy": [Role.SERVICE_ENGINEER],
-        "submit_draft": [Role.SERVICE_ENGINEER],
     }
 
     def get_queryset(self) -> QuerySet[ServiceReport]:
@@ -58,10 +55,3 @@ class ReportViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Servi
     def destroy(self, request: Request, pk: UUID) -> Response:
         delete_draft(report_id=pk)
         return Response(status=204)
-
-    @extend_schema(request=ReportSubmitSerializer)
-    @action(detail=True, methods=["post"], url_path="submit")
-    def submit_draft(self, request: Request, pk: UUID) -> Response:
-        submission = Submission(**parse_body(ReportSubmitSerializer, request))
-        submit_report(engineer=get_request_user(request), report_id=pk, submission=submission)
-        return Response(ServiceReportSerializer(self.get_object()).data)
