@@ -15,6 +15,7 @@ import { Section } from '../../components/layout/Section';
 import { ReportAttachments } from '../../components/report/ReportAttachments';
 import { ReportChecklist, ReportReadings } from '../../components/report/ReportResults';
 import { ReportSignOff } from '../../components/report/ReportSignOff';
+import { SharePdfButton } from '../../components/report/SharePdfButton';
 import { useReport } from '../../hooks/report/useReports';
 import { jobTypes } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
@@ -29,6 +30,7 @@ export function ReportDetailScreen({ route }: ScreenProps<'ReportDetail'>): Reac
 
   return (
     <Screen
+      footer={report.status === 'submitted' && <SharePdfButton report={report} />}
       header={
         <DetailHeader
           title={jobTypes[report.jobType].title}

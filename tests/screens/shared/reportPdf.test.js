@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCustomerUser, buildEquipment, buildReport } from '../../support/builders';
+import { buildPage } from '../../support/fakeNetwork';
+import { pressButton, renderApp } from '../../support/renderApp';
+
+async function openReport() {
+  const report = buildReport({ number: 1042 });
+  const app = await renderApp({
+    user: buildCustomerUser(),
+    routes: {
+      'GET /equipment': buildPage([buildEquipment()]),
+      'GET /equipment/status-counts': [],
+      'GET /equipment/equipment-1': buildEquipment(),
+      'GET /sites': buildPage([]),
+      'GET /reports': buildPage([report]),
+      'GET /reports/report-1': report,
+    },
+  });
+  await pressButton(/VS22-10482/);
+  await pressButton(/Oil changed/);
+  return app;
+}
+
+test('Share PDF downloads the file with the token and opens the share sheet', async () => {
+  const { device } = await openReport();
+
+  await pressButton('Share PDF');
+
+  expect(device.files.downloadFile.mock.calls[0][0]).toEqual({
+    uri: 'https://api.plenum.test/reports/report-1/pdf',
+    headers: { Authorization: 'Token token-user-2' },
+  });
+  expect(device.externalApps.shareFile).toHaveBeenCalledWith(
+    'file:///downloads/report-1/Service-report-1042.pdf',
+    'application/pdf',
+  );
+});
+
+test('a second tap during the download is ignored', async () => {
+  const { device } = await openReport();
+  device.files.downloadFile.mockReturnValue(new Promise(() => undefined));
+
+  await pressButton('Share PDF');
+  await pressButton('Share PDF');
+
+  expect(device.files.downloadFile).toHaveBeenCalledTimes(1);
+});
+
+test('a failed download shows a message', async () => {
+  const { device } = await openReport();
+  device.files.downloadFile.mockRejectedValue(new Error('Network request failed'));
+
+  await pressButton('Share PDF');
+
+  expect(
+    screen.getByText("Couldn't share the PDF. Check your connection and try again."),
+  ).toBeOnTheScreen();
+});
