@@ -1,0 +1,6 @@
+from django.apps import AppConfig
+
+
+class DataImportConfig(AppConfig):
+    name = "plenum.data_import"
+    verbose_name = "Spreadsheets"

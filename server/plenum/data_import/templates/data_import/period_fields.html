@@ -1,0 +1,4 @@
+{% for field in form %}
+  <label class="date-field">{{ field.label }} {{ field }}</label>
+  {{ field.errors }}
+{% endfor %}
