@@ -16,7 +16,7 @@ import { SplitRow } from '../layout/Stack';
 
 export function AssignmentCard({ item }: { item: AgendaItem }): ReactNode {
   const navigation = useNavigation();
-  const { id, type, scheduledAt, equipment } = item.assignment;
+  const { id, type, scheduledAt, equipment, complaint } = item.assignment;
   const isDayInHeading = !item.isWithdrawn && getDaysFromToday(scheduledAt) >= 0;
   const openJob = (): void =>
     item.upload
@@ -34,6 +34,7 @@ export function AssignmentCard({ item }: { item: AgendaItem }): ReactNode {
         <AppText variant="heading">{equipment.customerName}</AppText>
         <IconText icon="cube-outline">{formatEquipmentName(equipment)}</IconText>
         <IconText icon="location-outline">{equipment.site.label}</IconText>
+        {complaint && <IconText icon="chatbubble-ellipses-outline">{complaint.subject}</IconText>}
       </Touchable>
       <AssignmentActions item={item} onOpen={openJob} />
     </Card>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
+import { ComplaintSection } from './ComplaintSection';
 import { useExternalLinks } from '../../hooks/device/useExternalLinks';
 import type { Assignment } from '../../types/api';
 import { formatDateTime } from '../../utils/dates';
@@ -31,7 +32,9 @@ export function JobDetailsSheet({
 }: Props): ReactNode {
   const navigation = useNavigation();
   const { callNumber, openDirections } = useExternalLinks();
-  const { equipment, contacts, description } = assignment;
+  const { equipment, contacts, description, complaint } = assignment;
+  // A job created from a query starts with the opening message as its description.
+  const isDescriptionRepeated = description === complaint?.messages[0]?.body;
   const deferredActionRef = useRef<(() => void) | null>(null);
 
   const closeAndRun = (action: () => void): void => {
@@ -61,7 +64,8 @@ export function JobDetailsSheet({
       }
     >
       <IconText icon="calendar-outline">{formatDateTime(assignment.scheduledAt)}</IconText>
-      {!!description && <AppText>{description}</AppText>}
+      {!!description && !isDescriptionRepeated && <AppText>{description}</AppText>}
+      {complaint && <ComplaintSection complaint={complaint} />}
       <View>
         <Divider />
         <ListRow

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useAssignments } from './useAssignments';
+import { useComplaintPhotoPrefetch } from './useComplaintPhotos';
 import { useIsOnline } from '../../context/connectivityStore';
 import { selectDrafts } from '../../storage/drafts';
 import { selectReportUploads } from '../../sync/reportQueue';
@@ -14,10 +15,11 @@ import { prefetchEquipment } from '../equipment/useEquipment';
 import { prefetchReports } from '../report/useReports';
 
 export function useAgenda(): { query: ListQuery<AgendaItem>; uploads: ReportUpload[] } {
-  const { data, error, refetch } = useAssignments();
+  const { data, dataUpdatedAt, error, refetch } = useAssignments();
   const drafts = useLocalQuery(selectDrafts);
   const uploads = useLocalQuery(selectReportUploads);
   useHistoryPrefetch(data);
+  useComplaintPhotoPrefetch(data, dataUpdatedAt);
 
   // Without a cache, such as offline after an app update, drafts supply their own jobs.
   const assignments =

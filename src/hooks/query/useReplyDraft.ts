@@ -1,0 +1,65 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+
+import type { MessagePhotos } from './useMessagePhotos';
+import { useMessageSender } from './useMessageSender';
+import { confirmAction } from '../../context/dialogStore';
+import { replyToQuery } from '../../services/queries';
+import { ApiError, getErrorMessage } from '../../utils/apiError';
+import { countCharacters, MAX_MESSAGE_LENGTH, MESSAGE_TOO_LONG_ERROR } from '../../utils/queries';
+import { useAction } from '../data/useAction';
+
+type ReplyDraft = {
+  text: string;
+  photos: MessagePhotos;
+  isEmpty: boolean;
+  isSending: boolean;
+  errorMessage: string | undefined;
+  changeText(text: string): void;
+  sendReply(): Promise<void>;
+};
+
+export function useReplyDraft(queryId: string, onSent: () => void): ReplyDraft {
+  const navigation = useNavigation();
+  const { photos, isTextSent, sendMessage } = useMessageSender();
+  const [text, setText] = useState('');
+  const [failureReason, setFailureReason] = useState<string>();
+  const body = text.trim();
+  const isEmpty = body === '' && photos.items.length === 0;
+
+  usePreventRemove(!isEmpty, async ({ data }) => {
+    const isConfirmed = await confirmAction({
+      title: isTextSent ? 'Discard the unsent photos?' : 'Discard your reply?',
+      message: isTextSent ? 'Your text was sent without them.' : "It hasn't been sent.",
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep writing',
+      isDestructive: true,
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+
+  const [sendReply, isSending] = useAction(async () => {
+    if (body === '') return setFailureReason('Add a few words to go with your photos.');
+    if (countCharacters(body) > MAX_MESSAGE_LENGTH) return setFailureReason(MESSAGE_TOO_LONG_ERROR);
+    setFailureReason(undefined);
+    try {
+      await sendMessage(body, (id) => replyToQuery(queryId, { id, body }));
+      setText('');
+      onSent();
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      setFailureReason(getErrorMessage(error));
+    }
+  });
+
+  const changeText = (nextText: string): void => {
+    setText(nextText);
+    setFailureReason(undefined);
+  };
+
+  const errorMessage =
+    failureReason && isTextSent
+      ? `Your text was sent, but a photo wasn't. ${failureReason}`
+      : failureReason;
+  return { text, photos, isEmpty, isSending, errorMessage, changeText, sendReply };
+}

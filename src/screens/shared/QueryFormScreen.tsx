@@ -1,0 +1,131 @@
+import type { ReactNode } from 'react';
+import { object, string } from 'yup';
+
+import { Card } from '../../components/display/Card';
+import { Banner } from '../../components/feedback/Banner';
+import { Field } from '../../components/fields/Field';
+import { FormSelectField, FormTextField } from '../../components/form/FormFields';
+import { FormScreen } from '../../components/form/FormScreen';
+import { MessageField } from '../../components/query/MessageField';
+import { PhotoPicker } from '../../components/query/PhotoPicker';
+import { useCurrentUser } from '../../context/UserContext';
+import { showToast } from '../../context/toastStore';
+import { getEquipmentOptions, productOptions } from '../../hooks/data/optionSources';
+import { useMessageSender } from '../../hooks/query/useMessageSender';
+import { raiseQuery } from '../../services/queries';
+import type { SelectOption } from '../../types/list';
+import type { ScreenProps } from '../../types/navigation';
+import {
+  countCharacters,
+  MAX_MESSAGE_LENGTH,
+  MAX_PHOTOS_PER_MESSAGE,
+  MAX_SUBJECT_LENGTH,
+  MESSAGE_TOO_LONG_ERROR,
+  MIN_OPENING_MESSAGE_LENGTH,
+} from '../../utils/queries';
+
+type Values = {
+  subject: string;
+  message: string;
+  productId: SelectOption | null;
+  equipmentId: SelectOption | null;
+};
+
+const validationSchema = object({
+  subject: string().trim().required('Enter a subject.'),
+  message: string()
+    .test(
+      'min',
+      `Write at least ${MIN_OPENING_MESSAGE_LENGTH} characters.`,
+      (text = '') => countCharacters(text) >= MIN_OPENING_MESSAGE_LENGTH,
+    )
+    .test(
+      'max',
+      MESSAGE_TOO_LONG_ERROR,
+      (text = '') => countCharacters(text) <= MAX_MESSAGE_LENGTH,
+    ),
+});
+
+export function QueryFormScreen({ navigation, route }: ScreenProps<'QueryForm'>): ReactNode {
+  const { product = null, equipment = null } = route.params;
+  const { role } = useCurrentUser();
+  const { photos, isTextSent, sendMessage } = useMessageSender();
+
+  const handleSubmit = async (values: Values): Promise<void> => {
+    if (photos.isAdding)
+      return showToast('Your photos are still being added. Try again in a moment.', 'error');
+    const message = values.message.trim();
+    const query = await sendMessage(message, (id) =>
+      raiseQuery({
+        id,
+        subject: values.subject.trim(),
+        message,
+        productId: values.productId?.id,
+        equipmentId: values.equipmentId?.id,
+      }),
+    );
+    showToast('Query sent');
+    // The user can leave the form while its photos upload.
+    if (navigation.isFocused()) navigation.replace('QueryThread', { queryId: query.id });
+  };
+
+  return (
+    <FormScreen<Values>
+      title="Raise query"
+      subtitle="We'll reply in the Queries tab"
+      submitLabel="Send query"
+      initialValues={{ subject: '', message: '', productId: product, equipmentId: equipment }}
+      validationSchema={validationSchema}
+      onSubmit={handleSubmit}
+    >
+      {({ values, isSubmitting }) => (
+        <>
+          {isTextSent && !isSubmitting && (
+            <Banner
+              tone="warning"
+              icon="images-outline"
+              message={`“${values.subject.trim()}” was sent, but a photo wasn't. Send again, or remove the photo to finish without it.`}
+            />
+          )}
+          <Card>
+            {!isTextSent && role === 'customer' && !values.productId && (
+              <FormSelectField
+                name="equipmentId"
+                label="Equipment"
+                placeholder="Choose a unit"
+                isOptional
+                source={getEquipmentOptions()}
+              />
+            )}
+            {!isTextSent && !values.equipmentId && (
+              <FormSelectField
+                name="productId"
+                label="Product"
+                placeholder="Choose a product"
+                isOptional
+                source={productOptions}
+              />
+            )}
+            <FormTextField
+              name="subject"
+              label="Subject"
+              placeholder="What is it about?"
+              maxLength={MAX_SUBJECT_LENGTH}
+              readOnly={isTextSent}
+            />
+            <MessageField name="message" isReadOnly={isTextSent} />
+          </Card>
+          <Card>
+            <Field
+              label="Photos"
+              isOptional
+              hint={`${photos.items.length} of ${MAX_PHOTOS_PER_MESSAGE} added`}
+            >
+              <PhotoPicker photos={photos} isSending={isSubmitting} />
+            </Field>
+          </Card>
+        </>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,100 @@
+import { buildCustomerUser, buildEquipment, buildProduct, buildUser } from './builders';
+import { buildPage, buildResponse } from './fakeNetwork';
+import { pressButton, pressTab, renderApp } from './renderApp';
+
+export const VISITOR = buildUser({
+  id: 'user-3',
+  name: 'Rohan Shah',
+  role: 'visitor',
+  onboardingStatus: 'pending',
+});
+export const COORDINATOR = buildUser({ id: 'user-4', name: 'Priya Nair', role: 'coordinator' });
+
+export function buildMessage(overrides) {
+  return {
+    id: 'query-1',
+    authorId: 'user-2',
+    authorName: 'Meera Iyer',
+    body: 'It tripped twice.',
+    photoIds: [],
+    createdAt: '2027-01-11T07:48:00+05:30',
+    ...overrides,
+  };
+}
+
+/** Has the fields of both a query and its list summary. */
+export function buildQuery({ messages = [buildMessage()], ...overrides } = {}) {
+  return {
+    id: 'query-1',
+    subject: 'Trips when hot',
+    status: 'open',
+    isUrgent: false,
+    authorId: 'user-2',
+    authorName: 'Meera Iyer',
+    authorMobile: null,
+    companyName: 'Kaveri Textiles',
+    customerId: 'customer-1',
+    product: null,
+    equipment: null,
+    messages,
+    lastMessage: messages.at(-1),
+    lastMessageAt: messages.at(-1).createdAt,
+    createdAt: messages[0].createdAt,
+    ...overrides,
+  };
+}
+
+/** Serves one thread. A repeated message id returns the stored message, as the server does. */
+function buildQueryRoutes(initialQuery) {
+  let query = initialQuery;
+  return {
+    'GET /queries': () => buildPage(query ? [query] : []),
+    'GET /queries/status-counts': [],
+    'GET /queries/*': () => query,
+    'POST /queries': ({ body: { id, subject, message } }) =>
+      (query ??= buildQuery({ id, subject, messages: [buildMessage({ id, body: message })] })),
+    'POST /queries/*/messages': ({ body }) => {
+      if (!query.messages.some(({ id }) => id === body.id))
+        query = { ...query, messages: [...query.messages, buildMessage(body)] };
+      return query;
+    },
+    'POST /queries/*/close': () => (query = { ...query, status: 'closed' }),
+    'DELETE /queries/*': () => {
+      query = undefined;
+      return buildResponse(204, '');
+    },
+  };
+}
+
+export function renderQueryApp({ user = buildCustomerUser(), query, routes } = {}) {
+  return renderApp({
+    user,
+    routes: {
+      ...buildQueryRoutes(query),
+      'POST /attachments': ({ body }) => ({ id: body.id }),
+      'GET /products': buildPage([buildProduct()]),
+      'GET /products/categories': [{ category: 'Piston', count: 1 }],
+      'GET /products/product-1': buildProduct(),
+      'GET /equipment': buildPage([buildEquipment()]),
+      'GET /equipment/equipment-1': buildEquipment(),
+      ...routes,
+    },
+  });
+}
+
+export async function openThread({ query = buildQuery(), ...options } = {}) {
+  const app = await renderQueryApp({ query, ...options });
+  await pressTab('Queries');
+  await pressButton(new RegExp(query.subject));
+  return app;
+}
+
+/** Lets the next request to `route` take effect, but replaces its response with a 504. */
+export function loseNextResponse(network, route) {
+  const handleRequest = network.routes[route];
+  network.routes[route] = (request) => {
+    network.routes[route] = handleRequest;
+    handleRequest(request);
+    return buildResponse(504, '');
+  };
+}
