@@ -14,9 +14,15 @@ type SessionState = {
   /** `unreadable`: the keychain or the database did not open. `expired`: the token was rejected. */
   status: 'restoring' | 'unreadable' | 'signedOut' | 'expired' | 'signedIn';
   session: ActiveSession | null;
+  /** Outlives the navigator, which is remounted when the user is linked. */
+  isLinkNoticeVisible: boolean;
 };
 
-export const useSessionStore = create<SessionState>(() => ({ status: 'restoring', session: null }));
+export const useSessionStore = create<SessionState>(() => ({
+  status: 'restoring',
+  session: null,
+  isLinkNoticeVisible: false,
+}));
 
 /** Resumes the stored session without a network request. */
 export async function restoreSession(device: DeviceAdapters): Promise<void> {
@@ -48,6 +54,12 @@ export async function updateSessionUser(device: DeviceAdapters, user: User): Pro
   setDealerTimeZone(user.timeZone);
   useSessionStore.setState({ session: { ...session, user } });
   await device.tokenStorage.writeSession(JSON.stringify({ token: session.token, user }));
+  const hasLeftCustomer = !!session.user.customerId && session.user.customerId !== user.customerId;
+  if (hasLeftCustomer) await device.files.clearDownloads();
+}
+
+export function setLinkNoticeVisible(isLinkNoticeVisible: boolean): void {
+  useSessionStore.setState({ isLinkNoticeVisible });
 }
 
 /** Deletes the token and cached reads. Drafts and queued work stay for the user's return. */
@@ -69,7 +81,7 @@ export async function endSession(
 export function deactivateSession(status: Exclude<SessionState['status'], 'signedIn'>): void {
   useSessionStore.getState().session?.syncWorker.stop();
   setApiToken(null);
-  useSessionStore.setState({ status, session: null });
+  useSessionStore.setState({ status, session: null, isLinkNoticeVisible: false });
 }
 
 async function activateSession(device: DeviceAdapters, { token, user }: Session): Promise<void> {

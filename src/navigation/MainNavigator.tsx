@@ -10,14 +10,38 @@ import { productRoutes } from './routes/product';
 import { queryRoutes } from './routes/query';
 import { reportRoutes } from './routes/report';
 import { salesRoutes } from './routes/sales';
+import { useCurrentUser } from '../context/UserContext';
+import { useSessionStore } from '../context/sessionStore';
 import { useUserRefresh } from '../hooks/session/useUserRefresh';
 import { useSyncTriggers } from '../hooks/sync/useSyncTriggers';
+import { LinkedScreen } from '../screens/auth/LinkedScreen';
+import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
+import { needsProfileSetup } from '../utils/onboarding';
+
+const SCREEN_OPTIONS = { headerShown: false };
 
 export function MainNavigator(): ReactNode {
   useUserRefresh();
   useSyncTriggers();
+  const user = useCurrentUser();
+  const isLinkNoticeVisible = useSessionStore((state) => state.isLinkNoticeVisible);
+
+  if (needsProfileSetup(user)) {
+    return (
+      <MainStack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <MainStack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      </MainStack.Navigator>
+    );
+  }
+  if (isLinkNoticeVisible && user.customerId) {
+    return (
+      <MainStack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <MainStack.Screen name="Linked" component={LinkedScreen} />
+      </MainStack.Navigator>
+    );
+  }
   return (
-    <MainStack.Navigator screenOptions={{ headerShown: false }}>
+    <MainStack.Navigator screenOptions={SCREEN_OPTIONS}>
       <MainStack.Screen name="Tabs" component={RoleTabs} />
       {accountRoutes}
       {equipmentRoutes}

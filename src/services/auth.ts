@@ -1,5 +1,11 @@
 import { apiClient, getJson, postJson } from './apiClient';
-import type { SignInChallenge, SignInVerifyRequest, Token, User } from '../types/api';
+import type {
+  ProfileRequest,
+  SignInChallenge,
+  SignInVerifyRequest,
+  Token,
+  User,
+} from '../types/api';
 
 export type Session = { token: string; user: User };
 
@@ -21,4 +27,12 @@ export function revokeToken(): Promise<void> {
 
 export function fetchCurrentUser(): Promise<User> {
   return getJson('/me');
+}
+
+export async function updateProfile(body: ProfileRequest): Promise<User> {
+  return (await apiClient.put<User>('/profile', body)).data;
+}
+
+export async function deleteAccount(): Promise<void> {
+  await apiClient.delete('/account');
 }

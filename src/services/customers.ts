@@ -1,10 +1,59 @@
-import { getJson } from './apiClient';
-import type { CustomerName } from '../types/api';
+import { apiClient, getJson, postJson } from './apiClient';
+import type {
+  Contact,
+  ContactWriteRequest,
+  Customer,
+  CustomerCreateRequest,
+  CustomerListItem,
+  CustomerName,
+  CustomerSiteCreateRequest,
+  CustomerSiteUpdateRequest,
+  CustomerUpdateRequest,
+  Site,
+} from '../types/api';
 import type { Page } from '../types/list';
 
-export function fetchCustomerNamePage(filters: {
-  search?: string;
-  cursor?: string;
-}): Promise<Page<CustomerName>> {
+type CustomerFilters = { search?: string; cursor?: string };
+
+export function fetchCustomerNamePage(filters: CustomerFilters): Promise<Page<CustomerName>> {
   return getJson('/customer-names', filters);
+}
+
+export function fetchCustomerPage(filters: CustomerFilters): Promise<Page<CustomerListItem>> {
+  return getJson('/customers', filters);
+}
+
+export function fetchCustomer(customerId: string): Promise<Customer> {
+  return getJson(`/customers/${customerId}`);
+}
+
+export function createCustomer(body: CustomerCreateRequest): Promise<Customer> {
+  return postJson('/customers', body);
+}
+
+export async function updateCustomer(
+  customerId: string,
+  body: CustomerUpdateRequest,
+): Promise<void> {
+  await apiClient.put(`/customers/${customerId}`, body);
+}
+
+export function createSite(customerId: string, body: CustomerSiteCreateRequest): Promise<Site> {
+  return postJson(`/customers/${customerId}/sites`, body);
+}
+
+export async function updateSite(site: Site, body: CustomerSiteUpdateRequest): Promise<void> {
+  await apiClient.put(`/customers/${site.customerId}/sites/${site.id}`, body);
+}
+
+export function createContact(customerId: string, body: ContactWriteRequest): Promise<Contact> {
+  return postJson(`/customers/${customerId}/contacts`, body);
+}
+
+export async function updateContact(contact: Contact, body: ContactWriteRequest): Promise<void> {
+  await apiClient.put(`/customers/${contact.customerId}/contacts/${contact.id}`, body);
+}
+
+export async function deleteContact(contact: Contact): Promise<void> {
+  await apiClient.delete(`/customers/${contact.customerId}/contacts/${contact.id}`);
 }

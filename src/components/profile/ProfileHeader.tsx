@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -5,6 +6,7 @@ import { useIsInsideTabs } from '../../hooks/layout/useBottomInset';
 import { colors, spacing } from '../../theme';
 import type { User } from '../../types/api';
 import { ROLE_LABELS } from '../../utils/roles';
+import { IconButton } from '../controls/IconButton';
 import { AppText } from '../display/AppText';
 import { Avatar } from '../display/Avatar';
 import { BackButton } from '../header/BackButton';
@@ -12,6 +14,7 @@ import { GradientHeader } from '../header/GradientHeader';
 import { Column, Row } from '../layout/Stack';
 
 export function ProfileHeader({ user }: { user: User }): ReactNode {
+  const navigation = useNavigation();
   const isTab = useIsInsideTabs();
   return (
     <GradientHeader>
@@ -26,12 +29,18 @@ export function ProfileHeader({ user }: { user: User }): ReactNode {
             {ROLE_LABELS[user.role]}
           </AppText>
         </Column>
+        <IconButton
+          icon="create-outline"
+          label="Edit profile"
+          color={colors.textInverse}
+          onPress={() => navigation.navigate('ProfileForm')}
+        />
       </Row>
     </GradientHeader>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { marginTop: spacing.lg },
+  row: { marginTop: spacing.lg, marginRight: -spacing.md },
   identity: { marginLeft: spacing.lg },
 });

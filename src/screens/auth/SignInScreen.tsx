@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { object, string } from 'yup';
+import { object } from 'yup';
 
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { Banner } from '../../components/feedback/Banner';
@@ -9,13 +9,9 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSessionStore } from '../../context/sessionStore';
 import { useSignIn } from '../../hooks/session/useSignIn';
 import type { AuthScreenProps } from '../../types/navigation';
+import { emailSchema } from '../../utils/contactSchemas';
 
-const validationSchema = object({
-  email: string()
-    .trim()
-    .required('Enter your email address.')
-    .matches(/^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/, 'Enter an email address like name@company.com.'),
-});
+const validationSchema = object({ email: emailSchema.required('Enter your email address.') });
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactNode {
   const { requestCode } = useSignIn();

@@ -11,8 +11,10 @@ import { IconTile } from '../../components/display/IconTile';
 import { ListRow } from '../../components/display/ListRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { LinkStatusCard } from '../../components/profile/LinkStatusCard';
 import { ProfileHeader } from '../../components/profile/ProfileHeader';
 import { useCurrentUser } from '../../context/UserContext';
+import { useAccountDeletion, useProfileRefresh } from '../../hooks/session/useProfile';
 import { useSignOut } from '../../hooks/session/useSignOut';
 import { colors } from '../../theme';
 import { formatMobile } from '../../utils/mobile';
@@ -21,16 +23,32 @@ export function ProfileScreen(): ReactNode {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const [signOut, isSigningOut] = useSignOut();
+  const [deleteAccount, isDeleting] = useAccountDeletion();
+  const refreshProfile = useProfileRefresh();
   const companyName = user.customerName ?? user.companyName;
   const worksOffline = user.role === 'service_engineer' || user.role === 'sales_engineer';
+  const hasProductsRow = user.role === 'customer' || user.role === 'sales_engineer';
+  const canDeleteAccount = user.role === 'visitor' || user.role === 'customer';
   return (
     <Screen header={<ProfileHeader user={user} />}>
-      <ScrollContent>
+      <ScrollContent onRefresh={refreshProfile}>
+        <LinkStatusCard user={user} />
         <RowCard>
           <DetailRow label="Sign-in email" value={user.authSubject} />
           {!!user.mobile && <DetailRow label="Mobile" value={formatMobile(user.mobile)} />}
           {!!companyName && <DetailRow label="Company" value={companyName} />}
+          {!!user.email && <DetailRow label="Contact email" value={user.email} />}
         </RowCard>
+        {hasProductsRow && (
+          <RowCard>
+            <ListRow
+              leading={<IconTile icon="grid" />}
+              title="Products"
+              subtitle="Models and specifications"
+              onPress={() => navigation.navigate('ProductList')}
+            />
+          </RowCard>
+        )}
         {worksOffline && (
           <RowCard>
             <ListRow
@@ -48,6 +66,15 @@ export function ProfileScreen(): ReactNode {
           isLoading={isSigningOut}
           onPress={signOut}
         />
+        {canDeleteAccount && (
+          <Button
+            label="Delete account"
+            icon="trash-outline"
+            variant="dangerSecondary"
+            isLoading={isDeleting}
+            onPress={deleteAccount}
+          />
+        )}
         <AppText
           variant="caption"
           color={colors.textSecondary}

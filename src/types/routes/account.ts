@@ -1,3 +1,6 @@
 export type AccountRoutes = {
+  Linked: undefined;
   Profile: undefined;
+  ProfileForm: undefined;
+  ProfileSetup: undefined;
 };

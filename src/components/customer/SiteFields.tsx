@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { object, string } from 'yup';
+
+import { FormTextField } from '../form/FormFields';
+
+export type SiteValues = { label: string; address: string };
+
+export const siteSchema = object({
+  label: string().trim().required('Name the site.'),
+  address: string().trim().required("Enter the site's address."),
+});
+
+/** `prefix` is the path of the site in the form's values, such as `sites.0.`. */
+export function SiteFields({ prefix = '' }: { prefix?: string }): ReactNode {
+  return (
+    <>
+      <FormTextField
+        name={`${prefix}label`}
+        label="Site name"
+        placeholder="Main plant"
+        maxLength={120}
+      />
+      <FormTextField
+        name={`${prefix}address`}
+        label="Address"
+        hint="Engineers get directions to this address."
+        autoCapitalize="words"
+        multiline
+        maxLength={500}
+      />
+    </>
+  );
+}

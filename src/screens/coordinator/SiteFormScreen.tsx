@@ -1,0 +1,37 @@
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+
+import { SiteFields, siteSchema, type SiteValues } from '../../components/customer/SiteFields';
+import { Card } from '../../components/display/Card';
+import { FormScreen } from '../../components/form/FormScreen';
+import { showToast } from '../../context/toastStore';
+import { useCustomerMutations } from '../../hooks/customer/useCustomers';
+import type { ScreenProps } from '../../types/navigation';
+
+export function SiteFormScreen({ navigation, route }: ScreenProps<'SiteForm'>): ReactNode {
+  const { customer, site } = route.params;
+  const { createSite, updateSite } = useCustomerMutations();
+  const [id] = useState(randomUUID);
+
+  const handleSubmit = async (values: SiteValues): Promise<void> => {
+    if (site) await updateSite(site, values);
+    else await createSite(customer.id, { id, ...values });
+    showToast('Site saved');
+    navigation.goBack();
+  };
+
+  return (
+    <FormScreen
+      title={site ? 'Edit site' : 'New site'}
+      subtitle={customer.companyName}
+      submitLabel="Save site"
+      initialValues={{ label: site?.label ?? '', address: site?.address ?? '' }}
+      validationSchema={siteSchema}
+      onSubmit={handleSubmit}
+    >
+      <Card>
+        <SiteFields />
+      </Card>
+    </FormScreen>
+  );
+}
