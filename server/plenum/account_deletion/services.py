@@ -1,0 +1,27 @@
+from plenum.accounts.models import SignInChallenge, User
+from plenum.accounts.sign_in import revoke_token
+from plenum.core.errors import ForbiddenError
+from plenum.core.identity import assume_system_role
+from plenum.core.roles import Role
+from plenum.onboarding.linking import acquire_linking_lock
+from plenum.queries.erasure import ERASED_AUTHOR_NAME, erase_author_details
+
+
+def delete_account(*, user: User) -> None:
+    """Erase user's personal data. The row stays, because company records refer to it."""
+    if user.role not in (Role.VISITOR, Role.CUSTOMER) or user.is_staff:
+        raise ForbiddenError("staff_account", "Staff accounts are closed in the back office.")
+    acquire_linking_lock()
+    erase_author_details(user=user)
+    revoke_token(user)
+    # Every field that is not named here returns to its default, including any added later.
+    erased_user = User(
+        id=user.id,
+        created_at=user.created_at,
+        auth_subject=f"{user.id}@deleted.invalid",
+        name=ERASED_AUTHOR_NAME,
+        is_active=False,
+    )
+    with assume_system_role():
+        SignInChallenge.objects.filter(email=user.auth_subject).delete()
+        erased_user.save(force_update=True)
