@@ -12,6 +12,7 @@ class Dealer(models.Model):
     helpline = models.CharField(max_length=30, blank=True)
 
     class Meta:
+        verbose_name_plural = "dealer details"
         constraints = policies.DEALER_POLICIES
 
     def __str__(self) -> str:

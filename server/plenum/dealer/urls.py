@@ -1,5 +1,8 @@
-from plenum.core.views import create_router
+from django.urls import path
 
-router = create_router()
+from plenum.dealer import views
 
-urlpatterns = router.urls
+urlpatterns = [
+    path("dealer", views.DealerView.as_view()),
+    path("dealer/logo", views.DealerLogoView.as_view()),
+]

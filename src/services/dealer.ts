@@ -1,0 +1,6 @@
+import { getJson } from './apiClient';
+import type { Dealer } from '../types/api';
+
+export function fetchDealer(): Promise<Dealer> {
+  return getJson('/dealer');
+}
