@@ -1,4 +1,11 @@
+from django.apps import AppConfig
 from django.contrib.admin import apps
+
+
+class BackOfficeConfig(AppConfig):
+    default = True
+    name = "plenum.back_office"
+    verbose_name = "Back office"
 
 
 class BackOfficeAdminConfig(apps.AdminConfig):

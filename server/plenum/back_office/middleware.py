@@ -1,13 +1,15 @@
 from collections.abc import Callable
 
-from django.http import HttpRequest, HttpResponse
+from django.core.exceptions import PermissionDenied
+from django.http import Http404, HttpRequest, HttpResponse
 
+from plenum.back_office.views import render_error_page
 from plenum.core.identity import assume_system_role
 
 ADMIN_PATH_PREFIX = "/admin/"
 
 
-class AdminSystemRoleMiddleware:
+class BackOfficeMiddleware:
     """Runs each admin request in one transaction as the system role.
 
     Connections start as app_anonymous. This middleware precedes SessionMiddleware, so that it
@@ -22,3 +24,13 @@ class AdminSystemRoleMiddleware:
             return self.get_response(request)
         with assume_system_role():
             return self.get_response(request)
+
+    def process_exception(self, request: HttpRequest, exception: Exception) -> HttpResponse | None:
+        """Show an admin page instead of the API's JSON error."""
+        if not request.path_info.startswith(ADMIN_PATH_PREFIX):
+            return None
+        if isinstance(exception, Http404):
+            return render_error_page(request, title="We couldn't find this page", status=404)
+        if isinstance(exception, PermissionDenied):
+            return render_error_page(request, title="This can't be done here", status=403)
+        return None

@@ -1,11 +1,13 @@
-from django.contrib import admin
 from django.urls import include, path
 
+from plenum.config.health import get_health
+
 urlpatterns = [
-    path("admin/", admin.site.urls),
+    path("health", get_health),
     path("", include("plenum.accounts.urls")),
     path("", include("plenum.assignments.urls")),
     path("", include("plenum.attachment_api.urls")),
+    path("", include("plenum.back_office.urls")),
     path("", include("plenum.customers.urls")),
     path("", include("plenum.dealer.urls")),
     path("", include("plenum.dispatch.urls")),

@@ -22,8 +22,8 @@ class BodyLimitMiddleware:
         self.application = application
 
     async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:
-        content_type = dict(scope.get("headers", [])).get(b"content-type", b"")
-        is_multipart = content_type.startswith(b"multipart/form-data")
+        headers = dict(scope.get("headers", []))
+        is_multipart = headers.get(b"content-type", b"").startswith(b"multipart/form-data")
         remaining_bytes = MAX_MULTIPART_BODY_BYTES if is_multipart else MAX_BODY_BYTES
 
         async def receive_within_limit() -> Message:
@@ -40,11 +40,14 @@ class BodyLimitMiddleware:
             message = (
                 "Files must be 15 MB or less." if is_multipart else "This is too long to send."
             )
-            await send_rejection(send, message)
+            if b"text/html" in headers.get(b"accept", b""):
+                await send_rejection(send, "text/plain", f"{message} Go back and try again.")
+            else:
+                errors = [{"code": "body_too_large", "message": message, "field": None}]
+                await send_rejection(send, "application/json", json.dumps({"errors": errors}))
 
 
-async def send_rejection(send: Send, message: str) -> None:
-    body = {"errors": [{"code": "body_too_large", "message": message, "field": None}]}
-    headers = [(b"content-type", b"application/json")]
+async def send_rejection(send: Send, content_type: str, body: str) -> None:
+    headers = [(b"content-type", content_type.encode())]
     await send({"type": "http.response.start", "status": 413, "headers": headers})
-    await send({"type": "http.response.body", "body": json.dumps(body).encode()})
+    await send({"type": "http.response.body", "body": body.encode()})

@@ -25,6 +25,7 @@ class Template(BaseModel):
 
     name = models.CharField(max_length=120)
     version = models.PositiveIntegerField(default=1)
+    is_superseded = models.BooleanField(default=False)
     items = models.JSONField(default=list)
 
     class Meta:

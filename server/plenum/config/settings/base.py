@@ -4,6 +4,7 @@ from typing import Any
 
 import django_stubs_ext
 import environ
+from celery.schedules import crontab
 
 # Allows generic parameters on Django classes, such as ModelAdmin[User], at run time.
 django_stubs_ext.monkeypatch()
@@ -30,6 +31,9 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
 
 
 INSTALLED_APPS = [
+    # First, so that it overrides the admin's templates and the createsuperuser command.
+    "plenum.back_office",
+    "plenum.back_office.apps.BackOfficeAdminConfig",
     "django.contrib.auth",
     "django.contrib.contenttypes",
     "django.contrib.messages",
@@ -44,7 +48,6 @@ INSTALLED_APPS = [
     "plenum.assignments",
     "plenum.attachment_api",
     "plenum.attachments",
-    "plenum.back_office",
     "plenum.core",
     "plenum.customers",
     "plenum.data_import",
@@ -59,14 +62,12 @@ INSTALLED_APPS = [
     "plenum.report_pdf",
     "plenum.reports",
     "plenum.sales",
-    # Last, so that plenum.back_office overrides the admin's templates.
-    "plenum.back_office.apps.BackOfficeAdminConfig",
 ]
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
-    "plenum.back_office.middleware.AdminSystemRoleMiddleware",
+    "plenum.back_office.middleware.BackOfficeMiddleware",
     # Sessions, users and messages load lazily, so they cost an API request no SQL statement.
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -95,8 +96,21 @@ ROOT_URLCONF = "plenum.config.urls"
 AUTH_USER_MODEL = "accounts.User"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
+# Only the back office uses passwords and sessions.
+AUTH_PASSWORD_VALIDATORS = [
+    {
+        "NAME": "django.contrib.auth.password_validation.MinimumLengthValidator",
+        "OPTIONS": {"min_length": 12},
+    },
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+    {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
+]
+SESSION_COOKIE_AGE = 12 * 60 * 60
+LOGIN_REDIRECT_URL = "admin:index"
+
 TIME_ZONE = env.str("TIME_ZONE", default="Asia/Kolkata")
 DEFAULT_PHONE_REGION = env.str("DEFAULT_PHONE_REGION", default="IN")
+LANGUAGE_CODE = "en-gb"
 USE_I18N = False
 
 EMAIL_TIMEOUT = 15
@@ -106,6 +120,13 @@ CELERY_TASK_ACKS_LATE = True
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "max_retries": 0}
 CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1}
+CELERY_TIMEZONE = TIME_ZONE
+CELERY_BEAT_SCHEDULE = {
+    "delete-stale-data": {
+        "task": "plenum.back_office.tasks.delete_stale_data",
+        "schedule": crontab(hour=4, minute=30),
+    },
+}
 
 SIGN_IN_CODES_PER_ADDRESS_PER_HOUR = 5
 SIGN_IN_CODES_PER_IP_PER_HOUR = 60

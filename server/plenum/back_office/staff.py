@@ -1,0 +1,70 @@
+"""Changes to staff accounts. Every function requires the system role."""
+
+from django.contrib.auth.tokens import default_token_generator
+from django.template.loader import render_to_string
+from django.urls import reverse
+from django.utils.http import urlsafe_base64_encode
+
+from plenum.accounts.models import OnboardingStatus, User
+from plenum.accounts.sign_in import revoke_token
+from plenum.core.tasks import send_email
+from plenum.core.transactions import run_after_commit
+from plenum.dealer.models import get_dealer
+from plenum.dispatch.services import assign_job, cancel_job
+from plenum.equipment.models import Equipment, EquipmentStatus
+from plenum.jobs.models import OPEN_JOB_STATUSES, Job
+
+
+def add_staff_member(*, member: User) -> None:
+    """Save member, who is a new user or a former visitor, as approved staff."""
+    member.onboarding_status = OnboardingStatus.APPROVED
+    member.reject_reason = ""
+    member.company_name = ""
+    member.is_active = True
+    member.save()
+
+
+def update_staff_member(*, member: User) -> int:
+    """Save member and return the number of open jobs that were taken from them."""
+    stored = User.objects.select_for_update(no_key=True).get(id=member.id)
+    member.save(update_fields=["name", "mobile", "role", "is_staff", "is_active"])
+    if member.is_active and member.role == stored.role:
+        open_jobs = Job.objects.filter(engineer=member, status__in=OPEN_JOB_STATUSES)
+        open_jobs.update(engineer_name=member.name)
+        return 0
+    revoke_token(member)
+    return unassign_open_jobs(member)
+
+
+def unassign_open_jobs(engineer: User) -> int:
+    open_jobs = Job.objects.filter(engineer=engineer, status__in=OPEN_JOB_STATUSES)
+    # Locks follow the order equipment, job, so that a concurrent submission cannot deadlock.
+    equipment = Equipment.objects.filter(id__in=open_jobs.values("equipment_id"))
+    list(equipment.order_by("id").select_for_update(no_key=True))
+    jobs = list(open_jobs.select_related("equipment").select_for_update(of=["self"], no_key=True))
+    for job in jobs:
+        if job.equipment.status == EquipmentStatus.DECOMMISSIONED:
+            cancel_job(job=job)
+        else:
+            assign_job(job=job, engineer_id=None)
+    return len(jobs)
+
+
+def send_invitation(*, member: User, origin: str) -> None:
+    """Email member how to sign in. origin is the scheme and host of the back office."""
+    dealer = get_dealer()
+    password_url = origin + build_set_password_path(member) if member.is_staff else ""
+    body = render_to_string(
+        "back_office/invitation.txt",
+        {"member": member, "dealer": dealer, "password_url": password_url},
+    )
+    run_after_commit(
+        lambda: send_email.delay(
+            recipient=member.auth_subject, subject="You're invited to Plenum", body=body
+        )
+    )
+
+
+def build_set_password_path(member: User) -> str:
+    encoded_id = urlsafe_base64_encode(str(member.id).encode())
+    return reverse("set_password", args=[encoded_id, default_token_generator.make_token(member)])
