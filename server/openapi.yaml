@@ -535,6 +535,47 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /dealer:
+    get:
+      operationId: dealer_retrieve
+      tags:
+      - dealer
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dealer'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /dealer/logo:
+    get:
+      operationId: dealer_logo_retrieve
+      tags:
+      - dealer
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/*:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /engineers:
     get:
       operationId: engineers_list
@@ -3044,6 +3085,29 @@ components:
           maxLength: 40
       required:
       - companyName
+    Dealer:
+      type: object
+      properties:
+        name:
+          type: string
+          readOnly: true
+        logoUrl:
+          type: string
+          nullable: true
+          description: Path relative to the API address. It changes when the logo
+            is replaced.
+          readOnly: true
+        address:
+          type: string
+          readOnly: true
+        helpline:
+          type: string
+          readOnly: true
+      required:
+      - address
+      - helpline
+      - logoUrl
+      - name
     Engineer:
       type: object
       properties:
