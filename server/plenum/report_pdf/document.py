@@ -1,9 +1,11 @@
 """An A4 document with the bundled fonts. Lengths are in millimetres."""
 
+import unicodedata
 from pathlib import Path
 from typing import cast
 
 from fpdf import FPDF
+from fpdf.fonts import TTFFont
 
 from plenum.report_pdf import theme
 from plenum.report_pdf.formatting import format_line
@@ -23,6 +25,9 @@ FALLBACK_SCRIPTS = [
 # fpdf2 would replace its default alias, "{nb}", in users' text too. format_line removes these
 # private-use characters.
 PAGE_COUNT_ALIAS = "\ue000\ue001"
+MISSING_GLYPH = "□"
+# Joiners, direction marks and variation selectors need no glyph.
+ZERO_WIDTH_CATEGORIES = ("Cf", "Mn")
 
 
 class Document(FPDF):
@@ -37,9 +42,7 @@ class Document(FPDF):
 
         self.add_font("Inter", "", FONT_DIRECTORY / "Inter-Regular.ttf")
         self.add_font("Inter", "B", FONT_DIRECTORY / "Inter-SemiBold.ttf")
-        for script in FALLBACK_SCRIPTS:
-            self.add_font(script, "", FONT_DIRECTORY / f"NotoSans{script}-Regular.ttf")
-        self.set_fallback_fonts(FALLBACK_SCRIPTS, exact_match=False)
+        self.loaded_scripts: list[str] = []
         # Inter's contextual alternates would draw the letter in "2x4" as a multiplication sign.
         self.set_text_shaping(features={"calt": False})
         self.set_variant(theme.BODY)
@@ -47,6 +50,27 @@ class Document(FPDF):
     def set_variant(self, variant: theme.TextVariant) -> None:
         self.set_font("Inter", variant.font_style, variant.size_pt)
         self.set_text_color(variant.color)
+
+    def prepare_text(self, text: str) -> str:
+        """Return text as one drawable line, and load the fonts of its scripts."""
+        line = format_line(text)
+        # The Unicode name of a letter starts with its script, as in "TAMIL LETTER KA".
+        scripts = {unicodedata.name(character, "").split(" ")[0].title() for character in line}
+        for script in FALLBACK_SCRIPTS:
+            # fpdf2 parses and embeds every font that is added, used or not.
+            if script in scripts and script not in self.loaded_scripts:
+                self.add_font(script, "", FONT_DIRECTORY / f"NotoSans{script}-Regular.ttf")
+                self.loaded_scripts.append(script)
+                self.set_fallback_fonts(self.loaded_scripts, exact_match=False)
+        # fpdf2 would omit a character that no font has, with no sign of it on the page.
+        return "".join(
+            character if self.is_drawable(character) else MISSING_GLYPH for character in line
+        )
+
+    def is_drawable(self, character: str) -> bool:
+        return unicodedata.category(character) in ZERO_WIDTH_CATEGORIES or any(
+            ord(character) in cast(TTFFont, font).cmap for font in self.fonts.values()
+        )
 
     def draw_text(
         self,
@@ -59,7 +83,7 @@ class Document(FPDF):
     ) -> None:
         """Draw one wrapped paragraph and move below it. A width of 0 extends to the margin."""
         self.set_variant(variant)
-        text = format_line(text)
+        text = self.prepare_text(text)
         if max_line_count:
             lines = self.wrap_text(text, variant, width=width)
             if len(lines) > max_line_count:
@@ -71,7 +95,7 @@ class Document(FPDF):
         # A dry run does not restore the cursor if it is nested in another, as in a page header.
         lines = self.multi_cell(
             width,
-            text=format_line(text),
+            text=self.prepare_text(text),
             align="L",
             dry_run=True,
             output="LINES",

@@ -7,7 +7,7 @@ from fpdf import FontFace
 from plenum.dealer.models import Dealer
 from plenum.report_pdf import theme
 from plenum.report_pdf.document import PAGE_COUNT_ALIAS, Document
-from plenum.report_pdf.formatting import format_address, format_line, format_timestamp
+from plenum.report_pdf.formatting import format_address, format_timestamp
 from plenum.report_pdf.images import load_image
 from plenum.reports.models import ServiceReport
 
@@ -16,7 +16,8 @@ FOOTER_HEIGHT = 20
 GUTTER = 5
 LOGO_SIZE = (40, 18)
 TITLE_WIDTH = 50
-# A heading with a table's header row and first row.
+PAGE_LABEL_WIDTH = 30
+# A table's header row and a first row of two lines.
 MIN_SECTION_HEIGHT = 20
 HEADING_HEIGHT = 12
 
@@ -47,7 +48,7 @@ class ReportDocument(Document):
         self.set_y(-14)
         self.line(MARGIN, self.y - 2, self.w - MARGIN, self.y - 2)
         reference = f"Service report {self.report.number} · {self.report.equipment.serial_no}"
-        self.draw_text(reference, theme.CAPTION, width=self.epw - 30, max_line_count=1)
+        self.draw_text(reference, theme.CAPTION, width=self.epw - PAGE_LABEL_WIDTH)
         self.set_y(-14)
         page_label = f"Page {self.page_no()} of {PAGE_COUNT_ALIAS}"
         self.cell(0, theme.CAPTION.line_height, page_label, align="R")
@@ -118,5 +119,4 @@ class ReportDocument(Document):
                 row = table.row()
                 for cell in cells:
                     text, style = (cell, None) if isinstance(cell, str) else cell
-                    # fpdf2 rejects a row taller than the page, which line breaks could cause.
-                    row.cell(format_line(text), style=style)
+                    row.cell(self.prepare_text(text), style=style)

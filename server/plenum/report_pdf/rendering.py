@@ -1,5 +1,7 @@
 """The sections of a report's PDF. Lengths are in millimetres."""
 
+import textwrap
+
 from django.template.defaultfilters import filesizeformat
 
 from plenum.attachments.models import Attachment, AttachmentKind
@@ -19,6 +21,9 @@ from plenum.reports.models import ChecklistEntry, ChecklistResult, ParameterRead
 
 REPORT_PDF_RELATIONS = ["customer", "equipment__product", "equipment__site"]
 
+# fpdf2 rejects a table row taller than the page, so a longer comment continues in the next row.
+MAX_CELL_LENGTH = 400
+PARAGRAPH_GAP = 2
 PHOTOS_PER_ROW = 3
 PHOTO_HEIGHT = 42.5
 SIGNATURE_SIZE = (64, 24)
@@ -107,7 +112,9 @@ def draw_checklist(pdf: ReportDocument, entries: list[ChecklistEntry]) -> None:
     rows: list[list[Cell]] = []
     for entry in entries:
         result = ChecklistResult(entry["result"])
-        rows.append([entry["label"], entry["comment"], (result.label, RESULT_STYLES[result])])
+        comment, *continuations = textwrap.wrap(entry["comment"], MAX_CELL_LENGTH) or [""]
+        rows.append([entry["label"], comment, (result.label, RESULT_STYLES[result])])
+        rows.extend(["", continuation, ""] for continuation in continuations)
     pdf.draw_heading("Checklist")
     pdf.draw_table(rows, column_widths=[66, 86, 28], headings=["Check", "Comment", "Result"])
 
@@ -117,6 +124,8 @@ def draw_paragraphs(pdf: ReportDocument, title: str, text: str) -> None:
     for paragraph in text.splitlines():
         if paragraph.strip():
             pdf.draw_text(paragraph)
+        else:
+            pdf.ln(PARAGRAPH_GAP)
 
 
 def draw_photos(pdf: ReportDocument, photos: list[Attachment]) -> None:
