@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
 import { colors, type IconName, spacing, type Tone } from '../../theme';
 import { getErrorMessage, hasErrorKind } from '../../utils/apiError';
 import { Button } from '../controls/Button';
@@ -17,9 +18,10 @@ export type EmptyStateProps = {
 };
 
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactNode {
+  const iconSize = useIsNarrowScreen() ? 72 : 112;
   return (
     <Column gap={spacing.gutter} style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={112} isRound />
+      <IconTile icon={icon} tone={tone} size={iconSize} isRound />
       <Column gap={spacing.sm}>
         <AppText variant="title" role="heading" style={styles.text}>
           {title}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { BackButton } from './BackButton';
 import { GradientHeader } from './GradientHeader';
+import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
 import { colors, spacing } from '../../theme';
 import { AppText } from '../display/AppText';
 import { Column, Row, SplitRow } from '../layout/Stack';
@@ -24,6 +25,7 @@ export function DetailHeader({
   actions,
   figures,
 }: Props): ReactNode {
+  const isNarrow = useIsNarrowScreen();
   return (
     <GradientHeader>
       <SplitRow style={styles.toolbar}>
@@ -34,7 +36,12 @@ export function DetailHeader({
         {image}
         <Column gap={2} isFlexible>
           <SplitRow>
-            <AppText variant="title" role="heading" color={colors.textInverse} numberOfLines={2}>
+            <AppText
+              variant={isNarrow ? 'heading' : 'title'}
+              role="heading"
+              color={colors.textInverse}
+              numberOfLines={2}
+            >
               {title}
             </AppText>
             {!image && badge}
@@ -51,7 +58,7 @@ export function DetailHeader({
         <SplitRow>
           {figures.map(({ value, label }) => (
             <Column key={label} gap={0} accessible style={styles.figure}>
-              <AppText variant="heading" color={colors.textInverse}>
+              <AppText variant={isNarrow ? 'label' : 'heading'} color={colors.textInverse}>
                 {value}
               </AppText>
               <AppText variant="caption" color={colors.textInverse}>

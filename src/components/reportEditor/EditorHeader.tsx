@@ -1,9 +1,10 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useReportEditor, useReportEditorStore } from '../../context/reportEditorStore';
+import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
 import { useReportDiscard } from '../../hooks/report/useReportDiscard';
 import { colors, fonts, jobTypes, sizes, spacing, tones } from '../../theme';
 import type { Assignment } from '../../types/api';
@@ -15,7 +16,6 @@ import { Badge } from '../display/Badge';
 import { PlainHeader } from '../header/PlainHeader';
 
 const SECTION_LABELS = [...REPORT_SECTIONS];
-const NARROW_SCREEN_WIDTH = 370;
 
 export function EditorHeader({ assignment }: { assignment: Assignment }): ReactNode {
   const navigation = useNavigation();
@@ -23,7 +23,8 @@ export function EditorHeader({ assignment }: { assignment: Assignment }): ReactN
   const section = useReportEditor((state) => state.section);
   const saveStatus = useReportEditor((state) => state.saveStatus);
   const [areDetailsVisible, setAreDetailsVisible] = useState(false);
-  const fontSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 11 : 13;
+  const isNarrow = useIsNarrowScreen();
+  const fontSize = isNarrow ? 11 : 13;
   const discardReport = useReportDiscard(() => {
     store.setState({ isClosed: true });
     navigation.goBack();
@@ -32,8 +33,10 @@ export function EditorHeader({ assignment }: { assignment: Assignment }): ReactN
   return (
     <>
       <PlainHeader
-        title={jobTypes[assignment.type].title}
-        subtitle={formatEquipmentName(assignment.equipment)}
+        title={jobTypes[assignment.type][isNarrow ? 'label' : 'title']}
+        subtitle={
+          isNarrow ? assignment.equipment.serialNo : formatEquipmentName(assignment.equipment)
+        }
         actions={
           <>
             {saveStatus === 'saved' && <Badge label="Saved" icon="checkmark" tone="success" />}
