@@ -4,7 +4,10 @@ const defineProject = (platform) => ({
   roots: ['<rootDir>/tests', '<rootDir>/src'],
   testMatch: ['<rootDir>/tests/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/tests/support/datePickerModules.js',
+    '<rootDir>/tests/support/setup.js',
+  ],
   moduleNameMapper: {
     '^axios$': require.resolve('axios'),
     '^sql.js$': require.resolve('sql.js/dist/sql-wasm-inline.js'),

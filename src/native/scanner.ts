@@ -1,8 +1,14 @@
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { TurboModuleRegistry } from 'react-native';
+import type DocumentScanner from 'react-native-document-scanner-plugin';
 
 import { camera } from './camera';
 import type { Scanner } from '../types/device';
+
+function loadPlugin(): typeof DocumentScanner {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro evaluates it on first use
+  return require('react-native-document-scanner-plugin').default;
+}
 
 export const scanner: Scanner = {
   async scanDocument(maxPageCount) {
@@ -10,9 +16,8 @@ export const scanner: Scanner = {
     if (!TurboModuleRegistry.get('DocumentScanner')) return camera.takePhoto();
     const { granted } = await requestCameraPermissionsAsync();
     if (!granted) return 'denied';
-    const { default: documentScanner } = await import('react-native-document-scanner-plugin');
     try {
-      const { scannedImages = [] } = await documentScanner.scanDocument({
+      const { scannedImages = [] } = await loadPlugin().scanDocument({
         maxNumDocuments: maxPageCount,
       });
       return scannedImages.map((uri) => ({ uri, mime: 'image/jpeg' }));
