@@ -5,6 +5,8 @@ import { createSqlJsConnection } from '../../dev/fakes/sqlJsConnection';
 import { createEmitter } from '../../src/utils/emitter';
 
 const sqlJsPromise = initSqlJs();
+// WebAssembly compiles in real time, which advancing the fake clock does not wait for.
+beforeAll(() => sqlJsPromise);
 
 /** A phone with real SQLite. Its storage outlives a render, so a second render is a restart. */
 export function createFakeDevice() {
