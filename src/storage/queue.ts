@@ -25,11 +25,26 @@ export async function insertQueueRow(
   connection: SqlConnection,
   subjectId: string,
   operation: SyncOperation,
+  retryAtMs = 0,
 ): Promise<void> {
-  await connection.runAsync('INSERT INTO sync_queue (subject_id, operation) VALUES (?, ?)', [
-    subjectId,
-    JSON.stringify(operation),
-  ]);
+  await connection.runAsync(
+    'INSERT INTO sync_queue (subject_id, operation, retry_at_ms) VALUES (?, ?, ?)',
+    [subjectId, JSON.stringify(operation), retryAtMs],
+  );
+}
+
+/** Makes a row due with `operation`. It keeps its position in the queue. */
+export async function resetQueueRow(
+  connection: SqlConnection,
+  rowId: number,
+  operation: SyncOperation,
+): Promise<void> {
+  await connection.runAsync(
+    `UPDATE sync_queue
+     SET operation = ?, status = 'queued', attempt_count = 0, retry_at_ms = 0, error = NULL
+     WHERE id = ?`,
+    [JSON.stringify(operation), rowId],
+  );
 }
 
 export async function updateQueueRow(connection: SqlConnection, row: QueueRow): Promise<void> {
@@ -54,7 +69,8 @@ export async function deleteSubjectRows(
 export async function countUnsentRecords(connection: SqlConnection): Promise<number> {
   const subjects = await connection.getAllAsync(
     `SELECT report_id FROM drafts
-     UNION SELECT subject_id FROM sync_queue WHERE operation ->> 'type' <> 'deleteReport'`,
+     UNION SELECT subject_id FROM sync_queue
+     WHERE operation ->> 'type' NOT IN ('deleteReport', 'deleteMeeting')`,
     [],
   );
   return subjects.length;

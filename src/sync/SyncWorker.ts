@@ -1,11 +1,13 @@
 import { completeOperation, sendOperation } from './operations';
-import { applyRetryPolicy } from './retryPolicy';
+import { applyRetryPolicy, UNDELIVERED_DETAIL } from './retryPolicy';
 import { selectQueueRows, updateQueueRow } from '../storage/queue';
 import type { UserStorage } from '../storage/userStorage';
 import type { QueueRow } from '../types/sync';
-import { ApiError } from '../utils/apiError';
+import { ApiError, type ApiErrorKind } from '../utils/apiError';
 import { createEmitter } from '../utils/emitter';
-import { isBlocked } from '../utils/queue';
+import { getRemainingWaitMs, isBlocked } from '../utils/queue';
+
+type SendResult = 'acknowledged' | 'undelivered' | ApiErrorKind;
 
 // Connectivity can return without a network event, such as after a captive portal's login.
 const OFFLINE_POLL_INTERVAL_MS = 15_000;
@@ -56,30 +58,36 @@ export class SyncWorker {
   }
 
   private async sendDueRows(): Promise<void> {
+    // These rows wait for the next run, so that they do not block the rows of other subjects.
+    const undeliveredRowIds = new Set<number>();
     while (!this.isStopped) {
       const rows = getUnblockedRows(await this.storage.database.runTask(selectQueueRows));
       if (rows.length === 0) return;
-      const dueRow = rows.find(({ retryAtMs }) => retryAtMs <= Date.now());
-      if (!dueRow)
-        return this.scheduleRun(Math.min(...rows.map(({ retryAtMs }) => retryAtMs)) - Date.now());
-      const error = await this.sendRow(dueRow);
-      if (error?.kind === 'offline') return this.scheduleRun(OFFLINE_POLL_INTERVAL_MS);
-      if (error?.kind === 'unauthorized') return;
+      const waitsMs = rows.map((row) =>
+        undeliveredRowIds.has(row.id) ? OFFLINE_POLL_INTERVAL_MS : getRemainingWaitMs(row),
+      );
+      const dueRow = rows[waitsMs.indexOf(0)];
+      if (!dueRow) return this.scheduleRun(Math.min(...waitsMs));
+      const result = await this.sendRow(dueRow);
+      if (result === 'undelivered') undeliveredRowIds.add(dueRow.id);
+      if (result === 'offline') return this.scheduleRun(OFFLINE_POLL_INTERVAL_MS);
+      if (result === 'unauthorized') return;
     }
   }
 
-  private async sendRow(row: QueueRow): Promise<ApiError | null> {
+  private async sendRow(row: QueueRow): Promise<SendResult> {
     await this.saveRow({ ...row, status: 'uploading' });
     try {
       await sendOperation(this.storage, row, this.abortController.signal);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      await this.saveRow(await applyRetryPolicy(row, error));
-      return error;
+      const nextRow = await applyRetryPolicy(row, error);
+      await this.saveRow(nextRow);
+      return nextRow.error === UNDELIVERED_DETAIL ? 'undelivered' : error.kind;
     }
     this.acknowledgementEvents.emit(row);
     await completeOperation(this.storage, row);
-    return null;
+    return 'acknowledged';
   }
 
   private saveRow(row: QueueRow): Promise<void> {

@@ -1,14 +1,23 @@
 import { uploadAttachment } from '../services/attachments';
+import { createMeeting, deleteMeeting } from '../services/meetings';
 import { deleteReport, startReport, submitReport } from '../services/reports';
 import { deleteDraft } from '../storage/drafts';
 import { deleteQueueRow, deleteSubjectRows } from '../storage/queue';
 import { getMediaDirectory, type UserStorage } from '../storage/userStorage';
+import type { UploadPart } from '../types/device';
+import type { LocalAttachment } from '../types/draft';
 import type { QueueRow } from '../types/sync';
-import { ApiError } from '../utils/apiError';
+import { ApiError, hasErrorKind } from '../utils/apiError';
 
 const MISSING_FILE_DETAIL = {
   code: 'file_missing',
   message: 'The file is no longer on this phone.',
+  field: 'file',
+};
+
+const UNREADABLE_FILE_DETAIL = {
+  code: 'file_unreadable',
+  message: "The file can't be read on this phone.",
   field: 'file',
 };
 
@@ -22,9 +31,8 @@ export async function sendOperation(
     case 'startReport':
       return verifyId(await startReport(operation.body, signal), subjectId);
     case 'uploadAttachment': {
-      const { id, kind, path, mime } = operation.attachment;
-      const file = await storage.files.getUploadPart(path, mime);
-      if (!file) throw new ApiError('rejected', [MISSING_FILE_DETAIL]);
+      const { id, kind } = operation.attachment;
+      const file = await readUploadPart(storage, operation.attachment);
       return verifyId(
         await uploadAttachment(
           { id, kind, parentType: 'report', parentId: subjectId },
@@ -37,20 +45,44 @@ export async function sendOperation(
     case 'submitReport':
       return verifyId(await submitReport(subjectId, operation.body, signal), subjectId);
     case 'deleteReport':
-      return deleteReport(subjectId, signal);
+      return deleteReport(subjectId, signal).catch(ignoreRejection);
+    case 'createMeeting':
+      return verifyId(await createMeeting(operation.body, signal), subjectId);
+    case 'deleteMeeting':
+      return deleteMeeting(subjectId, signal).catch(ignoreRejection);
   }
 }
 
 /** Deletes an acknowledged row and, after a report's last step, the report's local data. */
 export async function completeOperation(storage: UserStorage, row: QueueRow): Promise<void> {
-  if (row.operation.type !== 'submitReport') {
+  if (row.operation.type !== 'submitReport' && row.operation.type !== 'deleteReport') {
     return storage.database.runTransaction((connection) => deleteQueueRow(connection, row.id));
   }
-  await storage.database.runTransaction(async (connection) => {
-    await deleteSubjectRows(connection, row.subjectId);
-    await deleteDraft(connection, row.subjectId);
+  try {
+    // Files go first: if the app is killed here, the row is replayed and no file is left behind.
+    await storage.files.deleteDirectory(getMediaDirectory(storage, row.subjectId));
+  } finally {
+    await storage.database.runTransaction(async (connection) => {
+      await deleteSubjectRows(connection, row.subjectId);
+      await deleteDraft(connection, row.subjectId);
+    });
+  }
+}
+
+async function readUploadPart(
+  { files }: UserStorage,
+  { path, mime }: LocalAttachment,
+): Promise<UploadPart> {
+  const file = await files.getUploadPart(path, mime).catch(() => {
+    throw new ApiError('rejected', [UNREADABLE_FILE_DETAIL]);
   });
-  await storage.files.deleteDirectory(getMediaDirectory(storage, row.subjectId));
+  if (!file) throw new ApiError('rejected', [MISSING_FILE_DETAIL]);
+  return file;
+}
+
+/** A refused deletion is complete: the record stays on the server, and the phone has no copy. */
+function ignoreRejection(error: unknown): void {
+  if (!hasErrorKind(error, 'rejected')) throw error;
 }
 
 /** A 2xx response without the expected id did not come from the API. */

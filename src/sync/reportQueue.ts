@@ -4,8 +4,8 @@ import {
   deleteQueueRow,
   deleteSubjectRows,
   insertQueueRow,
+  resetQueueRow,
   selectQueueRows,
-  updateQueueRow,
 } from '../storage/queue';
 import { getMediaDirectory, type UserStorage } from '../storage/userStorage';
 import type { SqlConnection } from '../types/device';
@@ -45,13 +45,7 @@ export function retryReport(
   return database.runTransaction((connection) =>
     currentRow.status === 'rejected'
       ? replaceSubmissionRows(connection, draft)
-      : updateQueueRow(connection, {
-          ...currentRow,
-          status: 'queued',
-          attemptCount: 0,
-          retryAtMs: 0,
-          error: null,
-        }),
+      : resetQueueRow(connection, currentRow.id, currentRow.operation),
   );
 }
 

@@ -1,11 +1,25 @@
-import type { ErrorDetail, ReportStartRequest, ReportSubmitRequest } from './api';
+import type {
+  ErrorDetail,
+  MeetingCreateRequest,
+  ProductSummary,
+  ReportStartRequest,
+  ReportSubmitRequest,
+} from './api';
 import type { Draft, LocalAttachment } from './draft';
+
+export type LocalMeeting = {
+  body: MeetingCreateRequest;
+  /** A copy of the enquiry's product, so that the meeting outlives the query cache. */
+  product: ProductSummary | null;
+};
 
 export type SyncOperation =
   | { type: 'startReport'; body: ReportStartRequest }
   | { type: 'uploadAttachment'; attachment: LocalAttachment }
   | { type: 'submitReport'; jobId: string; body: ReportSubmitRequest }
-  | { type: 'deleteReport' };
+  | { type: 'deleteReport' }
+  | ({ type: 'createMeeting'; locationDeadlineMs?: number } & LocalMeeting)
+  | { type: 'deleteMeeting' };
 
 /** `failed`: an upload used up its retries. `rejected`: a retry alone cannot succeed. */
 export type QueueStatus = 'queued' | 'uploading' | 'failed' | 'rejected';
@@ -30,3 +44,12 @@ export type ReportUpload = {
   sentFileCount: number;
   fileCount: number;
 };
+
+/** A saved meeting that the server has not acknowledged. */
+export type MeetingUpload = LocalMeeting & {
+  id: string;
+  currentRow: QueueRow;
+  isLocating: boolean;
+};
+
+export type Upload = ReportUpload | MeetingUpload;

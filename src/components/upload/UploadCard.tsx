@@ -19,7 +19,7 @@ type Props = {
 };
 
 export function UploadCard({ icon, title, subtitle, row, children }: Props): ReactNode {
-  const isRetrying = !isBlocked(row) && row.attemptCount > 0;
+  const isRetrying = !isBlocked(row) && (row.attemptCount > 0 || row.error !== null);
   return (
     <Card>
       <Row gap={spacing.md}>
@@ -36,7 +36,7 @@ export function UploadCard({ icon, title, subtitle, row, children }: Props): Rea
       </Row>
       {isRetrying && (
         <IconText icon="refresh" variant="caption">
-          The server is not responding. Plenum keeps trying.
+          {`${row.error?.message ?? 'The server is not responding.'} Plenum keeps trying.`}
         </IconText>
       )}
       {children}

@@ -5,12 +5,14 @@ import { AppState } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
 import { useActiveSession } from '../../context/UserContext';
 import { useConnectivityStore } from '../../context/connectivityStore';
+import { toMeeting } from '../../utils/meetings';
 import { removeCachedAssignment } from '../assignment/useAssignments';
+import { addCachedMeeting } from '../meeting/useMeetings';
 
 /** Runs the queue and refreshes cached reads on launch, on foreground and on reconnection. */
 export function useSyncTriggers(): void {
   const { network } = useDevice();
-  const { syncWorker } = useActiveSession();
+  const { user, syncWorker } = useActiveSession();
   const queryClient = useQueryClient();
 
   useEffect(() => {
@@ -35,10 +37,16 @@ export function useSyncTriggers(): void {
   useEffect(
     () =>
       syncWorker.acknowledgementEvents.addListener(({ operation }) => {
-        if (operation.type !== 'submitReport') return;
-        removeCachedAssignment(queryClient, operation.jobId);
-        void queryClient.invalidateQueries();
+        if (operation.type === 'submitReport') {
+          removeCachedAssignment(queryClient, operation.jobId);
+          void queryClient.invalidateQueries();
+        } else if (operation.type === 'createMeeting') {
+          addCachedMeeting(queryClient, toMeeting(operation, user));
+          void queryClient.invalidateQueries();
+        } else if (operation.type === 'deleteMeeting') {
+          void queryClient.invalidateQueries();
+        }
       }),
-    [syncWorker, queryClient],
+    [user, syncWorker, queryClient],
   );
 }

@@ -4,6 +4,7 @@ import { Banner } from '../../components/feedback/Banner';
 import { PlainHeader } from '../../components/header/PlainHeader';
 import { ListLayout } from '../../components/layout/ListLayout';
 import { Screen } from '../../components/layout/Screen';
+import { MeetingUploadCard } from '../../components/upload/MeetingUploadCard';
 import { ReportUploadCard } from '../../components/upload/ReportUploadCard';
 import { useIsOnline } from '../../context/connectivityStore';
 import { useUploads } from '../../hooks/sync/useUploads';
@@ -19,7 +20,13 @@ export function UploadsScreen({ navigation }: ScreenProps<'Uploads'>): ReactNode
       <ListLayout
         query={query}
         skeletonShape="media"
-        renderItem={(upload) => <ReportUploadCard upload={upload} />}
+        renderItem={(upload) =>
+          'draft' in upload ? (
+            <ReportUploadCard upload={upload} />
+          ) : (
+            <MeetingUploadCard upload={upload} />
+          )
+        }
         banner={
           !isOnline && (
             <Banner
