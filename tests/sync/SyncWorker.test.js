@@ -208,3 +208,35 @@ test('a stopped worker sends no further row', async () => {
 
   expect(network.requests).toHaveLength(1);
 });
+
+test('a report that a firewall blocks shows a reason and does not block a later report', async () => {
+  const { device, worker, getCurrentRows } = await createQueuedReport({
+    'POST /reports/report-1/submit': buildResponse(403, '<html>Blocked</html>'),
+  });
+  await queueReport(device, buildSignedDraft({ reportId: 'report-2', jobId: 'job-2' }));
+
+  await worker.processQueue();
+
+  expect(await getCurrentRows()).toMatchObject([
+    { subjectId: 'report-1', status: 'queued', error: { code: 'undelivered' } },
+  ]);
+});
+
+test('an unreadable local file rejects its row', async () => {
+  const { device, worker, getCurrentRows } = await createQueuedReport();
+  jest.spyOn(device.files, 'getUploadPart').mockRejectedValue(new Error('EIO'));
+
+  await worker.processQueue();
+
+  expect(await getCurrentRows()).toMatchObject([{ error: { code: 'file_unreadable' } }]);
+});
+
+test('setting the clock back by a day does not postpone a retry', async () => {
+  const { network, worker } = await createQueuedReport({ 'POST /reports': buildResponse(500, '') });
+  await worker.processQueue();
+
+  jest.setSystemTime(Date.now() - 24 * 3_600_000);
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(network.getRequests('POST /reports')).toHaveLength(2);
+});
