@@ -3,6 +3,22 @@ info:
   title: Plenum API
   version: 0.1.0
 paths:
+  /account:
+    delete:
+      operationId: account_destroy
+      tags:
+      - account
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /assignments:
     get:
       operationId: assignments_list
