@@ -20,6 +20,7 @@ PAGE_DESCRIPTIONS = {
     "ChecklistTemplate": "The items that engineers check on a visit.",
     "Equipment": "Find any unit and print its QR label.",
     "ServiceReport": "Read submitted reports and download their PDFs.",
+    "SheetImport": "Load customers and machines from a spreadsheet, or export to Excel.",
 }
 
 
@@ -54,7 +55,7 @@ def get_setup_steps() -> list[SetupStep]:
         ("List the readings to take", "products_parametertemplate_add", ParameterTemplate.objects),
         ("Write a checklist", "products_checklisttemplate_add", ChecklistTemplate.objects),
         ("Add your products", "products_product_add", Product.objects),
-        ("Import customers and equipment", "equipment_equipment_changelist", Equipment.objects),
+        ("Import customers and machines", "data_import_sheetimport_changelist", Equipment.objects),
         ("Invite a service engineer", "back_office_staffmember_add", engineers),
     ]
     return [

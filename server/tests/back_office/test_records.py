@@ -1,9 +1,12 @@
 from datetime import timedelta
+from io import BytesIO
 
 import pytest
 from django.utils import timezone
+from pypdf import PdfReader
 
 from tests.api import count_statements
+from tests.back_office.admin_client import AdminClient
 from tests.factories import DraftFactory, EquipmentFactory, ReportFactory
 
 EQUIPMENT_PATH = "/admin/equipment/equipment/"
@@ -12,6 +15,48 @@ REPORT_PATH = "/admin/reports/servicereport/"
 
 def list_rows(client, path, **parameters):
     return list(client.get(path, parameters).context["cl"].result_list)
+
+
+def print_labels(client, equipment_list):
+    ids = [equipment.id for equipment in equipment_list]
+    return client.post(
+        EQUIPMENT_PATH, {"action": "print_labels", "_selected_action": ids}, follow=True
+    )
+
+
+def extract_pdf_text(response):
+    return "".join(page.extract_text() for page in PdfReader(BytesIO(response.content)).pages)
+
+
+def test_label_sheet_holds_selected_equipment_only(client):
+    EquipmentFactory(serial_no="VS0002")
+
+    text = extract_pdf_text(print_labels(client, [EquipmentFactory(serial_no="VS0001")]))
+
+    assert "VS0001" in text
+    assert "VS0002" not in text
+
+
+def test_label_count_is_limited(client, monkeypatch):
+    monkeypatch.setattr("plenum.back_office.admin.equipment.MAX_LABEL_COUNT", 2)
+
+    assert "Select up to 2 units" in print_labels(client, EquipmentFactory.create_batch(3)).text
+
+
+def test_report_pdf_is_downloaded(client):
+    report = ReportFactory(work_done="Replaced the belt")
+
+    assert "Replaced the belt" in extract_pdf_text(client.get(f"{REPORT_PATH}{report.id}/pdf/"))
+
+
+def test_report_pdf_requires_login():
+    response = AdminClient().get(f"{REPORT_PATH}{ReportFactory().id}/pdf/")
+
+    assert response.url.startswith("/admin/login/")
+
+
+def test_draft_has_no_pdf(client):
+    assert client.get(f"{REPORT_PATH}{DraftFactory().id}/pdf/").status_code == 404
 
 
 def test_equipment_is_found_by_customer_name(client):
@@ -45,6 +90,13 @@ def test_statement_count_is_independent_of_row_count(client, path):
     ReportFactory.create_batch(3)
 
     assert count_statements(lambda: client.get(path)) == expected_count
+
+
+def test_reports_are_filtered_by_period(client):
+    report = ReportFactory()
+    ReportFactory(submitted_at=timezone.now() - timedelta(days=8))
+
+    assert list_rows(client, REPORT_PATH, days="7") == [report]
 
 
 def test_report_list_omits_drafts(client):

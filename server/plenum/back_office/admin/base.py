@@ -1,7 +1,7 @@
 from typing import Any, Literal
 
 from django.contrib import admin
-from django.http import HttpRequest
+from django.http import HttpRequest, HttpResponse
 from django.utils.html import format_html
 from django.utils.text import capfirst
 
@@ -29,6 +29,9 @@ class BaseAdmin(admin.ModelAdmin[ModelT]):
         self.lock_for_write(request)
         return super().changeform_view(request, *args, **kwargs)
 
+    def get_action_choices(self, request: HttpRequest, default_choices: Any = None) -> Any:
+        return super().get_action_choices(request, [("", "Choose an action")])
+
     def lock_for_write(self, request: HttpRequest) -> None:
         """Serialize the model's forms, so that a repeated submission is validated last."""
         if request.method == "POST":
@@ -44,6 +47,11 @@ class ReadOnlyAdmin(BaseAdmin[ModelT]):
 
     def has_delete_permission(self, request: HttpRequest, obj: ModelT | None = None) -> bool:
         return False
+
+
+def build_pdf_response(content: bytes, file_name: str) -> HttpResponse:
+    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
+    return HttpResponse(content, content_type="application/pdf", headers=headers)
 
 
 def render_badge(label: object, tone: Tone) -> str:

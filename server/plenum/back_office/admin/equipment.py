@@ -1,16 +1,18 @@
 from datetime import timedelta
 from typing import Any
 
-from django.contrib import admin
+from django.contrib import admin, messages
 from django.db.models import QuerySet
-from django.http import HttpRequest
-from django.template.defaultfilters import floatformat
+from django.http import HttpRequest, HttpResponse
 from django.utils import timezone
 
-from plenum.back_office.admin.base import ReadOnlyAdmin, Tone, render_badge
+from plenum.back_office.admin.base import ReadOnlyAdmin, Tone, build_pdf_response, render_badge
 from plenum.equipment.models import Equipment, EquipmentStatus
+from plenum.report_pdf.formatting import format_number
+from plenum.report_pdf.labels import render_label_sheet
 
 LIST_FIELDS = ("serial_no", "product", "customer", "site", "get_status", "next_service_date")
+MAX_LABEL_COUNT = 2000
 STATUS_TONES: dict[str, Tone] = {
     EquipmentStatus.RUNNING: "success",
     EquipmentStatus.UNDER_SERVICE: "warning",
@@ -38,6 +40,7 @@ class NextServiceFilter(admin.SimpleListFilter):
 
 @admin.register(Equipment)
 class EquipmentAdmin(ReadOnlyAdmin[Equipment]):
+    actions = ["print_labels"]
     list_display = LIST_FIELDS
     fields = [*LIST_FIELDS, "install_date", "get_running_hours", "notes"]
     list_filter = ["status", NextServiceFilter, "product"]
@@ -48,10 +51,20 @@ class EquipmentAdmin(ReadOnlyAdmin[Equipment]):
     sortable_by = ["serial_no", "get_status", "next_service_date"]
     empty_message = "No equipment yet. Import your spreadsheet, or register units in the app."
 
+    @admin.action(description="Print QR labels")
+    def print_labels(
+        self, request: HttpRequest, equipment: QuerySet[Equipment]
+    ) -> HttpResponse | None:
+        if equipment.count() > MAX_LABEL_COUNT:
+            messages.error(request, f"Select up to {MAX_LABEL_COUNT:,} units at a time.")
+            return None
+        sheet = render_label_sheet(equipment.select_related("product"))
+        return build_pdf_response(sheet, "equipment-labels.pdf")
+
     @admin.display(description="Status", ordering="status")
     def get_status(self, equipment: Equipment) -> str:
         return render_badge(equipment.get_status_display(), STATUS_TONES[equipment.status])
 
     @admin.display(description="Running hours")
     def get_running_hours(self, equipment: Equipment) -> str:
-        return floatformat(equipment.running_hours, "-2g")
+        return format_number(equipment.running_hours)

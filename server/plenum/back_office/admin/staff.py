@@ -28,7 +28,7 @@ class StaffAdmin(BaseAdmin[StaffMember]):
     actions = ["resend_invitations", "deactivate_members"]
     list_display = ["name", "auth_subject", "role", "get_access", "get_status"]
     list_filter = [RoleFilter]
-    ordering = ["-is_active", "name"]
+    ordering = ["name"]
     search_fields = ["name", "auth_subject", "mobile"]
     search_help_text = "Name, email or mobile"
 

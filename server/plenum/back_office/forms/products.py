@@ -11,7 +11,7 @@ SPEC_LINE_VALUE_COUNT = 3
 
 
 class SpecRowForm(RowForm):
-    label = forms.CharField(label="Specification", max_length=80)
+    label = forms.CharField(label="Name", max_length=80)
     value = forms.CharField(max_length=120)
 
 

@@ -31,7 +31,7 @@ class ChecklistRowForm(RowForm):
 
 
 class ParameterRowForm(ChecklistRowForm):
-    label = forms.CharField(label="Reading", max_length=120)
+    label = forms.CharField(label="Name", max_length=120)
     unit = forms.CharField(max_length=20, required=False)
     min = LimitField(label="Minimum", required=False)
     max = LimitField(label="Maximum", required=False)

@@ -112,6 +112,7 @@ AUTH_PASSWORD_VALIDATORS = [
 ]
 SESSION_COOKIE_AGE = 12 * 60 * 60
 LOGIN_REDIRECT_URL = "admin:index"
+LOGOUT_REDIRECT_URL = "admin:login"
 
 TIME_ZONE = env.str("TIME_ZONE", default="Asia/Kolkata")
 DEFAULT_PHONE_REGION = env.str("DEFAULT_PHONE_REGION", default="IN")
@@ -130,6 +131,10 @@ CELERY_BEAT_SCHEDULE = {
     "delete-stale-data": {
         "task": "plenum.back_office.tasks.delete_stale_data",
         "schedule": crontab(hour=4, minute=30),
+    },
+    "send-missed-report-emails": {
+        "task": "plenum.report_pdf.tasks.send_missed_report_emails",
+        "schedule": 15 * 60,
     },
 }
 

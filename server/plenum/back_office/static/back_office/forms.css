@@ -79,7 +79,7 @@ ul.errorlist li {
 .button,
 a.button,
 input[type='submit'],
-.submit-row input,
+.submit-row input.default,
 .submit-row a.deletelink,
 .submit-row a.closelink {
   box-sizing: border-box;
@@ -89,6 +89,7 @@ input[type='submit'],
   font-size: 0.875rem;
   font-weight: 600;
   line-height: 1.25;
+  text-transform: none;
 }
 .submit-row {
   padding: 0;
@@ -108,4 +109,14 @@ input[type='submit'],
   font: inherit;
   font-weight: 600;
   cursor: pointer;
+}
+
+@media (max-width: 767px) {
+  fieldset.module {
+    padding-inline: 16px;
+  }
+  .aligned .form-row > div,
+  .related-widget-wrapper {
+    width: 100%;
+  }
 }

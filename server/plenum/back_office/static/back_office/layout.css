@@ -148,7 +148,7 @@ body.login {
   height: 64px;
 }
 .login #content {
-  padding: 20px 28px 12px;
+  padding: 20px 28px 28px;
 }
 .login #content h1 {
   margin-bottom: 8px;

@@ -10,20 +10,19 @@
   background: var(--body-bg);
   box-shadow: var(--card-shadow);
 }
-#changelist #toolbar {
-  margin: 0;
-  padding: 16px 16px 8px;
-  border: 0;
-  background: none;
+.list-search {
+  display: flex;
+  gap: 8px;
+  padding: 16px;
 }
-#toolbar #searchbar {
-  box-sizing: border-box;
-  height: 38px;
-  padding: 0 12px;
+.list-search input {
+  flex: 1;
+  min-width: 0;
 }
-#changelist #toolbar form input[type='submit'],
+.list-search .button,
 #changelist .actions .button {
-  height: 38px;
+  box-shadow: none;
+  height: 40px;
   padding: 0 16px;
   border: 0;
   border-radius: var(--control-radius);
@@ -31,10 +30,10 @@
   background: var(--selected-bg);
 }
 #changelist .actions {
-  padding: 4px 16px 12px;
+  padding: 0 16px 16px;
 }
 #changelist .actions select {
-  height: 38px;
+  height: 40px;
   padding: 0 8px;
   border-radius: var(--control-radius);
 }
@@ -51,6 +50,7 @@ thead th {
 #result_list tbody td,
 #result_list tbody th {
   padding: 12px 10px;
+  white-space: normal;
   vertical-align: middle;
 }
 #result_list tbody tr:not(.selected) {
@@ -61,6 +61,9 @@ thead th {
   padding: 14px 16px;
   border: 0;
 }
+#result_list tbody th a {
+  white-space: nowrap;
+}
 .thumbnail {
   width: 64px;
   height: 48px;
@@ -70,7 +73,7 @@ thead th {
 }
 
 #changelist-filter {
-  flex-basis: 200px;
+  flex-basis: 176px;
   margin-left: 20px;
 }
 #changelist-filter h2 {

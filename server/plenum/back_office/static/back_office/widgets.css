@@ -1,6 +1,7 @@
 /* The row editor, the image input and a report's result tables. */
 .flex-container:has(> .rows) {
   flex-direction: column;
+  gap: 8px;
 }
 form .aligned .flex-container:has(> .rows) + div.help,
 form .aligned .form-row:has(.rows) ul.errorlist {

@@ -22,14 +22,17 @@
   </div>
 {% endblock %}
 
-{% block welcome-msg %}<strong>{{ user }}</strong>{% endblock %}
-
-{% block userlinks %}
-  <a href="{% url 'admin:password_change' %}">Change password</a>
-  <form id="logout-form" method="post" action="{% url 'admin:logout' %}">
-    {% csrf_token %}
-    <button type="submit">Log out</button>
-  </form>
+{% block usertools %}
+  {% if has_permission %}
+    <div id="user-tools">
+      <strong>{{ user }}</strong>
+      <a href="{% url 'admin:password_change' %}">Change password</a>
+      <form id="logout-form" method="post" action="{% url 'admin:logout' %}">
+        {% csrf_token %}
+        <button type="submit">Log out</button>
+      </form>
+    </div>
+  {% endif %}
 {% endblock %}
 
 {% block nav-breadcrumbs %}{% endblock %}

@@ -10,3 +10,6 @@
 
 {% block content_title %}<h1>{% firstof subtitle title %}</h1>{% endblock %}
 {% block content_subtitle %}{% endblock %}
+
+{# The history lists only changes that were made in the back office. #}
+{% block object-tools %}{% if has_change_permission %}{{ block.super }}{% endif %}{% endblock %}

@@ -1,5 +1,15 @@
 {% extends "admin/change_list.html" %}
 
+{% block search %}
+  <form class="list-search" role="search">
+    <input type="text" name="q" value="{{ cl.query }}" placeholder="{{ cl.search_help_text }}" aria-label="{{ cl.search_help_text }}">
+    {% for name, value in cl.params.items %}
+      {% if name != "q" %}<input type="hidden" name="{{ name }}" value="{{ value }}">{% endif %}
+    {% endfor %}
+    <button class="button">Search</button>
+  </form>
+{% endblock %}
+
 {% block result_list %}
   {% if cl.result_count %}
     {{ block.super }}
