@@ -2585,6 +2585,11 @@ components:
           type: string
           format: date-time
           readOnly: true
+        contact:
+          allOf:
+          - $ref: '#/components/schemas/Contact'
+          readOnly: true
+          nullable: true
         contactMatches:
           type: array
           items:
@@ -2598,6 +2603,7 @@ components:
       required:
       - authSubject
       - companyName
+      - contact
       - contactMatches
       - createdAt
       - customerId

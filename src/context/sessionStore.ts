@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import type { ActiveSession } from './UserContext';
 import { setApiToken } from '../services/apiClient';
 import type { Session } from '../services/auth';
+import { clearComplaintPhotos } from '../storage/complaintPhotos';
 import { clearQueryCache } from '../storage/queryPersister';
 import { openUserStorage } from '../storage/userStorage';
 import { SyncWorker } from '../sync/SyncWorker';
@@ -74,6 +75,7 @@ export async function endSession(
   await Promise.all([
     device.tokenStorage.deleteSession(),
     clearQueryCache(session.storage.database),
+    clearComplaintPhotos(session.storage),
     device.files.clearDownloads(),
   ]);
 }

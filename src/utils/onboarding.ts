@@ -27,6 +27,11 @@ export function describeLinkChange(previousUser: User, user: User): string | nul
   return user.isLinkConfirmed && !previousUser.isLinkConfirmed ? 'Your account is confirmed' : null;
 }
 
+/** An impostor could link with a contact's number, then put their own number in the profile. */
+export function getNumberToCall({ contact, mobile, isLinkConfirmed }: Applicant): string {
+  return contact && !isLinkConfirmed ? contact.mobile : mobile;
+}
+
 /** Lists each likely customer once, contact matches first, with the reason as its description. */
 export function getSuggestedCustomers(applicant: Applicant): SelectOption[] {
   const suggestions = [

@@ -24,6 +24,7 @@ export const UNCONFIRMED_LINK = {
 export function buildApplicant(overrides) {
   return buildVisitor({
     requestedAt: '2027-01-08T10:00:00+05:30',
+    contact: null,
     contactMatches: [],
     similarCustomers: [],
     ...overrides,

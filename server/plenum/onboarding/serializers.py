@@ -16,6 +16,7 @@ class ContactMatchSerializer(serializers.Serializer):
 
 
 class ApplicantSerializer(UserSerializer):
+    contact = ContactSerializer(read_only=True, allow_null=True)
     contact_matches = ContactMatchSerializer(many=True, read_only=True)
     similar_customers = CustomerNameSerializer(many=True, read_only=True)
 
@@ -23,6 +24,7 @@ class ApplicantSerializer(UserSerializer):
         fields = [
             *UserSerializer.Meta.fields,
             "requested_at",
+            "contact",
             "contact_matches",
             "similar_customers",
         ]

@@ -57,7 +57,7 @@ class OnboardingViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[U
     }
 
     def get_queryset(self) -> QuerySet[User]:
-        users = super().get_queryset().select_related("customer")
+        users = super().get_queryset().select_related("customer", "contact")
         if self.action == "list":
             users = users.filter(AWAITING_REVIEW)
         return users.annotate(contact_matches=CONTACT_MATCHES, similar_customers=SIMILAR_CUSTOMERS)

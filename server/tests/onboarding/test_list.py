@@ -2,7 +2,7 @@ import pytest
 
 from tests.api import count_statements, get_result_ids
 from tests.factories import ContactFactory, CustomerFactory, CustomerUserFactory, UserFactory
-from tests.onboarding.helpers import MOBILE, ApplicantFactory, create_coordinator_client
+from tests.onboarding.helpers import MOBILE, ApplicantFactory, create_coordinator_client, put_profile
 
 
 def get_only_applicant():
@@ -92,6 +92,16 @@ def test_own_contact_is_not_marked_as_claimed():
     CustomerUserFactory(mobile=MOBILE, customer=customer, is_link_confirmed=False)
 
     assert get_only_applicant()["contactMatches"][0]["isClaimed"] is False
+
+
+def test_link_keeps_matched_number_after_profile_number_changes():
+    ContactFactory(mobile="+919800000001")
+    user = UserFactory()
+    put_profile(user, mobile="+919800000001")
+
+    put_profile(user, mobile="+919800000002")
+
+    assert get_only_applicant()["contact"]["mobile"] == "+919800000001"
 
 
 @pytest.mark.parametrize("path", ["/onboarding", "/customers"])

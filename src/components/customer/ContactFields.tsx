@@ -31,7 +31,7 @@ export function ContactFields({ prefix = '' }: { prefix?: string }): ReactNode {
       <FormTextField
         name={`${prefix}mobile`}
         label="Mobile number"
-        hint="Whoever signs up with this number is linked to the company."
+        hint="Links this person to the company when they sign up."
         inputMode="tel"
         autoComplete="off"
         maxLength={40}

@@ -17,7 +17,7 @@ export function SiteFields({ prefix = '' }: { prefix?: string }): ReactNode {
       <FormTextField
         name={`${prefix}label`}
         label="Site name"
-        placeholder="Main plant"
+        hint="Such as Main plant or Unit 2."
         maxLength={120}
       />
       <FormTextField

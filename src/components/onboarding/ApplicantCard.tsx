@@ -7,7 +7,7 @@ import { colors, spacing } from '../../theme';
 import type { Applicant } from '../../types/api';
 import { formatDateTime } from '../../utils/dates';
 import { formatMobile } from '../../utils/mobile';
-import { getLinkStatus, getSuggestedCustomers } from '../../utils/onboarding';
+import { getLinkStatus, getNumberToCall, getSuggestedCustomers } from '../../utils/onboarding';
 import { Button } from '../controls/Button';
 import { CallButton } from '../customer/CallButton';
 import { AppText } from '../display/AppText';
@@ -19,7 +19,8 @@ import { Column, Row, SplitRow } from '../layout/Stack';
 export function ApplicantCard({ applicant }: { applicant: Applicant }): ReactNode {
   const navigation = useNavigation();
   const [confirmLink, isConfirming] = useLinkConfirmation(applicant);
-  const { id, name, mobile, companyName, customerName } = applicant;
+  const { id, name, companyName, customerName } = applicant;
+  const mobile = getNumberToCall(applicant);
   const [suggestion] = getSuggestedCustomers(applicant);
   return (
     <Card>

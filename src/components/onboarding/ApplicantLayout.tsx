@@ -5,7 +5,7 @@ import { useApplicant } from '../../hooks/onboarding/useApplicants';
 import type { Applicant } from '../../types/api';
 import { formatDateTime } from '../../utils/dates';
 import { formatMobile } from '../../utils/mobile';
-import { getLinkStatus, isAwaitingReview } from '../../utils/onboarding';
+import { getLinkStatus, getNumberToCall, isAwaitingReview } from '../../utils/onboarding';
 import { CallButton } from '../customer/CallButton';
 import { Avatar } from '../display/Avatar';
 import { RowCard } from '../display/Card';
@@ -31,7 +31,8 @@ export function ApplicantLayout({
   failedValidationCount,
 }: Props): ReactNode {
   const { error, refetch } = useApplicant(applicant.id);
-  const { name, mobile, email } = applicant;
+  const { name, email } = applicant;
+  const mobile = getNumberToCall(applicant);
   const isOpen = isAwaitingReview(applicant);
   return (
     <Screen
@@ -54,6 +55,12 @@ export function ApplicantLayout({
               subtitle={isOpen ? 'Not verified. Call to check.' : 'Mobile'}
               trailing={<CallButton name={name} mobile={mobile} />}
             />
+          )}
+          {mobile !== applicant.mobile && (
+            <DetailRow label="Number in profile" value={formatMobile(applicant.mobile)} />
+          )}
+          {applicant.contact && (
+            <DetailRow label="Matched contact" value={applicant.contact.name} />
           )}
           <DetailRow label="Sign-in email" value={applicant.authSubject} />
           {!!email && <DetailRow label="Contact email" value={email} />}

@@ -34,7 +34,7 @@ export function useAccountDeletion(): Action {
     const isConfirmed = await confirmAction({
       title: 'Delete your account?',
       message:
-        "Your profile and sign-in are erased for good. Your company's records, such as contacts, reports and queries, stay with your dealer.",
+        "Your profile and any queries you raised as a visitor are erased for good. Your company's contacts, reports and queries stay with your dealer.",
       confirmLabel: 'Delete for good',
       isDestructive: true,
     });

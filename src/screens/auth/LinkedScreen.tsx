@@ -51,7 +51,7 @@ export function LinkedScreen(): ReactNode {
             <ListRow
               leading={<IconTile icon="hourglass" tone="warning" />}
               title="Service reports"
-              subtitle="Open once a coordinator confirms it's you"
+              subtitle="After a coordinator confirms you"
             />
           )}
         </RowCard>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/controls/Button';
+import { DealerCard } from '../../components/dealer/DealerCard';
 import { AppText } from '../../components/display/AppText';
 import { RowCard } from '../../components/display/Card';
 import { DetailRow } from '../../components/display/DetailRow';
@@ -59,6 +60,7 @@ export function ProfileScreen(): ReactNode {
             />
           </RowCard>
         )}
+        <DealerCard />
         <Button
           label="Sign out"
           icon="log-out-outline"

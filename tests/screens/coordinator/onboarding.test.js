@@ -35,6 +35,15 @@ test('the call button dials the applicant', async () => {
   expect(device.externalApps.openUrl).toHaveBeenCalledWith('tel:+919800000001');
 });
 
+test("an unconfirmed link is checked on the contact's number, not the profile's", async () => {
+  const contact = { name: 'Meera Iyer', mobile: '+919800000002' };
+  const { device } = await renderOnboarding(buildApplicant({ ...UNCONFIRMED_LINK, contact }));
+
+  await pressButton('Call Rohan Shah');
+
+  expect(device.externalApps.openUrl).toHaveBeenCalledWith('tel:+919800000002');
+});
+
 test.each([
   ['No one is waiting', buildPage([])],
   ["Couldn't load this", buildResponse(500)],
