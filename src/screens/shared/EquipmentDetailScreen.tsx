@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { IconButton } from '../../components/controls/IconButton';
 import { StatusBadge } from '../../components/display/Badge';
+import { EquipmentActions } from '../../components/equipment/EquipmentActions';
+import { EquipmentOpenJobs } from '../../components/equipment/EquipmentOpenJobs';
 import { EquipmentOverview } from '../../components/equipment/EquipmentOverview';
+import { HoursCorrectionItem } from '../../components/equipment/HoursCorrectionItem';
+import type { EmptyStateProps } from '../../components/feedback/EmptyState';
 import { PendingScreen } from '../../components/feedback/PendingScreen';
 import { DetailHeader } from '../../components/header/DetailHeader';
 import { ListLayout } from '../../components/layout/ListLayout';
@@ -12,30 +17,65 @@ import { EquipmentQueryActions } from '../../components/query/EquipmentQueryActi
 import { ReportTimelineItem } from '../../components/report/ReportTimelineItem';
 import { useCurrentUser } from '../../context/UserContext';
 import { useEquipment } from '../../hooks/equipment/useEquipment';
-import { useReports } from '../../hooks/report/useReports';
+import { useEquipmentHistory } from '../../hooks/equipment/useEquipmentHistory';
+import { colors } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import { formatDate, formatShortDate } from '../../utils/dates';
 import { formatQuantity } from '../../utils/numbers';
 
-export function EquipmentDetailScreen({ route }: ScreenProps<'EquipmentDetail'>): ReactNode {
+const EMPTY_HISTORY: EmptyStateProps = {
+  icon: 'document-text-outline',
+  title: 'No reports yet',
+  message: 'Each service visit adds its signed report here.',
+};
+
+const LOCKED_HISTORY: EmptyStateProps = {
+  icon: 'lock-closed-outline',
+  title: 'Awaiting confirmation',
+  message: 'History and edits open once your coordinator confirms your account.',
+};
+
+export function EquipmentDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'EquipmentDetail'>): ReactNode {
   const { equipmentId } = route.params;
-  const { role } = useCurrentUser();
+  const { role, isLinkConfirmed } = useCurrentUser();
   const query = useEquipment(equipmentId);
-  const history = useReports({ equipmentId });
+  const history = useEquipmentHistory(equipmentId);
   const equipment = query.data;
   if (!equipment)
     return <PendingScreen header={<DetailHeader title="Equipment" />} query={query} />;
 
   const { product, serialNo, site, status, runningHours, nextServiceDate, installDate } = equipment;
+  const isCoordinator = role === 'coordinator';
+  const isCustomer = role === 'customer';
+  const canEdit = isCoordinator || (isCustomer && isLinkConfirmed);
   return (
     <Screen
-      footer={role === 'customer' && <EquipmentQueryActions equipment={equipment} />}
+      footer={
+        isCoordinator ? (
+          <EquipmentActions equipment={equipment} />
+        ) : (
+          isCustomer && <EquipmentQueryActions equipment={equipment} />
+        )
+      }
       header={
         <DetailHeader
           title={product.model}
           subtitle={`${serialNo} · ${site.label}`}
           image={<ProductPhoto photoUrl={product.photoUrl} height={84} />}
           badge={<StatusBadge status={status} />}
+          actions={
+            canEdit && (
+              <IconButton
+                icon="create-outline"
+                label="Edit unit"
+                color={colors.textInverse}
+                onPress={() => navigation.navigate('EquipmentForm', { equipmentId })}
+              />
+            )
+          }
           figures={[
             { label: 'Running hours', value: formatQuantity(runningHours, 'h') },
             {
@@ -56,21 +96,19 @@ export function EquipmentDetailScreen({ route }: ScreenProps<'EquipmentDetail'>)
         header={
           <>
             <EquipmentOverview equipment={equipment} />
+            {isCoordinator && <EquipmentOpenJobs equipmentId={equipmentId} />}
             <Section title="Maintenance history" />
           </>
         }
-        renderItem={(report, index) => (
-          <ReportTimelineItem
-            report={report}
-            isFirst={index === 0}
-            isLast={report === history.items?.at(-1)}
-          />
-        )}
-        empty={{
-          icon: 'document-text-outline',
-          title: 'No reports yet',
-          message: 'Each service visit adds its signed report here.',
+        renderItem={(entry, index) => {
+          const position = { isFirst: index === 0, isLast: entry === history.items?.at(-1) };
+          return 'submittedAt' in entry ? (
+            <ReportTimelineItem report={entry} {...position} />
+          ) : (
+            <HoursCorrectionItem correction={entry} {...position} />
+          );
         }}
+        empty={isCustomer && !isLinkConfirmed ? LOCKED_HISTORY : EMPTY_HISTORY}
       />
     </Screen>
   );

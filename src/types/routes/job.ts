@@ -1,13 +1,17 @@
-import type { JobType } from '../api';
+import type { JobGroup, JobType } from '../api';
 import type { SelectOption } from '../list';
 
 export type JobRoutes = {
+  JobList: { filter: JobGroup };
   JobDetail: { jobId: string };
   JobForm: {
     equipment?: SelectOption;
+    /** Limits the choice of equipment to this customer's. */
+    customerId?: string;
     type?: JobType;
     description?: string;
     sourceQueryId?: string;
     followUpReportId?: string;
   };
+  JobReschedule: { jobId: string };
 };

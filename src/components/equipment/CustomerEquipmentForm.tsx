@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { object, string } from 'yup';
+
+import { NotesField } from './EquipmentFields';
+import { showToast } from '../../context/toastStore';
+import { useUpdateEquipment } from '../../hooks/equipment/useEquipmentChanges';
+import type { Equipment } from '../../types/api';
+import { formatEquipmentName } from '../../utils/equipment';
+import { pickChangedFields } from '../../utils/equipmentForm';
+import { Card } from '../display/Card';
+import { FormTextField } from '../form/FormFields';
+import { FormScreen } from '../form/FormScreen';
+
+const validationSchema = object({ siteLabel: string().trim().required('Enter a site label.') });
+
+export function CustomerEquipmentForm({ equipment }: { equipment: Equipment }): ReactNode {
+  const navigation = useNavigation();
+  const updateEquipment = useUpdateEquipment();
+  const [initialValues] = useState({ siteLabel: equipment.site.label, notes: equipment.notes });
+
+  const handleSubmit = async (values: typeof initialValues): Promise<void> => {
+    await updateEquipment(equipment.id, pickChangedFields(initialValues, values));
+    showToast('Changes saved');
+    navigation.goBack();
+  };
+
+  return (
+    <FormScreen
+      title="Edit unit"
+      subtitle={formatEquipmentName(equipment)}
+      submitLabel="Save changes"
+      initialValues={initialValues}
+      validationSchema={validationSchema}
+      onSubmit={handleSubmit}
+    >
+      <Card>
+        <FormTextField
+          name="siteLabel"
+          label="Site label"
+          hint="Every unit at this site shows this label."
+          maxLength={120}
+        />
+        <NotesField />
+      </Card>
+    </FormScreen>
+  );
+}

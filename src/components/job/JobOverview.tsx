@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { useExternalLinks } from '../../hooks/device/useExternalLinks';
+import type { Job } from '../../types/api';
+import { formatDateTime } from '../../utils/dates';
+import { isOverdue } from '../../utils/jobs';
+import { IconButton } from '../controls/IconButton';
+import { AppText } from '../display/AppText';
+import { Avatar } from '../display/Avatar';
+import { Card, RowCard } from '../display/Card';
+import { IconTile } from '../display/IconTile';
+import { ListRow } from '../display/ListRow';
+import { EquipmentRow } from '../equipment/EquipmentRow';
+import { Section } from '../layout/Section';
+
+export function JobOverview({ job }: { job: Job }): ReactNode {
+  const { equipment, description } = job;
+  return (
+    <>
+      <RowCard>
+        <ListRow
+          leading={<IconTile icon="calendar" tone={isOverdue(job) ? 'danger' : 'info'} />}
+          title={formatDateTime(job.scheduledAt)}
+          subtitle={isOverdue(job) ? 'Overdue' : 'Scheduled visit'}
+        />
+        <EngineerRow job={job} />
+      </RowCard>
+      {!!description && (
+        <Section title="Description">
+          <Card>
+            <AppText selectable>{description}</AppText>
+          </Card>
+        </Section>
+      )}
+      <OriginLinks job={job} />
+      <Section title="Equipment">
+        <RowCard>
+          <EquipmentRow equipment={equipment} />
+          <ListRow
+            leading={<IconTile icon="business" size={48} />}
+            title={equipment.customerName}
+            subtitle={equipment.site.address}
+          />
+        </RowCard>
+      </Section>
+    </>
+  );
+}
+
+function EngineerRow({ job: { engineerName, engineerMobile } }: { job: Job }): ReactNode {
+  const { callNumber } = useExternalLinks();
+  if (!engineerName)
+    return (
+      <ListRow
+        leading={<IconTile icon="person-outline" tone="neutral" isRound />}
+        title="No engineer"
+      />
+    );
+  return (
+    <ListRow
+      leading={<Avatar name={engineerName} size={44} />}
+      title={engineerName}
+      subtitle="Service engineer"
+      trailing={
+        !!engineerMobile && (
+          <IconButton
+            isTinted
+            icon="call"
+            label={`Call ${engineerName}`}
+            onPress={() => callNumber(engineerMobile)}
+          />
+        )
+      }
+    />
+  );
+}
+
+function OriginLinks({ job: { sourceQueryId, followUpReportId } }: { job: Job }): ReactNode {
+  const navigation = useNavigation();
+  if (!sourceQueryId && !followUpReportId) return null;
+  return (
+    <RowCard>
+      {sourceQueryId !== null && (
+        <ListRow
+          leading={<IconTile icon="chatbubbles" />}
+          title="Source query"
+          subtitle="Messages and photos"
+          onPress={() => navigation.navigate('QueryThread', { queryId: sourceQueryId })}
+        />
+      )}
+      {followUpReportId !== null && (
+        <ListRow
+          leading={<IconTile icon="document-text" />}
+          title="Earlier report"
+          subtitle="This job follows it up"
+          onPress={() => navigation.navigate('ReportDetail', { reportId: followUpReportId })}
+        />
+      )}
+    </RowCard>
+  );
+}
