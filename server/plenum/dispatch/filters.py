@@ -1,6 +1,6 @@
 import re
 
-from django.db.models import Q, QuerySet
+from django.db.models import Q, QuerySet, Subquery
 from django_filters import rest_framework as filters
 
 from plenum.equipment.conditions import build_search_condition
@@ -40,13 +40,13 @@ class JobFilter(filters.FilterSet):
         return jobs.filter(condition if is_recent else ~condition)
 
     def filter_search(self, jobs: QuerySet[Job], name: str, text: str) -> QuerySet[Job]:
-        equipment_ids = Equipment.objects.filter(build_search_condition(text)).values("id")
+        condition = build_search_condition(text)
+        equipment = Equipment.objects.filter(condition)
         number_match = JOB_NUMBER_PATTERN.fullmatch(text)
         if number_match is None:
-            return jobs.filter(equipment__in=equipment_ids)
-        number = int(number_match[1])
-        # The OR alone would scan every job, so an indexable condition selects candidates first.
-        candidate_ids = equipment_ids.union(Job.objects.filter(number=number).values("equipment"))
-        return jobs.filter(equipment__in=candidate_ids).filter(
-            Q(number=number) | Q(equipment__in=equipment_ids)
-        )
+            return jobs.filter(equipment__in=equipment)
+        has_number = Q(number=int(number_match[1]))
+        # The final OR alone would scan every job, so candidates are selected by equipment first.
+        numbered_job_equipment_id = Subquery(Job.objects.filter(has_number).values("equipment"))
+        candidates = Equipment.objects.filter(condition | Q(id=numbered_job_equipment_id))
+        return jobs.filter(equipment__in=candidates).filter(has_number | Q(equipment__in=equipment))

@@ -68,6 +68,11 @@ class Job(BaseModel):
         indexes = [
             models.Index(fields=["equipment", "status"]),
             models.Index(fields=["scheduled_at"]),
+            models.Index(
+                fields=["scheduled_at", "number"],
+                condition=models.Q(status__in=OPEN_JOB_STATUSES),
+                name="job_open_schedule",
+            ),
             models.Index(fields=["closed_at"]),
             models.Index(fields=["status", "scheduled_at"]),
             models.Index(fields=["engineer", "status", "scheduled_at"]),

@@ -57,16 +57,12 @@ def create_job(
 
 
 def validate_source_query(equipment: Equipment, query_id: UUID) -> None:
-    """Require a query about equipment, or one from its customer that names no equipment."""
-    query = Query.objects.filter(id=query_id).first()
-    is_related = query is not None and (
-        query.equipment_id == equipment.id
-        or (query.equipment_id is None and query.customer_id == equipment.customer_id)
-    )
-    if not is_related:
+    # The lock stops the author from deleting the query before the job is committed.
+    query = Query.objects.select_for_update(no_key=True).filter(id=query_id).first()
+    if query is None or query.equipment_id != equipment.id:
         raise InvalidInputError(
             "unrelated_query",
-            "The query isn't about this unit. Choose the unit that the customer asked about.",
+            "The query was deleted, or isn't about this unit.",
             field="sourceQueryId",
         )
     open_job = equipment.jobs.filter(status__in=OPEN_JOB_STATUSES, source_query=query_id).first()

@@ -2,7 +2,7 @@ import pytest
 import time_machine
 from django.utils import timezone
 
-from tests.api import authenticate_client, get_errors, get_result_ids
+from tests.api import authenticate_client, count_statements, get_errors, get_result_ids
 from tests.factories import (
     CustomerUserFactory,
     DraftFactory,
@@ -82,6 +82,14 @@ def test_search_by_number_omits_other_jobs_of_the_equipment(client):
     JobFactory(equipment=job.equipment)
 
     assert get_result_ids(client.get("/jobs", {"search": f"#{job.number}"})) == [str(job.id)]
+
+
+@pytest.mark.parametrize("path", ["/jobs", "/jobs/group-counts", "/equipment", "/engineers"])
+@pytest.mark.parametrize("search", ["vayu s22 kaveri", "1001", ",", "100% 'a_"])
+def test_search_takes_at_most_six_statements(client, path, search):
+    JobFactory()
+
+    assert count_statements(lambda: client.get(path, {"search": search})) <= 6
 
 
 def test_detail_links_submitted_report(client):

@@ -37,8 +37,7 @@ const validationSchema = scheduleSchema.shape({
 });
 
 export function JobFormScreen({ navigation, route }: ScreenProps<'JobForm'>): ReactNode {
-  const { equipment, customerId, type, description, sourceQueryId, followUpReportId } =
-    route.params;
+  const { equipment, type, description, sourceQueryId, followUpReportId } = route.params;
   const createJob = useCreateJob();
   // One id per form, so that a retry after a lost response creates no second job.
   const [id] = useState(() => randomUUID());
@@ -87,7 +86,7 @@ export function JobFormScreen({ navigation, route }: ScreenProps<'JobForm'>): Re
               name="equipmentId"
               label="Equipment"
               placeholder="Choose a unit"
-              source={getEquipmentOptions({ customerId, isServiceable: true })}
+              source={getEquipmentOptions({ isServiceable: true })}
             />
           )}
           <FormPickerField name="type" label="Job type" options={TYPE_OPTIONS} />

@@ -6,8 +6,7 @@ export type JobRoutes = {
   JobDetail: { jobId: string };
   JobForm: {
     equipment?: SelectOption;
-    /** Limits the choice of equipment to this customer's. */
-    customerId?: string;
+
     type?: JobType;
     description?: string;
     sourceQueryId?: string;
