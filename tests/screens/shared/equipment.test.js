@@ -20,14 +20,17 @@ import {
 function renderEquipmentList({
   equipment = buildEquipment(),
   report = buildReport(),
+  user = buildCustomerUser(),
   routes,
 } = {}) {
   return renderApp({
-    user: buildCustomerUser(),
+    user,
     routes: {
       'GET /equipment': buildPage([equipment]),
       'GET /equipment/status-counts': [{ status: 'down', count: 1 }],
       'GET /equipment/equipment-1': equipment,
+      'GET /equipment/equipment-1/hours-corrections': [],
+      'PATCH /equipment/equipment-1': equipment,
       'GET /sites': buildPage([buildSite({ id: 'site-2', label: 'Workshop' })]),
       'GET /reports': buildPage([report]),
       'GET /reports/report-1': report,
@@ -73,6 +76,49 @@ test('an empty list shows guidance', async () => {
   await renderEquipmentList({ routes: { 'GET /equipment': buildPage([]) } });
 
   expect(screen.getByText('Your coordinator will add units after onboarding.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Raise query' })).toBeOnTheScreen();
+});
+
+test('a customer edits the site label', async () => {
+  const { network } = await renderEquipmentList();
+  await pressButton(/VS22-10482/);
+  await pressButton('Edit unit');
+  await typeText('Site label', 'Dye house');
+
+  await pressButton('Save changes');
+
+  expect(network.getRequests('PATCH /equipment/*')[0].body).toEqual({ siteLabel: 'Dye house' });
+});
+
+test('an unconfirmed customer is told when history and edits open', async () => {
+  await renderEquipmentList({
+    user: buildCustomerUser({ isLinkConfirmed: false }),
+    routes: { 'GET /reports': buildPage([]) },
+  });
+
+  await pressButton(/VS22-10482/);
+
+  expect(screen.getByText(/^History and edits open once/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Edit unit' })).toBeNull();
+});
+
+test('the history lists an hours correction above older reports', async () => {
+  const correction = {
+    id: 'correction-1',
+    previousHours: 52_000,
+    runningHours: 5200,
+    reason: 'Typing mistake',
+    authorName: 'Priya Nair',
+    recordedAt: '2026-10-16T12:00:00+05:30',
+  };
+  await renderEquipmentList({
+    routes: { 'GET /equipment/equipment-1/hours-corrections': [correction] },
+  });
+
+  await pressButton(/VS22-10482/);
+
+  const entries = screen.getAllByText(/Typing mistake|Oil changed/);
+  expect(entries.map((entry) => entry.props.children)).toEqual(['Typing mistake', 'Oil changed.']);
 });
 
 test('Retry loads the list after a server error', async () => {
