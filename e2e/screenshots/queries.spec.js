@@ -107,5 +107,8 @@ test("a new visitor's first query", async ({ page }) => {
   await captureScreen(page, 'form-photo-failed');
   await getButton(page, 'Send query').click();
   await getButton(page, 'Delete query').waitFor();
+  await getText(page, 'Query sent').waitFor({ state: 'hidden' });
   await captureScreen(page, 'thread-new');
+  await getButton(page, 'Delete query').click();
+  await captureScreen(page, 'thread-deletion');
 });

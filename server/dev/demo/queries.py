@@ -117,7 +117,9 @@ def seed_queries() -> None:
                 **store_file(load_photo(name)),
             )
         open_jobs = Job.objects.filter(status__in=OPEN_JOB_STATUSES)
-        open_jobs.filter(equipment__serial_no=demo.serial_no).update(source_query=query)
+        open_jobs.filter(equipment__serial_no=demo.serial_no).update(
+            source_query=query, created_at=query.created_at + REPLY_INTERVAL
+        )
 
 
 def create_demo_query(demo: DemoQuery) -> Query:

@@ -3,13 +3,11 @@ import type { ReactNode } from 'react';
 
 import { useCurrentUser } from '../../context/UserContext';
 import { useIsKeyboardVisible } from '../../hooks/layout/useIsKeyboardVisible';
-import { useQueryClosure, useQueryDeletion } from '../../hooks/query/useQueryActions';
-import { colors } from '../../theme';
+import { useQueryClosure } from '../../hooks/query/useQueryActions';
 import type { Job, Query } from '../../types/api';
 import { formatShortDate, getRelativeDayName } from '../../utils/dates';
 import { toEquipmentOption } from '../../utils/equipment';
 import { Button } from '../controls/Button';
-import { IconButton } from '../controls/IconButton';
 import { StatusBadge } from '../display/Badge';
 import { PlainHeader } from '../header/PlainHeader';
 import { Row } from '../layout/Stack';
@@ -19,31 +17,13 @@ type Props = { query: Query; jobs: Job[] };
 export function ThreadHeader({ query, jobs }: Props): ReactNode {
   const user = useCurrentUser();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const [deleteQuery] = useQueryDeletion(query.id);
   const { status, createdAt } = query;
   const dayText = getRelativeDayName(createdAt)?.toLowerCase() ?? formatShortDate(createdAt);
-  const isDeletable =
-    query.authorId === user.id &&
-    status === 'open' &&
-    query.messages.length === 1 &&
-    jobs.length === 0;
   return (
     <PlainHeader
       title={query.subject}
       subtitle={`${query.isUrgent ? 'Urgent · ' : ''}Raised ${dayText}`}
-      actions={
-        <>
-          <StatusBadge status={status} />
-          {isDeletable && (
-            <IconButton
-              icon="trash-outline"
-              label="Delete query"
-              color={colors.danger}
-              onPress={deleteQuery}
-            />
-          )}
-        </>
-      }
+      actions={<StatusBadge status={status} />}
     >
       {user.role === 'coordinator' && !isKeyboardVisible && (
         <CoordinatorActions query={query} jobs={jobs} />

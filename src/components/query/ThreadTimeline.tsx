@@ -4,12 +4,18 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { MessageBubble } from './MessageBubble';
 import { QueryContextCard } from './QueryContextCard';
 import { VisitCard } from './VisitCard';
+import { useCurrentUser } from '../../context/UserContext';
+import { useQueryDeletion } from '../../hooks/query/useQueryActions';
 import { colors, spacing } from '../../theme';
 import type { Job, Query } from '../../types/api';
 import { formatWeekday, getDay, getRelativeDayName } from '../../utils/dates';
+import { Button } from '../controls/Button';
 import { AppText } from '../display/AppText';
 import { ConnectionBanner } from '../feedback/ConnectionBanner';
 import { useRefreshControl } from '../layout/useRefreshControl';
+
+// The header can truncate a longer subject on a narrow phone, so the timeline repeats it.
+const MAX_HEADER_SUBJECT_LENGTH = 28;
 
 type Props = { query: Query; jobs: Job[]; error: Error | null; onRefresh(): Promise<unknown> };
 
@@ -22,6 +28,9 @@ export function ThreadTimeline({ query, jobs, error, onRefresh }: Props): ReactN
     (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
   );
   const days = entries.map(({ createdAt }) => getDay(createdAt));
+  const user = useCurrentUser();
+  const [deleteQuery] = useQueryDeletion(query.id);
+  const isDeletable = query.authorId === user.id && query.status === 'open' && entries.length === 1;
 
   return (
     <ScrollView
@@ -32,6 +41,11 @@ export function ThreadTimeline({ query, jobs, error, onRefresh }: Props): ReactN
       onContentSizeChange={scrollToEnd}
       contentContainerStyle={styles.content}
     >
+      {query.subject.length > MAX_HEADER_SUBJECT_LENGTH && (
+        <AppText variant="bodyStrong" selectable>
+          {query.subject}
+        </AppText>
+      )}
       <QueryContextCard query={query} />
       {entries.map((entry, index) => (
         <Fragment key={entry.id}>
@@ -43,6 +57,9 @@ export function ThreadTimeline({ query, jobs, error, onRefresh }: Props): ReactN
           {'body' in entry ? <MessageBubble message={entry} /> : <VisitCard job={entry} />}
         </Fragment>
       ))}
+      {isDeletable && (
+        <Button label="Delete query" icon="trash-outline" variant="text" onPress={deleteQuery} />
+      )}
       <ConnectionBanner error={error} onRetry={onRefresh} />
     </ScrollView>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
@@ -8,7 +9,6 @@ import { raiseQuery } from '../../services/queries';
 import type { EquipmentSummary } from '../../types/api';
 import { formatEquipmentName } from '../../utils/equipment';
 import { type Action, useAction } from '../data/useAction';
-import { useApiMutation } from '../data/useApiMutation';
 
 const CONDITION_TEXTS = { down: 'is down', needsService: 'needs service' };
 
@@ -21,11 +21,11 @@ function createRequestIds(): Record<Condition, string> {
 /** Asks for the equipment's condition, raises a query about it and opens the thread. */
 export function useServiceRequest(equipment: EquipmentSummary): Action {
   const navigation = useNavigation();
-  const sendRequest = useApiMutation(raiseQuery);
+  const { mutateAsync: sendRequest, isPending } = useMutation({ mutationFn: raiseQuery });
   // A retry repeats its id. Another condition must not replay the first one's query.
   const [requestIds, setRequestIds] = useState(createRequestIds);
 
-  return useAction(async () => {
+  const [requestService] = useAction(async () => {
     const { product, serialNo, site } = equipment;
     const condition = await showDialog<Condition>({
       title: 'Request service',
@@ -49,4 +49,5 @@ export function useServiceRequest(equipment: EquipmentSummary): Action {
     navigation.navigate('QueryThread', { queryId: query.id });
     showToast('Service request sent');
   });
+  return [requestService, isPending];
 }

@@ -3,11 +3,10 @@ import { object, string } from 'yup';
 
 import { Card } from '../../components/display/Card';
 import { Banner } from '../../components/feedback/Banner';
-import { Field } from '../../components/fields/Field';
 import { FormSelectField, FormTextField } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { MessageField } from '../../components/query/MessageField';
-import { PhotoPicker } from '../../components/query/PhotoPicker';
+import { PhotoField } from '../../components/query/PhotoField';
 import { useCurrentUser } from '../../context/UserContext';
 import { showToast } from '../../context/toastStore';
 import { getEquipmentOptions, productOptions } from '../../hooks/data/optionSources';
@@ -18,7 +17,6 @@ import type { ScreenProps } from '../../types/navigation';
 import {
   countCharacters,
   MAX_MESSAGE_LENGTH,
-  MAX_PHOTOS_PER_MESSAGE,
   MAX_SUBJECT_LENGTH,
   MESSAGE_TOO_LONG_ERROR,
   MIN_OPENING_MESSAGE_LENGTH,
@@ -29,6 +27,7 @@ type Values = {
   message: string;
   productId: SelectOption | null;
   equipmentId: SelectOption | null;
+  photoCount: number;
 };
 
 const validationSchema = object({
@@ -74,7 +73,13 @@ export function QueryFormScreen({ navigation, route }: ScreenProps<'QueryForm'>)
       title="Raise query"
       subtitle="We'll reply in the Queries tab"
       submitLabel="Send query"
-      initialValues={{ subject: '', message: '', productId: product, equipmentId: equipment }}
+      initialValues={{
+        subject: '',
+        message: '',
+        productId: product,
+        equipmentId: equipment,
+        photoCount: 0,
+      }}
       validationSchema={validationSchema}
       onSubmit={handleSubmit}
     >
@@ -116,13 +121,7 @@ export function QueryFormScreen({ navigation, route }: ScreenProps<'QueryForm'>)
             <MessageField name="message" isReadOnly={isTextSent} />
           </Card>
           <Card>
-            <Field
-              label="Photos"
-              isOptional
-              hint={`${photos.items.length} of ${MAX_PHOTOS_PER_MESSAGE} added`}
-            >
-              <PhotoPicker photos={photos} isSending={isSubmitting} />
-            </Field>
+            <PhotoField name="photoCount" photos={photos} />
           </Card>
         </>
       )}

@@ -109,3 +109,14 @@ test('sent photos are deleted from the phone', async () => {
 
   expect(device.storedFiles.size).toBe(0);
 });
+
+test('leaving a form that has only a photo asks first', async () => {
+  await renderQueryApp({ user: VISITOR });
+  await pressButton(/Vayu S22/);
+  await pressButton('Raise query');
+  await pressButton('Camera');
+
+  await pressButton('Go back');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
