@@ -12,7 +12,7 @@ from plenum.report_pdf.formatting import format_number
 from plenum.report_pdf.labels import render_label_sheet
 
 LIST_FIELDS = ("serial_no", "product", "customer", "site", "get_status", "next_service_date")
-MAX_LABEL_COUNT = 2000
+MAX_LABEL_COUNT = 1000
 STATUS_TONES: dict[str, Tone] = {
     EquipmentStatus.RUNNING: "success",
     EquipmentStatus.UNDER_SERVICE: "warning",

@@ -19,7 +19,7 @@ class RoleFilter(admin.SimpleListFilter):
         return [(role.value, role.label) for role in STAFF_ROLES]
 
     def queryset(self, request: HttpRequest, queryset: QuerySet) -> QuerySet:
-        return queryset.filter(role=self.value()) if self.value() else queryset
+        return queryset.filter(role=self.value()) if self.value() in STAFF_ROLES else queryset
 
 
 @admin.register(StaffMember)
