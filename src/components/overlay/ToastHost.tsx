@@ -3,14 +3,18 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hideToast, useToastStore } from '../../context/toastStore';
+import { useIsKeyboardVisible } from '../../hooks/layout/useIsKeyboardVisible';
 import { colors, radius, shadows, spacing } from '../../theme';
 import { IconText } from '../display/IconText';
 
+// Clears the tab bar and a screen's pinned buttons.
+const BOTTOM_OFFSET = 88;
 const DURATION_MS = { success: 3000, error: 6000 };
 
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
-  const { top } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   useEffect(() => {
     if (!toast) return;
@@ -20,10 +24,12 @@ export function ToastHost(): ReactNode {
   }, [toast]);
 
   if (!toast) return null;
+  const position = isKeyboardVisible
+    ? { top: insets.top + spacing.sm }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
   const isError = toast.kind === 'error';
   return (
-    // At the top, where neither the keyboard nor a pinned button covers it.
-    <View style={[styles.toast, { top: top + spacing.sm }, isError && styles.error]}>
+    <View style={[styles.toast, position, isError && styles.error]}>
       <IconText
         icon={isError ? 'alert-circle' : 'checkmark-circle'}
         variant="label"
