@@ -44,6 +44,8 @@ export class FaultyNetwork {
   pendingFaults = [];
   /** A permanent response by record or file id, for each request that creates that id. */
   permanentFailures = new Map();
+  /** Ids of the records with a request that reached the server after its timeout. */
+  delayedIds = new Set();
 
   constructor(server) {
     const routes = Object.entries(server.routes).map(([route, handler]) => [
@@ -56,8 +58,9 @@ export class FaultyNetwork {
   async transmitRequest(request, handler) {
     if (this.isOffline) return NETWORK_FAILURE;
     await waitForLatency();
-    const applyFault = FAULTS[this.pendingFaults.shift() ?? 'none'];
-    const response = applyFault(
+    const fault = this.pendingFaults.shift() ?? 'none';
+    if (fault === 'commitAfterTimeout') this.delayedIds.add(request.body?.id);
+    const response = FAULTS[fault](
       () => this.permanentFailures.get(request.body?.id) ?? handler(request),
     );
     await waitForLatency();

@@ -18,16 +18,14 @@ export class Simulation {
   expectedMeetings = new Map();
   /** Paths of files that a fault deleted, and not the app. */
   deletedPaths = new Set();
-  generatedIds = new Set();
+  idCount = 0;
 
   constructor(sqlJsDatabase) {
     this.phone = new Phone(sqlJsDatabase);
   }
 
   generateId(prefix) {
-    const id = `${prefix}-${this.generatedIds.size + 1}`;
-    this.generatedIds.add(id);
-    return id;
+    return `${prefix}-${++this.idCount}`;
   }
 
   getDrafts() {

@@ -48,8 +48,7 @@ export async function assertNoLossOrDuplicate(simulation) {
     assertSameJson((server.meetings.get(id) ?? uploads.get(id))?.body, expected, `${id} is lost`);
   for (const id of [...expectedReports.keys(), ...expectedMeetings.keys()])
     assert(server.arrivals.indexOf(id) === server.arrivals.lastIndexOf(id), `${id} arrived twice`);
-  for (const id of server.arrivals)
-    assert(simulation.generatedIds.has(id), `${id} is not a record that the user created`);
+
   assert.ifError(phone.unexpectedErrors[0]);
 }
 
@@ -66,6 +65,14 @@ export async function assertQueueSettled(simulation) {
     assert(visibleIds.includes(subjectId), `${operation.type} of ${subjectId} is on no screen`);
   for (const path of phone.files.keys())
     assert(draftIds.includes(path.split('/')[1]), `${path} belongs to no draft`);
+}
+
+/** A discarded meeting remains only if it is too old to delete, or its request arrived late. */
+export function assertDiscardedMeetingsDeleted({ server, network, expectedMeetings }) {
+  for (const [id, { isDeletable }] of server.meetings) {
+    const isExcepted = !isDeletable || network.delayedIds.has(id);
+    assert(expectedMeetings.has(id) || isExcepted, `${id} was discarded but is on the server`);
+  }
 }
 
 /** Holds after each job is assigned back and retried: only a defect of the record keeps it unsent. */

@@ -3,7 +3,12 @@ import * as fc from 'fast-check';
 import { FAULTS } from './FaultyNetwork';
 import { JOB_IDS, Simulation } from './Simulation';
 import { ENVIRONMENT_COMMANDS } from './environmentCommands';
-import { assertNoLossOrDuplicate, assertQueueSettled, assertRecovered } from './invariants';
+import {
+  assertDiscardedMeetingsDeleted,
+  assertNoLossOrDuplicate,
+  assertQueueSettled,
+  assertRecovered,
+} from './invariants';
 import { retryUpload, USER_COMMANDS } from './userCommands';
 import { tokenRejectionEvents } from '../../../src/services/apiClient';
 
@@ -40,6 +45,7 @@ export async function runSequence(sqlJsDatabase, steps) {
     await endTransientFaults(simulation);
     await assertNoLossOrDuplicate(simulation);
     await assertQueueSettled(simulation);
+    assertDiscardedMeetingsDeleted(simulation);
 
     await assignJobsBackAndRetry(simulation);
     await assertNoLossOrDuplicate(simulation);
