@@ -42,7 +42,7 @@ test('meetings and enquiries', async ({ page }) => {
   await getText(page, 'Open pipeline').waitFor();
   await captureScreen(page, 'enquiries');
   await page.getByRole('radio', { name: /Quoted/ }).click();
-  await getButton(page, /Overdue/).waitFor();
+  await getButton(page, /Overdue/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'enquiries-overdue');
   await getButton(page, /Overdue/).click();
   await getText(page, 'Status history').waitFor();

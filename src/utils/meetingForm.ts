@@ -1,6 +1,7 @@
 import { type CountryCode, parsePhoneNumberWithError } from 'libphonenumber-js/min';
 import * as yup from 'yup';
 
+import { buildMobileSchema } from './contactSchemas';
 import { formatPattern, getDay, toInstant } from './dates';
 import {
   buildEnquiryRequest,
@@ -9,7 +10,6 @@ import {
   type EnquiryValues,
   toEnquiryValues,
 } from './enquiryForm';
-import { isValidMobile } from './mobile';
 import { normalizeDigits } from './numbers';
 import type { LocalMeeting } from '../types/sync';
 
@@ -30,11 +30,7 @@ export function buildMeetingSchema(phoneRegion: string): yup.AnySchema {
   return yup.object({
     companyName: yup.string().trim().required('Enter the company.'),
     contactName: yup.string().trim().required('Enter the name of the person you met.'),
-    contactMobile: yup
-      .string()
-      .test('mobile', 'Enter one valid mobile number.', (text = '') =>
-        isValidMobile(text, phoneRegion),
-      ),
+    contactMobile: buildMobileSchema(phoneRegion),
     enquiry: yup.object().when('hasEnquiry', { is: true, then: () => enquirySchema }),
   });
 }

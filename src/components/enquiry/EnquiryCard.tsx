@@ -71,10 +71,10 @@ function CloseDate({ enquiry }: { enquiry: EnquirySummary }): ReactNode {
       </IconText>
     );
   const date = closedAt ?? expectedClose;
-  if (!date) return null;
+
   return (
     <IconText icon="calendar-outline" variant="caption">
-      {`${closedAt ? 'Closed' : 'Expected'} ${formatShortDate(date)}`}
+      {date ? `${closedAt ? 'Closed' : 'Expected'} ${formatShortDate(date)}` : 'No close date'}
     </IconText>
   );
 }

@@ -34,7 +34,7 @@ export function EnquiryFields(): ReactNode {
         name="enquiry.budget"
         label="Budget"
         isOptional
-        suffix="₹"
+        suffix="rupees"
         inputMode="decimal"
         autoComplete="off"
         maxLength={24}

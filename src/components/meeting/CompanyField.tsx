@@ -32,7 +32,7 @@ export function CompanyField(): ReactNode {
 
   const getHint = (): string => {
     if (values.customerId) return 'Existing customer';
-    if (suggestions.length > 0) return 'Choose a customer, or keep typing for a new prospect.';
+    if (suggestions.length > 0) return 'Choose a customer, or keep typing';
     return isProspect ? 'New prospect' : 'A customer or a new prospect';
   };
 

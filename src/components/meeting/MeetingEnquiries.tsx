@@ -31,7 +31,7 @@ export function MeetingEnquiries({ meeting, isOwn }: Props): ReactNode {
             <ListRow
               leading={<IconTile icon="add" />}
               title="Add enquiry"
-              subtitle="If this meeting led to interest in a unit"
+              subtitle="Model, quantity and budget"
               onPress={() => navigation.navigate('EnquiryForm', { meetingId: id, companyName })}
             />
           ) : (

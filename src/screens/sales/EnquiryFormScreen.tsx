@@ -26,7 +26,7 @@ export function EnquiryFormScreen({ navigation, route }: ScreenProps<'EnquiryFor
       onSubmit={async ({ enquiry }) => {
         await createEnquiry(meetingId, buildEnquiryRequest(enquiryId, enquiry));
         showToast('Enquiry saved');
-        navigation.goBack();
+        if (navigation.isFocused()) navigation.goBack();
       }}
     >
       <Card>

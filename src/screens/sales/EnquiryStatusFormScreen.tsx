@@ -42,7 +42,7 @@ export function EnquiryStatusFormScreen({
     if (isFinalStatus(values.status) && !(await confirmFinalStatus(values.status))) return;
     await changeStatus(enquiryId, values);
     showToast(`Marked as ${values.status}`);
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   };
 
   return (
@@ -61,7 +61,7 @@ export function EnquiryStatusFormScreen({
             <FormPickerField
               name="status"
               label="New status"
-              hint={`Now: ${statuses[currentStatus].label}`}
+              hint={`Current status: ${statuses[currentStatus].label}`}
               options={options.map((value) => ({ value, label: statuses[value].label }))}
             />
             <FormTextField

@@ -40,6 +40,10 @@ export function MeetingDetailScreen({
 
   const { companyName, customerId, contactName, contactMobile, at, notes, upload } = meeting;
   const isOwn = meeting.salesEngineerId === user.id;
+  // The previous screen may show one of the deleted enquiries.
+  const returnToTabs = (): void => {
+    if (navigation.isFocused()) navigation.popToTop();
+  };
   return (
     <Screen
       header={
@@ -83,7 +87,7 @@ export function MeetingDetailScreen({
         </Section>
         <MeetingEnquiries meeting={meeting} isOwn={isOwn} />
         {isOwn && (!!upload || isDeletable(meeting)) && (
-          <DeleteAction meeting={meeting} onDeleted={() => navigation.popToTop()} />
+          <DeleteAction meeting={meeting} onDeleted={returnToTabs} />
         )}
       </ScrollContent>
     </Screen>
