@@ -90,14 +90,6 @@ export function JobFormScreen({ navigation, route }: ScreenProps<'JobForm'>): Re
             />
           )}
           <FormPickerField name="type" label="Job type" options={TYPE_OPTIONS} />
-          <FormTextField
-            name="description"
-            label="Description"
-            placeholder="What should the engineer know?"
-            isOptional
-            multiline
-            maxLength={2000}
-          />
         </Card>
       </Section>
       <Section title="Visit">
@@ -106,6 +98,16 @@ export function JobFormScreen({ navigation, route }: ScreenProps<'JobForm'>): Re
           <EngineerField name="engineerId" />
         </Card>
       </Section>
+      <Card>
+        <FormTextField
+          name="description"
+          label="Description"
+          placeholder="What should the engineer know?"
+          isOptional
+          multiline
+          maxLength={2000}
+        />
+      </Card>
     </FormScreen>
   );
 }

@@ -7,6 +7,7 @@ import { FilterChip } from '../../components/controls/FilterChip';
 import { FloatingButton } from '../../components/controls/FloatingButton';
 import { SearchBar } from '../../components/controls/SearchBar';
 import { AppText } from '../../components/display/AppText';
+import { Banner } from '../../components/feedback/Banner';
 import { ListHeader } from '../../components/header/ListHeader';
 import { JobCard } from '../../components/job/JobCard';
 import { ListLayout } from '../../components/layout/ListLayout';
@@ -21,6 +22,7 @@ import type { SelectOption } from '../../types/list';
 import type { MainStackParams, TabParams } from '../../types/navigation';
 import { formatDayHeading } from '../../utils/dates';
 import { isClosed, isOverdue } from '../../utils/jobs';
+import { formatCount } from '../../utils/numbers';
 
 const GROUP_ORDER: JobGroup[] = [
   'open',
@@ -79,7 +81,7 @@ export function JobListScreen(): ReactNode {
     <ChipRow>
       <FilterChip
         title="Engineer"
-        noneLabel="All engineers"
+        noneLabel="Everyone"
         source={getEngineerOptions()}
         value={engineer}
         onChange={setEngineer}
@@ -99,6 +101,19 @@ export function JobListScreen(): ReactNode {
       ))}
     </ChipRow>
   );
+
+  // The chips of the closed groups can be scrolled out of view during a search.
+  const closedMatchLinks = counts
+    ?.filter(({ jobGroup, count }) => isClosed(jobGroup) && count > 0)
+    .map(({ jobGroup, count }) => (
+      <Banner
+        key={jobGroup}
+        tone="info"
+        icon="search-outline"
+        message={`${formatCount(count, 'match', 'matches')} in ${statuses[jobGroup].label}`}
+        onPress={() => setSelectedGroup(jobGroup)}
+      />
+    ));
 
   const periodToggle = (
     <SplitRow>
@@ -128,7 +143,7 @@ export function JobListScreen(): ReactNode {
       <ListLayout
         query={query}
         filters={filters}
-        header={isClosed(group) && periodToggle}
+        header={isClosed(group) ? periodToggle : !params && !!search.term && closedMatchLinks}
         hasFloatingButton
         getGroup={getDayGroup}
         renderItem={(job) => <JobCard job={job} />}

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEquipment } from '../../support/builders';
-import { renderCoordinatorTab } from '../../support/dispatch';
+import { openRoute, renderCoordinatorTab } from '../../support/dispatch';
 import { buildErrorResponse } from '../../support/fakeNetwork';
 import { pressButton, pressRadio, typeText } from '../../support/renderApp';
 
@@ -34,6 +34,18 @@ async function fillRegistrationForm(runningHours = '5,200') {
   await typeText('Serial number', ' 004512 ');
   await typeText('Running hours', runningHours);
 }
+
+test.each([
+  [{ isDueSoon: true }, { isDueSoon: true }],
+  [{ status: 'down' }, { status: 'down' }],
+  [{ customer: { id: 'customer-1', label: 'Kaveri Textiles' } }, { customerId: 'customer-1' }],
+])('route params %j filter the list', async (routeParams, expectedParams) => {
+  const { network } = await renderCoordinatorTab('Jobs');
+
+  await openRoute('EquipmentList', routeParams);
+
+  expect(network.getRequests('GET /equipment').at(-1).params).toEqual(expectedParams);
+});
 
 test('registration sends normalised input', async () => {
   const { network } = await renderEquipmentList();

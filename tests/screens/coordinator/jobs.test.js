@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEquipment, buildReport } from '../../support/builders';
-import { buildJob, renderCoordinatorTab } from '../../support/dispatch';
+import { buildJob, openRoute, renderCoordinatorTab } from '../../support/dispatch';
 import { buildErrorResponse, buildPage, NETWORK_FAILURE } from '../../support/fakeNetwork';
 import { pressButton, pressRadio, typeText } from '../../support/renderApp';
 
@@ -57,7 +57,7 @@ describe('list', () => {
 
     await typeText('Job, serial or customer', ' kaveri ');
     await pressRadio(/Submitted/);
-    await pressButton('All engineers');
+    await pressButton('Everyone');
     await pressButton(/Imran Shaikh/);
 
     expect(network.getRequests('GET /jobs').at(-1).params).toEqual({
@@ -66,6 +66,28 @@ describe('list', () => {
       engineerId: 'engineer-2',
       isRecent: true,
     });
+  });
+
+  test('a search links to its matches among closed jobs', async () => {
+    await renderJobs(buildJob(), {
+      'GET /jobs/group-counts': [{ jobGroup: 'submitted', count: 1 }],
+    });
+    await typeText('Job, serial or customer', '1001');
+
+    await pressButton(/1 match in Submitted/);
+
+    expect(screen.getByRole('radio', { name: /Submitted/ })).toBeChecked();
+  });
+
+  test.each([
+    ['unassigned', { group: 'unassigned' }],
+    ['submitted', { group: 'submitted', isRecent: true }],
+  ])('the JobList route lists %s jobs', async (filter, expectedParams) => {
+    const { network } = await renderJobs();
+
+    await openRoute('JobList', { filter });
+
+    expect(network.getRequests('GET /jobs').at(-1).params).toEqual(expectedParams);
   });
 
   test('Show older removes the 30-day limit', async () => {
@@ -109,6 +131,16 @@ describe('form', () => {
     await chooseDate(device, '2027-01-14T12:00:00+05:30');
 
     expect(screen.getByText('No jobs on Thu 14 Jan')).toBeOnTheScreen();
+  });
+
+  test('route params prefill the job', async () => {
+    const { network } = await renderJobs();
+    const fields = { type: 'breakdown', description: 'Trips on load.', sourceQueryId: 'query-1' };
+    await openRoute('JobForm', { ...fields, equipment: { id: 'equipment-1', label: 'Vayu S22' } });
+
+    await pressButton('Create job');
+
+    expect(network.getRequests('POST /jobs')[0].body).toMatchObject(fields);
   });
 
   test('a retry after a network failure repeats the same request', async () => {
