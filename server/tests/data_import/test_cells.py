@@ -53,6 +53,7 @@ def test_date_is_read_day_first(text):
         ("5,200.50", "5200.5"),
         ("5.200,5", "5200.5"),
         ("5200 hrs", "5200"),
+        ("1.2345E+03", "1234.5"),
         ("5200.4999999", "5200.5"),
     ],
 )
@@ -105,6 +106,7 @@ def test_text_is_normalized(key, text, expected_value):
         ("running_hours", "7.5.1", "isn’t a number"),
         ("running_hours", "abc", "isn’t a number"),
         ("running_hours", "NaN", "isn’t a number"),
+        ("running_hours", "1E+99999999999999999999", "isn’t a number"),
         ("running_hours", "5.200", "could mean 5200 or 5.2"),
         ("running_hours", "-40", "is negative"),
         ("running_hours", "1000000", "is too large"),

@@ -29,6 +29,8 @@ EQUIVALENT_FILES = {
         [[f" {text.upper().replace(' ', '_')} *" for text in HEADER], *ROWS]
     ),
     "header_aliases": SAMPLE_CSV.replace(b"Customer,Tax ID", b"Party Name,GSTIN"),
+    "alias_beside_template_header": write_csv([["Remarks", *cells] for cells in TABLE]),
+    "no_break_spaces": SAMPLE_CSV.replace(b" ", "\N{NO-BREAK SPACE}".encode()),
     "title_rows": write_csv([["Installed base"], ["Customer", "All"], [], *TABLE]),
     "empty_rows": write_csv([HEADER, [], ROWS[0], ["", " "], *ROWS[1:], [""] * 16]),
     "empty_columns": write_csv([["", *cells, ""] for cells in TABLE]),

@@ -28,10 +28,11 @@ def test_repeated_import_changes_nothing():
         {"site_label": "", "site_address": ""},
         {"serial_no": " sn-1"},
         {"model": "vayu s-22"},
+        {"notes": "Ask  D’Souza"},
     ],
 )
 def test_other_spelling_matches_stored_record(cells):
-    row = build_row(company_name="Acme Pvt. Ltd.")
+    row = build_row(company_name="Acme Pvt. Ltd.", notes="Ask D'Souza")
     import_rows(row)
 
     assert import_rows(row | cells) == "Nothing changed."

@@ -15,7 +15,7 @@ Cell = str | int | float | date
 
 # Spreadsheets keep 15 significant digits of a number.
 SMALLEST_ROUNDED_NUMBER = 10**15
-SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
+SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d\d", re.IGNORECASE)
 # '004512 and ="004512" are the two ways to mark digits as text in a CSV file.
 TEXT_MARKER = re.compile(r"""^(?:'(\+?[\d ]+)|="(.*)")$""")
 INVISIBLE_CHARACTERS = re.compile("[\x00\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
@@ -26,9 +26,9 @@ class FormulaError(str):
 
 
 def clean_text(text: str) -> str:
-    """Return text in NFC form, trimmed, with LF line ends and no invisible characters."""
+    """Return text in NFC form, trimmed, with LF, plain spaces and no invisible characters."""
     visible_text = INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFC", text))
-    return visible_text.replace("\r\n", "\n").replace("\r", "\n").strip()
+    return re.sub(r"\r\n?", "\n", visible_text).replace("\N{NO-BREAK SPACE}", " ").strip()
 
 
 def collapse_whitespace(text: str) -> str:

@@ -3,7 +3,7 @@ from decimal import Decimal
 
 from django.core.exceptions import ValidationError
 
-from plenum.data_import.parsing.cells import Cell, parse_text
+from plenum.data_import.parsing.cells import SCIENTIFIC_NOTATION, Cell, parse_text
 
 MAX_HOURS = Decimal("999999.99")
 UNIT_SUFFIX = re.compile(r" ?(h|hrs?|hours?)\.?$", re.IGNORECASE)
@@ -26,6 +26,8 @@ def parse_hours(cell: Cell) -> Decimal:
 
 def parse_number(text: str) -> Decimal:
     number_text = UNIT_SUFFIX.sub("", text).lstrip("'+")
+    if SCIENTIFIC_NOTATION.fullmatch(number_text):
+        return Decimal(number_text.replace(",", "."))
     if AMBIGUOUS_NUMBER.fullmatch(number_text):
         raise ValidationError(
             f"“{text}” could mean {number_text.replace('.', '')} or {float(number_text):g}."

@@ -11,7 +11,13 @@ from openpyxl.utils import get_column_letter
 
 from plenum.data_import.errors import RowError, SheetError
 from plenum.data_import.parsing.cells import Cell, FormulaError, parse_text
-from plenum.data_import.parsing.columns import COLUMNS_BY_KEY, Column, find_column
+from plenum.data_import.parsing.columns import (
+    COLUMNS,
+    COLUMNS_BY_KEY,
+    Column,
+    find_column,
+    normalize_header,
+)
 from plenum.data_import.parsing.csv_reader import read_csv_table
 from plenum.data_import.parsing.tables import Table, is_blank
 from plenum.data_import.parsing.xlsx_reader import read_xlsx_table
@@ -73,11 +79,13 @@ def validate_file(content: bytes) -> None:
 def parse_sheet(content: bytes) -> Sheet:
     """Raise the errors of validate_file(). Errors in single rows are in Sheet.errors."""
     table = read_table(content)
-    header_texts = map(parse_text, table.header)
-    sheet = Sheet(
-        column_indexes=map_columns(table.header),
-        ignored_headers=[text for text in header_texts if text and not find_column(text)],
-    )
+    column_indexes = map_columns(table.header)
+    ignored_headers = [
+        parse_text(cell)
+        for index, cell in enumerate(table.header)
+        if index not in column_indexes.values() and not is_blank(cell)
+    ]
+    sheet = Sheet(column_indexes, ignored_headers)
     for row_number, cells in table.rows.items():
         if cells == table.header or is_total_row(cells):
             sheet.skipped_row_numbers.append(row_number)
@@ -104,18 +112,11 @@ def read_table(content: bytes) -> Table:
 
 
 def map_columns(header: Sequence[Cell]) -> dict[str, int]:
-    header_texts = [parse_text(cell) for cell in header]
-    indexes: dict[str, int] = {}
-    for index, column in enumerate(map(find_column, header_texts)):
-        if column is None:
-            continue
-        first_index = indexes.setdefault(column.key, index)
-        if first_index != index:
-            raise SheetError(
-                f"Columns {get_column_letter(first_index + 1)} (“{header_texts[first_index]}”) and"
-                f" {get_column_letter(index + 1)} (“{header_texts[index]}”) both mean"
-                f" {column.header}. Rename or delete one of them."
-            )
+    indexes = {
+        column.key: index
+        for column in COLUMNS
+        if (index := find_column_index(header, column)) is not None
+    }
     required_keys = ["company_name", "serial_no"] if "model" in indexes else ["company_name"]
     for key in required_keys:
         if key not in indexes:
@@ -124,6 +125,22 @@ def map_columns(header: Sequence[Cell]) -> dict[str, int]:
                 " heading to the column that holds it."
             )
     return indexes
+
+
+def find_column_index(header: Sequence[Cell], column: Column) -> int | None:
+    """Return the index of column in header. The template's heading has priority over an alias."""
+    indexes = [index for index, cell in enumerate(header) if find_column(cell) is column]
+    exact_key = normalize_header(column.header)
+    exact_indexes = [
+        index for index in indexes if normalize_header(str(header[index])) == exact_key
+    ]
+    indexes = exact_indexes or indexes
+    if len(indexes) > 1:
+        names = [f"{get_column_letter(index + 1)} (“{header[index]}”)" for index in indexes]
+        raise SheetError(
+            f"Columns {names[0]} and {names[1]} both mean {column.header}. Rename or delete one."
+        )
+    return indexes[0] if indexes else None
 
 
 def is_total_row(cells: Sequence[Cell]) -> bool:

@@ -11,14 +11,16 @@ from plenum.customers.models import Customer, CustomerContact, Site
 from plenum.data_import.models import ImportedRecord
 from plenum.data_import.parsing.cells import collapse_whitespace
 
+STRAIGHT_QUOTES = str.maketrans("‘’“”", "''\"\"")
+
 
 def serialize_value(value: object) -> str:
-    """Return the form in which a field value is stored and compared. Spacing is not significant."""
+    """Return the form in which values are compared. It ignores spacing and the style of quotes."""
     if isinstance(value, BaseModel):
         return str(value.id)
     if isinstance(value, Decimal):
         return f"{value:.2f}"
-    return "" if value is None else collapse_whitespace(str(value))
+    return "" if value is None else collapse_whitespace(str(value)).translate(STRAIGHT_QUOTES)
 
 
 class ImportHistory:
