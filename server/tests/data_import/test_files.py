@@ -89,6 +89,15 @@ def test_workbook_that_expands_beyond_limit_is_rejected():
         parse_sheet(output.getvalue())
 
 
+def test_workbook_with_too_many_rows_is_rejected_before_it_is_loaded():
+    output = BytesIO()
+    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
+        archive.writestr("xl/worksheets/sheet1.xml", b"<row><c><v>1</v></c></row>" * 21_000)
+
+    with pytest.raises(SheetError, match="more than 20,000 rows"):
+        parse_sheet(output.getvalue())
+
+
 def test_error_row_number_counts_title_and_empty_rows():
     sheet = parse_sheet(b"Installed base\n\nCustomer,Serial,Hours\n\nAcme,SN-1,abc\n")
 

@@ -12,6 +12,9 @@ MAX_ROW_COUNT = 20_000
 MAX_COLUMN_COUNT = 200
 MAX_TITLE_ROW_COUNT = 30
 MIN_KNOWN_HEADER_COUNT = 2
+TOO_MANY_ROWS_MESSAGE = (
+    f"A sheet in this file has more than {MAX_ROW_COUNT:,} rows. Split it into smaller files."
+)
 MISSING_HEADER_MESSAGE = (
     "No row of column headings was found. The sheet needs headings such as Customer,"
     " Serial number and Model, as in the template."
@@ -44,8 +47,6 @@ def find_table(rows: Iterable[Sequence[Cell]]) -> Table | None:
         if count_known_headers(cells) >= MIN_KNOWN_HEADER_COUNT:
             data_rows = dict(islice(numbered_rows, MAX_ROW_COUNT + 1))
             if len(data_rows) > MAX_ROW_COUNT:
-                raise SheetError(
-                    f"The sheet has more than {MAX_ROW_COUNT:,} rows. Split it into smaller files."
-                )
+                raise SheetError(TOO_MANY_ROWS_MESSAGE)
             return Table(header=cells, rows=data_rows)
     return None

@@ -15,7 +15,10 @@ from plenum.data_import.errors import SheetError
 from plenum.data_import.parsing.cells import Cell, FormulaError
 from plenum.data_import.parsing.tables import (
     MAX_COLUMN_COUNT,
+    MAX_ROW_COUNT,
+    MAX_TITLE_ROW_COUNT,
     MISSING_HEADER_MESSAGE,
+    TOO_MANY_ROWS_MESSAGE,
     Table,
     find_table,
 )
@@ -24,11 +27,14 @@ from plenum.data_import.xlsx_text import unescape_text
 # 20,000 rows with every column filled take about 20 MB.
 MAX_UNCOMPRESSED_BYTES = 80 * 1024 * 1024
 
+WORKSHEET_PATH = re.compile(r"xl/worksheets/[^/]+\.xml")
+XML_CELL_VALUE = re.compile(b"<v>[^<]|<is>")
 ZERO_PADDED_FORMAT = re.compile("00+")
 
 
 def read_xlsx_table(content: bytes) -> Table:
     try:
+        validate_archive_size(content)
         tables_by_title = read_visible_tables(content)
     except SheetError:
         raise
@@ -49,10 +55,19 @@ def read_xlsx_table(content: bytes) -> Table:
     return max(tables_by_title.values(), key=lambda table: len(table.rows))
 
 
-def read_visible_tables(content: bytes) -> dict[str, Table]:
+def validate_archive_size(content: bytes) -> None:
+    """Reject an oversized workbook from its raw XML, which openpyxl would take seconds to parse."""
     with ZipFile(BytesIO(content)) as archive:
         if sum(entry.file_size for entry in archive.infolist()) > MAX_UNCOMPRESSED_BYTES:
             raise SheetError("The workbook holds too much data. Copy the rows into a new one.")
+        for name in filter(WORKSHEET_PATH.fullmatch, archive.namelist()):
+            xml_rows = archive.read(name).split(b"</row>")
+            filled_row_count = sum(1 for xml_row in xml_rows if XML_CELL_VALUE.search(xml_row))
+            if filled_row_count > MAX_TITLE_ROW_COUNT + 1 + MAX_ROW_COUNT:
+                raise SheetError(TOO_MANY_ROWS_MESSAGE)
+
+
+def read_visible_tables(content: bytes) -> dict[str, Table]:
     with closing(load_workbook(BytesIO(content), read_only=True, data_only=True)) as workbook:
         return {
             worksheet.title: table

@@ -1,6 +1,6 @@
 {% if ignored_headers or skipped_rows %}
   <div class="notice notice-warning">
-    <strong>Parts of the sheet are left out</strong>
+    <strong>Part of the sheet is left out</strong>
     {% if ignored_headers %}
       <div>Columns whose heading isn’t in the template: {{ ignored_headers|join:", " }}</div>
     {% endif %}
