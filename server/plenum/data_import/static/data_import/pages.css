@@ -142,6 +142,10 @@
   overflow: auto;
 }
 
+.data-import .table-scroll table {
+  min-width: 720px;
+}
+
 .data-import .panel table {
   width: 100%;
 }

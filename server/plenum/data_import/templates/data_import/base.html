@@ -8,13 +8,3 @@
 {% endblock %}
 
 {% block bodyclass %}data-import{% endblock %}
-
-{% block breadcrumbs %}
-  <div class="breadcrumbs">
-    <a href="{% url 'admin:index' %}">Home</a> &rsaquo;
-    {% block current_breadcrumbs %}
-      <a href="{% url 'admin:data_import_sheetimport_changelist' %}">Import and export</a>
-      &rsaquo; Preview
-    {% endblock %}
-  </div>
-{% endblock %}

@@ -1,7 +1,5 @@
 {% extends "data_import/base.html" %}
 
-{% block current_breadcrumbs %}Import and export{% endblock %}
-
 {% block content %}
   {% if not has_products %}
     {% url "admin:products_product_add" as add_product_url %}
