@@ -1,5 +1,6 @@
-import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+
+import { expect } from '@playwright/test';
 
 import { ACCOUNTS, createApiClient, createJob } from './support/api';
 import {
@@ -115,4 +116,29 @@ test('a query with three photos becomes a job, and the engineer sees all three o
 
   await expect(getText(page.getByRole('dialog'), 'Oil is pooling under the cooler.')).toBeVisible();
   await expect.poll(() => countLoadedPhotos(page)).toBe(3);
+});
+
+test('a job created from a query is prefilled, and the customer sees its visit', async ({
+  page,
+}) => {
+  const customer = await createApiClient(ACCOUNTS.otherCustomer);
+  const { results: equipment } = await customer.getJson('/equipment?search=VS22-10790');
+  const query = await customer.postJson('/queries', {
+    id: randomUUID(),
+    subject: buildUniqueSubject('Stopped'),
+    message: 'The motor does not start.',
+    equipmentId: equipment[0].id,
+    isEquipmentDown: true,
+  });
+
+  await openThread(page, ACCOUNTS.coordinator, query.subject);
+  await getButton(page, 'Create job').click();
+  await getText(page, 'New job').waitFor();
+  await getButton(page, 'Create job').click();
+  await getText(page, /^Job \d+ created$/).waitFor();
+
+  const { results: jobs } = await customer.getJson(`/jobs?sourceQueryId=${query.id}`);
+  expect(jobs).toMatchObject([{ type: 'breakdown', description: 'The motor does not start.' }]);
+  await openThread(page, ACCOUNTS.otherCustomer, query.subject);
+  await expect(getText(page, 'Visit booked')).toBeVisible();
 });

@@ -1,15 +1,18 @@
 import { type ReactNode, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import { PhotoPicker } from './PhotoPicker';
 import { useCurrentUser } from '../../context/UserContext';
+import { useIsKeyboardVisible } from '../../hooks/layout/useIsKeyboardVisible';
 import { useReplyDraft } from '../../hooks/query/useReplyDraft';
 import { colors, radius, sizes, spacing, tones } from '../../theme';
 import type { Query } from '../../types/api';
+import { formatCount } from '../../utils/numbers';
 import { getReplyRestriction } from '../../utils/queries';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../display/Icon';
+import { IconText } from '../display/IconText';
 import { Banner } from '../feedback/Banner';
 import { BareInput } from '../fields/BareInput';
 import { FieldError, InputFrame } from '../fields/Field';
@@ -18,6 +21,7 @@ import { Column, Row } from '../layout/Stack';
 export function ReplyComposer({ query }: { query: Query }): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const draft = useReplyDraft(query.id, () => setIsPickerOpen(false));
   const restriction = getReplyRestriction(query, useCurrentUser());
   const { photos, isEmpty, isSending } = draft;
@@ -32,9 +36,18 @@ export function ReplyComposer({ query }: { query: Query }): ReactNode {
 
   const errorMessage = restriction ?? draft.errorMessage;
   const isDisabled = isEmpty || photos.isAdding || restriction !== null;
+  const photoCount = photos.items.length;
+  const togglePicker = (): void => {
+    setIsPickerOpen(isKeyboardVisible || !isPickerOpen);
+    Keyboard.dismiss();
+  };
   return (
     <Column gap={spacing.sm} isFlexible>
-      {(isPickerOpen || photos.items.length > 0) && (
+      {/* A small phone has no room for both the picker and the keyboard. */}
+      {isKeyboardVisible && photoCount > 0 && (
+        <IconText icon="images-outline">{`${formatCount(photoCount, 'photo')} attached`}</IconText>
+      )}
+      {!isKeyboardVisible && (isPickerOpen || photoCount > 0) && (
         <PhotoPicker photos={photos} isSending={isSending} />
       )}
       {!!errorMessage && <FieldError message={errorMessage} />}
@@ -53,11 +66,7 @@ export function ReplyComposer({ query }: { query: Query }): ReactNode {
               style={[styles.input, draft.text === '' && styles.emptyInput]}
             />
             <View style={styles.photoButton}>
-              <IconButton
-                icon="camera-outline"
-                label="Add photos"
-                onPress={() => setIsPickerOpen(!isPickerOpen)}
-              />
+              <IconButton icon="camera-outline" label="Add photos" onPress={togglePicker} />
             </View>
           </InputFrame>
         </Column>

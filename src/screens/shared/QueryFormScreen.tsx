@@ -5,6 +5,7 @@ import { Card } from '../../components/display/Card';
 import { Banner } from '../../components/feedback/Banner';
 import { FormSelectField, FormTextField } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
+import { ErrorScrollTarget } from '../../components/layout/ScrollContent';
 import { MessageField } from '../../components/query/MessageField';
 import { PhotoField } from '../../components/query/PhotoField';
 import { useCurrentUser } from '../../context/UserContext';
@@ -86,11 +87,13 @@ export function QueryFormScreen({ navigation, route }: ScreenProps<'QueryForm'>)
       {({ values, isSubmitting }) => (
         <>
           {isTextSent && !isSubmitting && (
-            <Banner
-              tone="warning"
-              icon="images-outline"
-              message={`“${values.subject.trim()}” was sent, but a photo wasn't. Send again, or remove the photo to finish without it.`}
-            />
+            <ErrorScrollTarget isInvalid>
+              <Banner
+                tone="warning"
+                icon="images-outline"
+                message={`“${values.subject.trim()}” was sent, but a photo wasn't. Send again, or remove the photo to finish without it.`}
+              />
+            </ErrorScrollTarget>
           )}
           <Card>
             {!isTextSent && role === 'customer' && !values.productId && (
