@@ -1,8 +1,7 @@
 """Annotations of a user queryset with the customers that each user is likely to belong to."""
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.contrib.postgres.search import TrigramSimilarity
-from django.db.models import CharField, Exists, Func, OuterRef, Q, Value
+from django.db.models import CharField, Exists, FloatField, Func, OuterRef, Q, Value
 from django.db.models.functions import JSONObject, Lower
 
 from plenum.accounts.models import User
@@ -10,7 +9,9 @@ from plenum.customers.models import Customer, CustomerContact
 
 MAX_SIMILAR_CUSTOMER_COUNT = 3
 # Words that unrelated company names share. \y is PostgreSQL's word boundary.
-GENERIC_WORDS = r"\y(m/s|the|pvt|private|ltd|limited|llp|inc|co|company|industries|enterprises)\y"
+GENERIC_WORDS = (
+    r"\y(m/s|the|shree|shri|sri|pvt|private|ltd|limited|llp|inc|co|company|industries)\y"
+)
 
 DISTINCTIVE_COMPANY_NAME = Func(
     OuterRef("company_name"),
@@ -20,13 +21,20 @@ DISTINCTIVE_COMPANY_NAME = Func(
     function="regexp_replace",
     output_field=CharField(),
 )
+# Later words name a trade, such as "Textiles", and would match every customer in it.
+FIRST_DISTINCTIVE_WORD = Func(
+    DISTINCTIVE_COMPANY_NAME,
+    Value(r"[^\s.,&()/-]+"),
+    function="substring",
+    output_field=CharField(),
+)
+NAME_SIMILARITY = Func(
+    "company_name", DISTINCTIVE_COMPANY_NAME, function="similarity", output_field=FloatField()
+)
 
 SIMILAR_CUSTOMERS = ArraySubquery(
-    Customer.objects.filter(
-        Q(company_name__trigram_similar=DISTINCTIVE_COMPANY_NAME)
-        | Q(company_name__trigram_word_similar=DISTINCTIVE_COMPANY_NAME)
-    )
-    .annotate(similarity=TrigramSimilarity("company_name", DISTINCTIVE_COMPANY_NAME))
+    Customer.objects.filter(company_name__trigram_word_similar=FIRST_DISTINCTIVE_WORD)
+    .annotate(similarity=NAME_SIMILARITY)
     .order_by("-similarity", "company_name")
     .values(row=JSONObject(id="id", company_name="company_name"))[:MAX_SIMILAR_CUSTOMER_COUNT]
 )

@@ -2,7 +2,12 @@ import pytest
 
 from tests.api import count_statements, get_result_ids
 from tests.factories import ContactFactory, CustomerFactory, CustomerUserFactory, UserFactory
-from tests.onboarding.helpers import MOBILE, ApplicantFactory, create_coordinator_client, put_profile
+from tests.onboarding.helpers import (
+    MOBILE,
+    ApplicantFactory,
+    create_coordinator_client,
+    put_profile,
+)
 
 
 def get_only_applicant():
@@ -57,6 +62,8 @@ def test_counts_separate_approvals_from_confirmations():
         ("Kavery Textile", ["Kaveri Textiles Pvt Ltd"]),
         ("M/s. Kaveri Textiles Private Limited", ["Kaveri Textiles Pvt Ltd"]),
         ("Om Pvt Ltd", []),
+        ("Ganga Textiles", []),
+        ("The Company", []),
     ],
 )
 def test_customers_are_suggested_by_company_name(company_name, expected_names):
