@@ -4,12 +4,16 @@ import { MainStack } from './MainStack';
 import { RoleTabs } from './RoleTabs';
 import { accountRoutes } from './routes/account';
 import { customerRoutes } from './routes/customer';
+import { dashboardRoutes } from './routes/dashboard';
 import { equipmentRoutes } from './routes/equipment';
 import { jobRoutes } from './routes/job';
+import { notificationRoutes } from './routes/notification';
+import { planningRoutes } from './routes/planning';
 import { productRoutes } from './routes/product';
 import { queryRoutes } from './routes/query';
 import { reportRoutes } from './routes/report';
 import { salesRoutes } from './routes/sales';
+import { scanRoutes } from './routes/scan';
 import { useCurrentUser } from '../context/UserContext';
 import { useSessionStore } from '../context/sessionStore';
 import { useUserRefresh } from '../hooks/session/useUserRefresh';
@@ -50,6 +54,10 @@ export function MainNavigator(): ReactNode {
       {queryRoutes}
       {productRoutes}
       {salesRoutes}
+      {notificationRoutes}
+      {planningRoutes}
+      {dashboardRoutes}
+      {scanRoutes}
       {reportRoutes}
     </MainStack.Navigator>
   );

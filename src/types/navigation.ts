@@ -3,12 +3,16 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AccountRoutes } from './routes/account';
 import type { CustomerRoutes } from './routes/customer';
+import type { DashboardRoutes } from './routes/dashboard';
 import type { EquipmentRoutes } from './routes/equipment';
 import type { JobRoutes } from './routes/job';
+import type { NotificationRoutes } from './routes/notification';
+import type { PlanningRoutes } from './routes/planning';
 import type { ProductRoutes } from './routes/product';
 import type { QueryRoutes } from './routes/query';
 import type { ReportRoutes } from './routes/report';
 import type { SalesRoutes } from './routes/sales';
+import type { ScanRoutes } from './routes/scan';
 
 export type AuthStackParams = {
   SignIn: undefined;
@@ -35,6 +39,10 @@ export type MainStackParams = AccountRoutes &
   QueryRoutes &
   ProductRoutes &
   SalesRoutes &
+  NotificationRoutes &
+  PlanningRoutes &
+  DashboardRoutes &
+  ScanRoutes &
   ReportRoutes & { Tabs: NavigatorScreenParams<TabParams> | undefined };
 
 export type AuthScreenProps<Name extends keyof AuthStackParams> = NativeStackScreenProps<

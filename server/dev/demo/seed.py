@@ -7,8 +7,10 @@ from dev.demo.catalog import seed_catalog
 from dev.demo.dispatch import seed_dispatch
 from dev.demo.equipment import seed_equipment
 from dev.demo.jobs import seed_open_jobs
+from dev.demo.notifications import seed_notifications
 from dev.demo.onboarding import seed_onboarding
 from dev.demo.people import seed_people
+from dev.demo.planning import seed_planning
 from dev.demo.queries import seed_queries
 from dev.demo.reports import seed_reports
 from dev.demo.sales import seed_sales
@@ -28,3 +30,5 @@ def seed_demo_data() -> None:
     seed_sales()
     seed_back_office()
     seed_dispatch()
+    seed_planning()
+    seed_notifications()

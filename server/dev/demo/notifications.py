@@ -1,0 +1,2 @@
+def seed_notifications() -> None:
+    """Add the demo rows of this feature."""

@@ -1,0 +1,2 @@
+def seed_planning() -> None:
+    """Add the demo rows of this feature."""

@@ -1,0 +1,4 @@
+export type PlanningRoutes = {
+  DueSoon: undefined;
+  NeedsAttention: undefined;
+};
