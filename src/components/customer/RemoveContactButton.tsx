@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { confirmAction } from '../../context/dialogStore';
 import { showToast } from '../../context/toastStore';
@@ -12,16 +12,10 @@ import { Button } from '../controls/Button';
 /** Removes `contact` and leaves the enclosing FormScreen. */
 export function RemoveContactButton({ contact }: { contact: Contact }): ReactNode {
   const navigation = useNavigation();
-  const { dirty, resetForm } = useFormikContext();
+  const { setSubmitting } = useFormikContext();
   const { deleteContact } = useCustomerMutations();
-  const [isRemoved, setIsRemoved] = useState(false);
 
-  // Leaving before the reset has rendered would show the discard warning.
-  useEffect(() => {
-    if (isRemoved && !dirty) navigation.goBack();
-  }, [isRemoved, dirty, navigation]);
-
-  const [removeContact, isRemoving] = useAction(async () => {
+  const confirmAndRemove = async (): Promise<void> => {
     const isConfirmed = await confirmAction({
       title: `Remove ${contact.name}?`,
       message:
@@ -32,8 +26,13 @@ export function RemoveContactButton({ contact }: { contact: Contact }): ReactNod
     if (!isConfirmed) return;
     await deleteContact(contact);
     showToast('Contact removed');
-    resetForm();
-    setIsRemoved(true);
+    navigation.goBack();
+  };
+
+  const [removeContact, isRemoving] = useAction(() => {
+    // A submitting form blocks Save and leaves without the discard warning.
+    setSubmitting(true);
+    return confirmAndRemove().finally(() => setSubmitting(false));
   });
 
   return (
