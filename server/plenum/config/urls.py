@@ -22,6 +22,7 @@ urlpatterns = [
     path("", include("plenum.report_pdf.urls")),
     path("", include("plenum.reports.urls")),
     path("", include("plenum.sales.urls")),
+    path("", include("plenum.submission_api.urls")),
     path("", include("plenum.trends.urls")),
 ]
 

@@ -66,6 +66,7 @@ INSTALLED_APPS = [
     "plenum.report_pdf",
     "plenum.reports",
     "plenum.sales",
+    "plenum.submission_api",
     "plenum.trends",
 ]
 
