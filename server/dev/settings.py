@@ -3,7 +3,13 @@
 from pathlib import Path
 
 from plenum.config.settings.base import *
-from plenum.config.settings.base import INSTALLED_APPS, MIDDLEWARE, build_database_settings, env
+from plenum.config.settings.base import (
+    INSTALLED_APPS,
+    MIDDLEWARE,
+    build_channel_layer_settings,
+    build_database_settings,
+    env,
+)
 
 SECRET_KEY = "development-only"
 ALLOWED_HOSTS = ["*"]
@@ -37,6 +43,13 @@ REDIS_URL = env.str("REDIS_URL", default="")
 CELERY_BROKER_URL = REDIS_URL or "memory://"
 CELERY_TASK_ALWAYS_EAGER = not REDIS_URL
 CELERY_TASK_DEFAULT_QUEUE = INSTANCE_NAME
+CHANNEL_LAYERS = {
+    "default": (
+        build_channel_layer_settings(REDIS_URL, prefix=INSTANCE_NAME)
+        if REDIS_URL
+        else {"BACKEND": "channels.layers.InMemoryChannelLayer"}
+    )
+}
 
 SIGN_IN_CODES_PER_ADDRESS_PER_HOUR = 10_000
 SIGN_IN_CODES_PER_IP_PER_HOUR = 10_000

@@ -48,6 +48,8 @@ class User(BaseModel, AbstractBaseUser):
     # The distinct numbers that the user has entered as a visitor.
     attempted_mobiles = ArrayField(models.CharField(max_length=16), default=list, editable=False)
     is_auto_link_blocked = models.BooleanField(default=False, editable=False)
+    # Governs notifications and report PDFs, but not sign-in codes or invitations.
+    is_email_enabled = models.BooleanField(default=True, db_default=True)
     is_active = models.BooleanField(default=True)
     is_staff = models.BooleanField("back office access", default=False)
 

@@ -14,6 +14,6 @@ USER_POLICIES = (
         roles=ALL_ROLES,
         command="UPDATE",
         using=f"id = {CURRENT_USER_ID}",
-        columns=["name", "mobile", "company_name", "email"],
+        columns=["name", "mobile", "company_name", "email", "is_email_enabled"],
     ),
 )

@@ -30,6 +30,15 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
     return database
 
 
+def build_channel_layer_settings(redis_url: str, *, prefix: str) -> dict[str, Any]:
+    """Return the CHANNEL_LAYERS entry. prefix separates the instances that share one Redis."""
+    return {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        # socket_timeout must exceed the 5 seconds for which the layer blocks in BZPOPMIN.
+        "CONFIG": {"hosts": [{"address": redis_url, "socket_timeout": 15}], "prefix": prefix},
+    }
+
+
 INSTALLED_APPS = [
     # First, so that it overrides the admin's templates and the createsuperuser command.
     "plenum.back_office",
@@ -125,13 +134,21 @@ EMAIL_TIMEOUT = 15
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
-CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "max_retries": 0}
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "socket_connect_timeout": 2,
+    "socket_timeout": 5,
+    "max_retries": 0,
+}
 CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1}
 CELERY_TIMEZONE = TIME_ZONE
 CELERY_BEAT_SCHEDULE = {
     "delete-stale-data": {
         "task": "plenum.back_office.tasks.delete_stale_data",
         "schedule": crontab(hour=4, minute=30),
+    },
+    "send-missed-notification-emails": {
+        "task": "plenum.notifications.tasks.send_missed_notification_emails",
+        "schedule": 15 * 60,
     },
     "send-missed-report-emails": {
         "task": "plenum.report_pdf.tasks.send_missed_report_emails",
@@ -183,6 +200,8 @@ SPECTACULAR_SETTINGS = {
         "EquipmentStatus": "plenum.equipment.models.EquipmentStatus",
         "JobStatus": "plenum.jobs.models.JobStatus",
         "JobType": "plenum.jobs.models.JobType",
+        "NotificationKind": "plenum.notifications.models.NotificationKind",
+        "NotificationSubjectType": "plenum.notifications.models.SubjectType",
         "OnboardingStatus": "plenum.accounts.models.OnboardingStatus",
         "OperatingStatus": "plenum.equipment.models.OPERATING_STATUS_CHOICES",
         "QueryStatus": "plenum.queries.models.QueryStatus",

@@ -5,7 +5,12 @@ from pathlib import Path
 from django.core.exceptions import ImproperlyConfigured
 
 from plenum.config.settings.base import *
-from plenum.config.settings.base import REST_FRAMEWORK, build_database_settings, env
+from plenum.config.settings.base import (
+    REST_FRAMEWORK,
+    build_channel_layer_settings,
+    build_database_settings,
+    env,
+)
 
 MIN_SECRET_KEY_LENGTH = 50
 
@@ -31,7 +36,10 @@ DATABASES = {
     )
 }
 REDIS_URL = require_variable("REDIS_URL", "redis://host:6379/0")
+REDIS_PREFIX = env.str("REDIS_PREFIX", default="plenum")
 CELERY_BROKER_URL = REDIS_URL
+CELERY_TASK_DEFAULT_QUEUE = REDIS_PREFIX
+CHANNEL_LAYERS = {"default": build_channel_layer_settings(REDIS_URL, prefix=REDIS_PREFIX)}
 
 MEDIA_ROOT = require_variable("MEDIA_ROOT", "the absolute path of a writable directory")
 STATIC_ROOT = Path(__file__).resolve().parents[3] / "var" / "static"

@@ -1,0 +1,28 @@
+"""Conditions on User that select the recipients of events and notifications."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from django.db.models import Q
+
+from plenum.accounts.models import User
+from plenum.core.roles import Role
+
+IS_COORDINATOR = Q(role=Role.COORDINATOR)
+
+
+def build_member_condition(customer_ids: Iterable[UUID]) -> Q:
+    return Q(role=Role.CUSTOMER, customer_id__in=customer_ids)
+
+
+def build_confirmed_member_condition(customer_ids: Iterable[UUID]) -> Q:
+    return build_member_condition(customer_ids) & Q(is_link_confirmed=True)
+
+
+def find_active_users(condition: Q) -> list[User]:
+    """Requires the system role."""
+    return list(User.objects.filter(condition, is_active=True))
+
+
+def filter_by_role(users: Iterable[User], role: Role) -> list[User]:
+    return [user for user in users if user.role == role]
