@@ -1054,6 +1054,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /equipment/{id}/hours-forecast:
+    get:
+      operationId: equipment_hours_forecast_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - equipment
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HoursForecast'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /equipment/{id}/recommission:
     post:
       operationId: equipment_recommission_create
@@ -1074,6 +1101,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Equipment'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /equipment/{id}/trends:
+    get:
+      operationId: equipment_trends_list
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - equipment
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Trend'
           description: ''
         default:
           description: The request was refused or failed.
@@ -2679,6 +2735,7 @@ components:
           allOf:
           - $ref: '#/components/schemas/PreviousReport'
           nullable: true
+          readOnly: true
         complaint:
           allOf:
           - $ref: '#/components/schemas/Complaint'
@@ -3130,6 +3187,11 @@ components:
       - helpline
       - logoUrl
       - name
+    Drift:
+      enum:
+      - rising
+      - falling
+      type: string
     Engineer:
       type: object
       properties:
@@ -3799,6 +3861,32 @@ components:
       required:
       - reason
       - runningHours
+    HoursForecast:
+      type: object
+      description: Estimates as of `estimatedOn`. A figure that cannot be estimated
+        is null.
+      properties:
+        estimatedOn:
+          type: string
+          format: date
+        hoursPerDay:
+          type: number
+          format: double
+          nullable: true
+        hoursToday:
+          type: integer
+          nullable: true
+        hoursAtNextService:
+          type: integer
+          nullable: true
+        isLatestReadingIgnored:
+          type: boolean
+      required:
+      - estimatedOn
+      - hoursAtNextService
+      - hoursPerDay
+      - hoursToday
+      - isLatestReadingIgnored
     Job:
       type: object
       properties:
@@ -4489,6 +4577,19 @@ components:
           type: string
           format: uri
           nullable: true
+    ParameterDrift:
+      type: object
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        drift:
+          $ref: '#/components/schemas/Drift'
+      required:
+      - drift
+      - key
+      - label
     ParameterInputRequest:
       type: object
       properties:
@@ -4607,6 +4708,8 @@ components:
           maxLength: 120
     PreviousReport:
       type: object
+      description: The equipment's latest report, and the parameters that are drifting
+        as of that report.
       properties:
         id:
           type: string
@@ -4622,8 +4725,13 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ChecklistEntry'
+        drifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ParameterDrift'
       required:
       - checklist
+      - drifts
       - id
       - parameters
       - submittedAt
@@ -5408,6 +5516,63 @@ components:
           type: string
       required:
       - token
+    Trend:
+      type: object
+      description: One parameter's readings since its unit last changed, oldest first,
+        with its latest range.
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        unit:
+          type: string
+        min:
+          type: number
+          format: double
+          nullable: true
+        max:
+          type: number
+          format: double
+          nullable: true
+        readings:
+          type: array
+          items:
+            $ref: '#/components/schemas/TrendReading'
+        drift:
+          allOf:
+          - $ref: '#/components/schemas/Drift'
+          nullable: true
+        hasUnitChanged:
+          type: boolean
+      required:
+      - drift
+      - hasUnitChanged
+      - key
+      - label
+      - max
+      - min
+      - readings
+      - unit
+    TrendReading:
+      type: object
+      properties:
+        reportId:
+          type: string
+          format: uuid
+        submittedAt:
+          type: string
+          format: date-time
+        value:
+          type: number
+          format: double
+        outOfRange:
+          type: boolean
+      required:
+      - outOfRange
+      - reportId
+      - submittedAt
+      - value
     User:
       type: object
       properties:

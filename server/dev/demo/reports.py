@@ -7,6 +7,7 @@ from uuid import uuid4
 from dev.demo.dates import get_local_time
 from dev.demo.equipment import HISTORY_DAYS
 from dev.demo.files import PHOTO_CAPTIONS, draw_certificate, draw_signature, load_photo
+from dev.demo.findings import get_fixed_results, get_fixed_values
 from dev.demo.jobs import OPEN_JOBS, create_demo_job
 from plenum.accounts.models import User
 from plenum.attachments.models import Attachment, AttachmentKind, ParentType
@@ -42,7 +43,8 @@ def seed_reports(random: Random) -> None:
     engineers = list(User.objects.filter(role=Role.SERVICE_ENGINEER).order_by("name"))
     for equipment in Equipment.objects.order_by("serial_no"):
         hours_per_day = random.randint(8, 20)
-        for day_offset, job_type in plan_visits(equipment, random):
+        visits = plan_visits(equipment, random)
+        for visit_number, (day_offset, job_type) in enumerate(visits, start=1):
             engineer = random.choice(engineers)
             job = create_demo_job(
                 equipment=equipment,
@@ -51,7 +53,9 @@ def seed_reports(random: Random) -> None:
                 scheduled_at=get_local_time(day_offset, random.randint(9, 15)),
                 status=JobStatus.SUBMITTED,
             )
-            create_report(job, engineer, hours_per_day, random)
+            create_report(
+                job, engineer, hours_per_day, random, later_report_count=len(visits) - visit_number
+            )
 
 
 def plan_visits(equipment: Equipment, random: Random) -> list[tuple[int, JobType]]:
@@ -67,7 +71,9 @@ def plan_visits(equipment: Equipment, random: Random) -> list[tuple[int, JobType
     return sorted(visits)
 
 
-def create_report(job: Job, engineer: User, hours_per_day: int, random: Random) -> None:
+def create_report(
+    job: Job, engineer: User, hours_per_day: int, random: Random, later_report_count: int = 0
+) -> None:
     equipment = job.equipment
     draft = create_draft(
         job, engineer, id=uuid4(), started_at=job.scheduled_at, lat=18.6298, lng=73.8478
@@ -87,11 +93,11 @@ def create_report(job: Job, engineer: User, hours_per_day: int, random: Random) 
     work_done, parts_replaced = random.choice(WORK_BY_JOB_TYPE[job.type])
     submitted_at = job.scheduled_at + timedelta(minutes=random.randint(60, 150))
     elapsed_days = (submitted_at - equipment.hours_recorded_at).days
+    values = {item["key"]: choose_value(item, random) for item in job.parameter_template.items}
+    results = {item["key"]: choose_result(random) for item in job.checklist_template.items}
     submission = Submission(
-        parameters={
-            item["key"]: choose_value(item, random) for item in job.parameter_template.items
-        },
-        checklist={item["key"]: choose_result(random) for item in job.checklist_template.items},
+        parameters={**values, **get_fixed_values(equipment.serial_no, later_report_count)},
+        checklist={**results, **get_fixed_results(equipment.serial_no, later_report_count)},
         work_done=work_done,
         parts_replaced=parts_replaced,
         running_hours=equipment.running_hours + elapsed_days * hours_per_day,

@@ -1,3 +1,6 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from plenum.customers.serializers import ContactSerializer
@@ -6,13 +9,18 @@ from plenum.jobs.models import Job
 from plenum.products.serializers import ChecklistTemplateSerializer, ParameterTemplateSerializer
 from plenum.queries.serializers import QueryMessageSerializer
 from plenum.reports.serializers import ChecklistEntrySerializer, ParameterReadingSerializer
+from plenum.trends.drift import find_drifts
+from plenum.trends.serializers import ParameterDriftSerializer
 
 
 class PreviousReportSerializer(serializers.Serializer):
+    """The equipment's latest report, and the parameters that are drifting as of that report."""
+
     id = serializers.UUIDField()
     submitted_at = serializers.DateTimeField()
     parameters = ParameterReadingSerializer(many=True)
     checklist = ChecklistEntrySerializer(many=True)
+    drifts = ParameterDriftSerializer(many=True)
 
 
 class ComplaintSerializer(serializers.Serializer):
@@ -31,7 +39,7 @@ class AssignmentSerializer(serializers.ModelSerializer[Job]):
     contacts = ContactSerializer(source="equipment.customer.contacts", many=True)
     parameter_template = ParameterTemplateSerializer()
     checklist_template = ChecklistTemplateSerializer()
-    previous_report = PreviousReportSerializer(allow_null=True)
+    previous_report = serializers.SerializerMethodField()
     complaint = ComplaintSerializer(source="source_query", allow_null=True)
 
     class Meta:
@@ -51,3 +59,10 @@ class AssignmentSerializer(serializers.ModelSerializer[Job]):
             "complaint",
         ]
         read_only_fields = fields
+
+    @extend_schema_field(PreviousReportSerializer(allow_null=True))
+    def get_previous_report(self, job: Any) -> Any:
+        if not job.previous_reports:
+            return None
+        drifts = find_drifts([report["parameters"] for report in reversed(job.previous_reports)])
+        return PreviousReportSerializer({**job.previous_reports[0], "drifts": drifts}).data

@@ -1,4 +1,5 @@
-from django.db.models import OuterRef, Prefetch, Subquery
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import OuterRef, Prefetch
 from django.db.models.functions import JSONObject
 from rest_framework.mixins import ListModelMixin
 
@@ -8,16 +9,16 @@ from plenum.core.views import RowSecurityViewSet
 from plenum.equipment.serializers import EQUIPMENT_SUMMARY_RELATIONS
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job
 from plenum.queries.photos import MESSAGES_WITH_PHOTO_IDS
-from plenum.reports.models import ReportStatus, ServiceReport
+from plenum.trends.drift import DRIFT_REPORT_COUNT
+from plenum.trends.series import LATEST_REPORTS
 
-PREVIOUS_REPORT = Subquery(
-    ServiceReport.objects.filter(equipment=OuterRef("equipment"), status=ReportStatus.SUBMITTED)
-    .order_by("-submitted_at")
-    .values(
+# Newest first.
+PREVIOUS_REPORTS = ArraySubquery(
+    LATEST_REPORTS.filter(equipment=OuterRef("equipment")).values(
         report=JSONObject(
             id="id", submitted_at="submitted_at", parameters="parameters", checklist="checklist"
         )
-    )[:1]
+    )[:DRIFT_REPORT_COUNT]
 )
 
 
@@ -31,7 +32,7 @@ class AssignmentViewSet(ListModelMixin, RowSecurityViewSet[Job]):
             "equipment__customer__contacts",
             Prefetch("source_query__messages", MESSAGES_WITH_PHOTO_IDS),
         )
-        .annotate(previous_report=PREVIOUS_REPORT)
+        .annotate(previous_reports=PREVIOUS_REPORTS)
     )
     serializer_class = AssignmentSerializer
     filter_backends = []

@@ -1,5 +1,6 @@
 from tests.api import authenticate_client, get_result_ids
 from tests.factories import ContactFactory, EngineerFactory, JobFactory, ReportFactory
+from tests.trends.helpers import build_history, create_reports
 
 
 def get_first_assignment(job):
@@ -41,3 +42,24 @@ def test_assignment_embeds_latest_report():
     ReportFactory(job__equipment=job.equipment, submitted_at="2026-07-01T00:00Z")
 
     assert get_first_assignment(job)["previousReport"]["id"] == str(latest_report.id)
+
+
+def test_first_visit_has_no_previous_report():
+    assert get_first_assignment(JobFactory())["previousReport"] is None
+
+
+def test_previous_report_has_the_drifting_parameters():
+    job = JobFactory()
+    create_reports(job.equipment, build_history([90, 75, 76, 78, 81, 86, 91]))
+
+    assert get_first_assignment(job)["previousReport"]["drifts"] == [
+        {"key": "outlet_temperature", "label": "Outlet temperature", "drift": "rising"}
+    ]
+
+
+def test_previous_report_has_the_checklist_comments():
+    job = JobFactory()
+    entry = {"key": "air_filter", "label": "Air filter", "result": "failed", "comment": "Torn."}
+    ReportFactory(job__equipment=job.equipment, checklist=[entry])
+
+    assert get_first_assignment(job)["previousReport"]["checklist"] == [entry]
