@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useReportEditor } from '../../context/reportEditorStore';
 import { colors, radius, sizes, spacing, statuses, tones } from '../../theme';
-import type { ChecklistResult, TemplateItem } from '../../types/api';
+import type { ChecklistEntry, ChecklistResult, TemplateItem } from '../../types/api';
 import type { ChecklistAnswer } from '../../types/draft';
 import { validateChecklistAnswer } from '../../utils/reportValidation';
 import { IconButton } from '../controls/IconButton';
@@ -12,6 +12,7 @@ import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 import { Card } from '../display/Card';
 import { Icon } from '../display/Icon';
+import { IconText } from '../display/IconText';
 import { FieldError } from '../fields/Field';
 import { TextField } from '../fields/TextField';
 import { ErrorScrollTarget } from '../layout/ScrollContent';
@@ -20,7 +21,9 @@ import { Row } from '../layout/Stack';
 const RESULTS: ChecklistResult[] = ['ok', 'attention', 'failed', 'na'];
 const NO_ANSWER: ChecklistAnswer = { result: null, comment: '' };
 
-export function ChecklistItemCard({ item }: { item: TemplateItem }): ReactNode {
+type Props = { item: TemplateItem; previousFinding: ChecklistEntry | undefined };
+
+export function ChecklistItemCard({ item, previousFinding }: Props): ReactNode {
   const answer = useReportEditor(({ draft }) => draft.content.checklist[item.key] ?? NO_ANSWER);
   const isValidated = useReportEditor((state) => state.failedValidationCount > 0);
   const editContent = useReportEditor((state) => state.editContent);
@@ -57,6 +60,7 @@ export function ChecklistItemCard({ item }: { item: TemplateItem }): ReactNode {
             </View>
           )}
         </Row>
+        {previousFinding && <PreviousFinding finding={previousFinding} />}
         <Row gap={6} role="radiogroup" aria-label={item.label}>
           {RESULTS.map((result) => (
             <ResultOption
@@ -87,6 +91,15 @@ export function ChecklistItemCard({ item }: { item: TemplateItem }): ReactNode {
         {violation && <FieldError message={violation.message} />}
       </Card>
     </ErrorScrollTarget>
+  );
+}
+
+function PreviousFinding({ finding }: { finding: ChecklistEntry }): ReactNode {
+  const { label, tone } = statuses[finding.result];
+  return (
+    <IconText icon="time-outline" variant="caption" color={tones[tone].text}>
+      {`Last visit: ${label}. ${finding.comment}`.trim()}
+    </IconText>
   );
 }
 

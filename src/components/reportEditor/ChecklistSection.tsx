@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { ChecklistItemCard } from './ChecklistItemCard';
 import { useReportEditor } from '../../context/reportEditorStore';
 import type { Assignment } from '../../types/api';
+import { selectFindings } from '../../utils/trends';
 import { ProgressBar } from '../display/ProgressBar';
 import { EmptyState } from '../feedback/EmptyState';
 
 export function ChecklistSection({ assignment }: { assignment: Assignment }): ReactNode {
   const { items } = assignment.checklistTemplate;
+  const previousFindings = selectFindings(assignment.previousReport?.checklist ?? []);
   if (items.length === 0)
     return (
       <EmptyState
@@ -20,7 +22,11 @@ export function ChecklistSection({ assignment }: { assignment: Assignment }): Re
     <>
       <ChecklistProgress totalCount={items.length} />
       {items.map((item) => (
-        <ChecklistItemCard key={item.key} item={item} />
+        <ChecklistItemCard
+          key={item.key}
+          item={item}
+          previousFinding={previousFindings.find(({ key }) => key === item.key)}
+        />
       ))}
     </>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ChecklistSection } from './ChecklistSection';
+import { LastVisitCard } from './LastVisitCard';
 import { MediaSection } from './MediaSection';
 import { ParametersSection } from './ParametersSection';
 import { SummarySection } from './SummarySection';
@@ -35,6 +36,9 @@ export function EditorBody({ assignment, isWithdrawn }: Props): ReactNode {
           icon="create-outline"
           message="The signature is kept. If you change anything, the report will say that it was corrected after signing."
         />
+      )}
+      {section === 'Parameters' && assignment.previousReport && (
+        <LastVisitCard report={assignment.previousReport} />
       )}
       {section === 'Parameters' && <ParametersSection assignment={assignment} />}
       {section === 'Checklist' && <ChecklistSection assignment={assignment} />}

@@ -13,6 +13,7 @@ import { type AgendaItem, buildAgenda } from '../../utils/agenda';
 import { useLocalQuery } from '../data/useLocalQuery';
 import { prefetchEquipment } from '../equipment/useEquipment';
 import { prefetchReports } from '../report/useReports';
+import { prefetchHoursForecast, prefetchTrends } from '../trend/useTrends';
 
 export function useAgenda(): { query: ListQuery<AgendaItem>; uploads: ReportUpload[] } {
   const { data, dataUpdatedAt, error, refetch } = useAssignments();
@@ -28,7 +29,7 @@ export function useAgenda(): { query: ListQuery<AgendaItem>; uploads: ReportUplo
   return { query: { items, error, refetch }, uploads: uploads ?? [] };
 }
 
-/** Caches each job's equipment and history for offline use, one job at a time. */
+/** Caches each job's equipment, history and trends for offline use, one job at a time. */
 function useHistoryPrefetch(assignments: Assignment[] | undefined): void {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
@@ -41,6 +42,8 @@ function useHistoryPrefetch(assignments: Assignment[] | undefined): void {
         await Promise.all([
           prefetchEquipment(queryClient, equipment.id),
           prefetchReports(queryClient, { equipmentId: equipment.id }),
+          prefetchTrends(queryClient, equipment.id),
+          prefetchHoursForecast(queryClient, equipment.id),
         ]);
       }
     };

@@ -15,6 +15,8 @@ import { Section } from '../../components/layout/Section';
 import { ProductPhoto } from '../../components/product/ProductPhoto';
 import { EquipmentQueryActions } from '../../components/query/EquipmentQueryActions';
 import { ReportTimelineItem } from '../../components/report/ReportTimelineItem';
+import { HoursForecastCard } from '../../components/trend/HoursForecastCard';
+import { TrendCard } from '../../components/trend/TrendCard';
 import { useCurrentUser } from '../../context/UserContext';
 import { useEquipment } from '../../hooks/equipment/useEquipment';
 import { useEquipmentHistory } from '../../hooks/equipment/useEquipmentHistory';
@@ -51,6 +53,7 @@ export function EquipmentDetailScreen({
   const isCoordinator = role === 'coordinator';
   const isCustomer = role === 'customer';
   const canEdit = isCoordinator || (isCustomer && isLinkConfirmed);
+  const isHistoryLocked = isCustomer && !isLinkConfirmed;
   return (
     <Screen
       footer={
@@ -95,7 +98,9 @@ export function EquipmentDetailScreen({
         itemGap={0}
         header={
           <>
+            {!isHistoryLocked && <TrendCard equipmentId={equipmentId} />}
             <EquipmentOverview equipment={equipment} />
+            {!isHistoryLocked && <HoursForecastCard equipmentId={equipmentId} />}
             {isCoordinator && <EquipmentOpenJobs equipmentId={equipmentId} />}
             <Section title="Maintenance history" />
           </>
@@ -108,7 +113,7 @@ export function EquipmentDetailScreen({
             <HoursCorrectionItem correction={entry} {...position} />
           );
         }}
-        empty={isCustomer && !isLinkConfirmed ? LOCKED_HISTORY : EMPTY_HISTORY}
+        empty={isHistoryLocked ? LOCKED_HISTORY : EMPTY_HISTORY}
       />
     </Screen>
   );

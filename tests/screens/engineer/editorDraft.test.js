@@ -40,6 +40,7 @@ test('shows the previous reading beside the field', async () => {
     submittedAt: '2026-10-15T12:00:00+05:30',
     parameters: [{ key: 'pressure', unit: 'bar', value: 7.4 }],
     checklist: [],
+    drifts: [],
   };
 
   await openEditor({ assignment: buildAssignment({ previousReport }) });
