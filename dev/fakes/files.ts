@@ -1,4 +1,6 @@
+import { isConditionActive } from './conditions';
 import type { FileStore } from '../../src/types/device';
+import { ApiError } from '../../src/utils/apiError';
 
 /** Files are kept in Cache Storage, which outlives a page reload. */
 function openMediaCache(): Promise<Cache> {
@@ -32,8 +34,9 @@ export const fakeFiles: FileStore = {
   },
 
   async downloadFile({ uri, headers }) {
-    const response = await fetch(uri, { headers });
-    if (!response.ok) throw new Error(`GET ${uri} returned ${response.status}`);
+    if (isConditionActive('airplaneMode')) throw new ApiError('offline');
+    const response = await fetch(uri, { headers }).catch(() => null);
+    if (!response?.ok) throw new ApiError(response ? 'server' : 'offline');
     return URL.createObjectURL(await response.blob());
   },
 

@@ -11,8 +11,6 @@ test('sharing a report', async ({ page }) => {
   await getButton(page, 'Share PDF').waitFor();
   await captureScreen(page, 'share');
   await disconnectApi(page);
-  // The preview's crash reporter logs the failed download, which is expected here.
-  page.removeAllListeners('console');
   await getButton(page, 'Share PDF').click();
   await getText(page, /Couldn't share the PDF/).waitFor();
   await captureScreen(page, 'share-offline');

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 import type { FileStore } from '../types/device';
+import { ApiError } from '../utils/apiError';
 
 const MEDIA_DIRECTORY = 'media';
 const DOWNLOAD_DIRECTORY = 'downloads';
@@ -44,8 +45,13 @@ export const files: FileStore = {
   async downloadFile({ uri, headers }, fileName) {
     const destination = new File(Paths.cache, DOWNLOAD_DIRECTORY, fileName);
     destination.parentDirectory.create(CREATE_OPTIONS);
-    const file = await File.downloadFileAsync(uri, destination, { headers, idempotent: true });
-    return file.uri;
+    try {
+      await File.downloadFileAsync(uri, destination, { headers, idempotent: true });
+    } catch (error) {
+      // On both platforms, only the message distinguishes an HTTP error from a connection failure.
+      throw new ApiError(String(error).includes('response has status') ? 'server' : 'offline');
+    }
+    return destination.uri;
   },
 
   async clearDownloads() {

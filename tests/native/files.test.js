@@ -67,3 +67,22 @@ test('clearDownloads deletes downloaded documents and cached images', async () =
   expect(new File(uri).exists).toBe(false);
   expect(Image.clearDiskCache).toHaveBeenCalled();
 });
+
+test.each([
+  ['Unable to resolve host "api.plenum.test"', 'offline'],
+  ['Unable to download a file: The Internet connection appears to be offline.', 'offline'],
+  ['Unable to download a file: response has status: 503', 'server'],
+  ['Unable to download a file: response has status 503', 'server'],
+])('the download failure %j is an ApiError of kind %s', async (message, kind) => {
+  jest.spyOn(File, 'downloadFileAsync').mockRejectedValueOnce(new Error(message));
+
+  const download = files.downloadFile({ uri: 'https://api.plenum.test/a', headers: {} }, 'a.pdf');
+
+  await expect(download).rejects.toMatchObject({ kind });
+});
+
+test('saving a missing source file rejects', async () => {
+  const source = new File(Paths.cache, 'missing.jpg');
+
+  await expect(files.saveFile(source.uri, 'user/report-6/photo.jpeg')).rejects.toThrow();
+});
