@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
+import { Appearance } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from './App';
@@ -12,6 +13,8 @@ import { setApiUrl } from './src/services/apiClient';
 initializeCrashReporter();
 setApiUrl(resolveApiUrl());
 void SplashScreen.preventAutoHideAsync();
+// Android ignores `userInterfaceStyle` without expo-system-ui, so its pickers would follow dark mode.
+Appearance.setColorScheme('light');
 
 function PhoneApp(): ReactNode {
   return (
