@@ -8,6 +8,8 @@ import { ErrorBoundary } from './src/components/feedback/ErrorBoundary';
 import { DialogHost } from './src/components/overlay/DialogHost';
 import { ToastHost } from './src/components/overlay/ToastHost';
 import { DeviceContext } from './src/context/DeviceContext';
+import { useSessionStore } from './src/context/sessionStore';
+import { useLabelLinkListener } from './src/hooks/label/useLabelLinks';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { colors, fontSources } from './src/theme';
 import type { DeviceAdapters } from './src/types/device';
@@ -15,10 +17,12 @@ import type { DeviceAdapters } from './src/types/device';
 export function App({ deviceAdapters }: { deviceAdapters: DeviceAdapters }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   const isReady = areFontsLoaded || fontError !== null;
+  const isRestoringSession = useSessionStore(({ status }) => status === 'restoring');
+  useLabelLinkListener(deviceAdapters.incomingLinks);
 
   useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
+    if (isReady && !isRestoringSession) SplashScreen.hide();
+  }, [isReady, isRestoringSession]);
 
   if (!isReady) return null;
   return (

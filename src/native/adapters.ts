@@ -1,10 +1,13 @@
 import { DatePicker } from './DatePicker';
+import { QrCamera } from './QrCamera';
 import { SignaturePad } from './SignaturePad';
 import { camera } from './camera';
+import { cameraPermission } from './cameraPermission';
 import { crashReporter } from './crashReporter';
 import { openDatabase } from './database';
 import { externalApps } from './externalApps';
 import { files } from './files';
+import { incomingLinks } from './incomingLinks';
 import { location } from './location';
 import { network } from './network';
 import { scanner } from './scanner';
@@ -16,11 +19,14 @@ export const nativeAdapters: DeviceAdapters = {
   openDatabase,
   files,
   camera,
+  cameraPermission,
   scanner,
   location,
   network,
+  incomingLinks,
   externalApps,
   crashReporter,
   SignaturePad,
+  QrCamera,
   DatePicker,
 };

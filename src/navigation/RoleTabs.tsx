@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TABS_BY_ROLE } from './tabs';
 import { Icon } from '../components/display/Icon';
 import { useCurrentUser } from '../context/UserContext';
+import { useLabelLinkNavigation } from '../hooks/label/useLabelLinks';
 import { colors, fonts, sizes } from '../theme';
 import type { TabParams } from '../types/navigation';
 
@@ -14,6 +15,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 export function RoleTabs(): ReactNode {
   const { role } = useCurrentUser();
   const { bottom } = useSafeAreaInsets();
+  useLabelLinkNavigation();
   return (
     <Tabs.Navigator
       screenOptions={{

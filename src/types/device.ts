@@ -27,7 +27,7 @@ export type FileStore = {
   /** Resolves to null if the file is missing. */
   getUploadPart(path: string, mime: string): Promise<UploadPart | null>;
   deleteDirectory(path: string): Promise<void>;
-  /** Downloads to a temporary file and resolves to its URI. */
+  /** Downloads to a temporary file and resolves to its URI. A failed request is an ApiError. */
   downloadFile(source: RemoteSource, fileName: string): Promise<string>;
   /** Deletes downloaded documents and cached images. */
   clearDownloads(): Promise<void>;
@@ -48,6 +48,13 @@ export type Camera = {
   compressImage(uri: string): Promise<PickedFile>;
 };
 
+export type CameraPermission = {
+  /** Shows the system prompt unless the permission is already granted or blocked. */
+  requestAccess(): Promise<boolean>;
+  hasAccess(): Promise<boolean>;
+};
+
+/** Only Android enforces `maxPageCount`; iOS returns every page that was scanned. */
 export type Scanner = { scanDocument(maxPageCount: number): Promise<CaptureResult> };
 
 export type Coordinates = { lat: number; lng: number };
@@ -60,6 +67,13 @@ export type LocationProvider = {
 export type NetworkMonitor = {
   /** Returns a function that removes the listener. */
   addListener(listener: (isConnected: boolean) => void): () => void;
+};
+
+/** The links with which other apps open this one. */
+export type IncomingLinks = {
+  getLaunchUrl(): Promise<string | null>;
+  /** Reports links that arrive while the app runs. Returns a function that removes the listener. */
+  addListener(listener: (url: string) => void): () => void;
 };
 
 export type ExternalApps = {
@@ -79,6 +93,14 @@ export type SignaturePadProps = {
   onChange(dataUri: string): void;
 };
 
+export type QrCameraProps = {
+  isTorchOn: boolean;
+  /** Called repeatedly while a QR code is in view. */
+  onScan(text: string): void;
+  /** Called if the camera cannot start. */
+  onError(): void;
+};
+
 export type DatePickerProps = {
   mode: 'date' | 'time';
   value: Date;
@@ -93,12 +115,16 @@ export type DeviceAdapters = {
   openDatabase(fileName: string): Promise<SqlConnection>;
   files: FileStore;
   camera: Camera;
+  cameraPermission: CameraPermission;
   scanner: Scanner;
   location: LocationProvider;
   network: NetworkMonitor;
+  incomingLinks: IncomingLinks;
   externalApps: ExternalApps;
   crashReporter: CrashReporter;
   SignaturePad: ComponentType<SignaturePadProps>;
+  /** Fills its parent. Requires the camera permission. */
+  QrCamera: ComponentType<QrCameraProps>;
   /** Open while mounted. */
   DatePicker: ComponentType<DatePickerProps>;
 };

@@ -1,6 +1,7 @@
-import { Button } from 'react-native';
+import { Button, View } from 'react-native';
 import initSqlJs from 'sql.js';
 
+import './fakeModal';
 import { createSqlJsConnection } from '../../dev/fakes/sqlJsConnection';
 import { createEmitter } from '../../src/utils/emitter';
 
@@ -50,11 +51,16 @@ export function createFakeDevice() {
       pickFiles: jest.fn(async () => []),
       compressImage: jest.fn(async (uri) => ({ uri: `${uri}.compressed`, mime: 'image/jpeg' })),
     },
+    cameraPermission: {
+      requestAccess: jest.fn(async () => true),
+      hasAccess: jest.fn(async () => true),
+    },
     scanner: {
       scanDocument: jest.fn(async () => [{ uri: 'file:///scan.jpg', mime: 'image/jpeg' }]),
     },
     location: { getCoordinates: jest.fn(async () => ({ lat: 18.6, lng: 73.8 })) },
     network: networkEvents,
+    incomingLinks: { ...createEmitter(), getLaunchUrl: jest.fn(async () => null) },
     externalApps: {
       openUrl: jest.fn(async () => undefined),
       openSettings: jest.fn(async () => undefined),
@@ -65,6 +71,7 @@ export function createFakeDevice() {
     SignaturePad: ({ onChange }) => (
       <Button title="Draw stroke" onPress={() => onChange('data:image/png;base64,AAAA')} />
     ),
+    QrCamera: (props) => <View testID="qr-camera" {...props} />,
     DatePicker: ({ onConfirm }) => (
       <Button title="Confirm date" onPress={() => onConfirm(device.pickedDate)} />
     ),

@@ -12,7 +12,9 @@ export type RecordQuery<Data> = {
 export function useRecordQuery<Data>(
   queryKey: QueryKey,
   fetchRecord: () => Promise<Data>,
+  getFallback?: () => Data | undefined,
 ): RecordQuery<Data> {
   const { data, error, refetch } = useQuery({ queryKey, queryFn: fetchRecord });
-  return { data: hasErrorKind(error, 'rejected') ? undefined : data, error, refetch };
+  const isRejected = hasErrorKind(error, 'rejected');
+  return { data: isRejected ? undefined : (data ?? getFallback?.()), error, refetch };
 }

@@ -1,1 +1,10 @@
-export const scanRoutes = <></>;
+import { LabelLookupScreen } from '../../screens/shared/LabelLookupScreen';
+import { LabelScannerScreen } from '../../screens/shared/LabelScannerScreen';
+import { MainStack } from '../MainStack';
+
+export const scanRoutes = (
+  <>
+    <MainStack.Screen name="LabelScanner" component={LabelScannerScreen} />
+    <MainStack.Screen name="LabelLookup" component={LabelLookupScreen} />
+  </>
+);

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AssignmentCard } from '../../components/assignment/AssignmentCard';
 import { ListHeader } from '../../components/header/ListHeader';
+import { ScanLabelButton } from '../../components/label/ScanLabelButton';
 import { ListLayout } from '../../components/layout/ListLayout';
 import { Screen } from '../../components/layout/Screen';
 import { SyncBanner } from '../../components/upload/SyncBanner';
@@ -17,7 +18,11 @@ function getGroup(item: AgendaItem): { title: string; color?: string } {
 export function MyJobsScreen(): ReactNode {
   const { query, uploads } = useAgenda();
   return (
-    <Screen header={<ListHeader title="My Jobs" />}>
+    <Screen
+      header={
+        <ListHeader title="My Jobs" actions={<ScanLabelButton color={colors.textInverse} />} />
+      }
+    >
       <ListLayout
         query={query}
         renderItem={(item) => <AssignmentCard item={item} />}

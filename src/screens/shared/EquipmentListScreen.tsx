@@ -8,6 +8,7 @@ import { SearchBar } from '../../components/controls/SearchBar';
 import { EquipmentCard } from '../../components/equipment/EquipmentCard';
 import type { EmptyStateProps } from '../../components/feedback/EmptyState';
 import { ListHeader } from '../../components/header/ListHeader';
+import { ScanLabelButton } from '../../components/label/ScanLabelButton';
 import { ListLayout } from '../../components/layout/ListLayout';
 import { Screen } from '../../components/layout/Screen';
 import { OnboardingBanner } from '../../components/onboarding/OnboardingBanner';
@@ -105,6 +106,7 @@ export function EquipmentListScreen(): ReactNode {
           <SearchBar
             value={search.text}
             onChange={search.setText}
+            trailing={<ScanLabelButton />}
             placeholder={
               role === 'customer' ? 'Serial number or model' : 'Serial, model or customer'
             }

@@ -1,3 +1,4 @@
 export type ScanRoutes = {
   LabelScanner: undefined;
+  LabelLookup: { equipmentId: string };
 };
