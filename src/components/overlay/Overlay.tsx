@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 
 import { colors, spacing } from '../../theme';
@@ -27,12 +27,16 @@ export function Overlay({
   placement,
 }: Props): ReactNode {
   const isSliding = placement !== 'center';
+  const handleHidden = (): void => onHidden?.();
+  // onModalHide precedes the native dismissal, during which iOS refuses to present another modal.
+  const hiddenEventProps =
+    Platform.OS === 'ios' ? { onDismiss: handleHidden } : { onModalHide: handleHidden };
   return (
     <Modal
       aria-label={label}
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      {...hiddenEventProps}
       customBackdrop={
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       }
