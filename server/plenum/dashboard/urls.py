@@ -1,5 +1,5 @@
-from plenum.core.views import create_router
+from django.urls import path
 
-router = create_router()
+from plenum.dashboard.views import DashboardView
 
-urlpatterns = router.urls
+urlpatterns = [path("dashboard", DashboardView.as_view())]

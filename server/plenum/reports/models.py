@@ -79,7 +79,8 @@ class ServiceReport(BaseModel, CoordinatesModel):
         indexes = [
             models.Index(fields=["equipment", "submitted_at"]),
             models.Index(fields=["customer", "submitted_at"]),
-            models.Index(fields=["submitted_at"]),
+            # Policies read status, so including it permits index-only counts by period.
+            models.Index(fields=["submitted_at"], include=["status"], name="report_submitted_at"),
         ]
         constraints = policies.REPORT_POLICIES
 

@@ -37,6 +37,7 @@ class ReportStateSerializer(serializers.ModelSerializer[ServiceReport]):
 
 
 class ReportSummarySerializer(serializers.ModelSerializer[ServiceReport]):
+    equipment = EquipmentSummarySerializer()
     submitted_at = serializers.DateTimeField()
     running_hours = serializers.FloatField()
     failed_count = serializers.SerializerMethodField()
@@ -51,6 +52,7 @@ class ReportSummarySerializer(serializers.ModelSerializer[ServiceReport]):
             "job_id",
             "job_type",
             "equipment_id",
+            "equipment",
             "engineer_name",
             "status",
             "submitted_at",

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from django.db.models import QuerySet
+from django_filters.rest_framework import DjangoFilterBackend
 from drf_spectacular.utils import extend_schema
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
@@ -24,7 +25,8 @@ from plenum.reports.serializers import (
 
 
 class ReportViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[ServiceReport]):
-    queryset = ServiceReport.objects.all()
+    queryset = ServiceReport.objects.select_related(*EQUIPMENT_SUMMARY_RELATIONS)
+    filter_backends = [DjangoFilterBackend]
     filterset_class = ReportFilter
     ordering = ["-submitted_at", "id"]
     roles_by_action = {
@@ -38,7 +40,7 @@ class ReportViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Servi
         reports = super().get_queryset()
         if self.action == "list":
             return reports.filter(status=ReportStatus.SUBMITTED)
-        return reports.select_related(*EQUIPMENT_SUMMARY_RELATIONS)
+        return reports
 
     def get_serializer_class(self) -> type[ModelSerializer[ServiceReport]]:
         return ReportSummarySerializer if self.action == "list" else ServiceReportSerializer

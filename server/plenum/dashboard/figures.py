@@ -1,0 +1,89 @@
+"""The figures of each dashboard. Row-level security limits every statement to the caller's rows."""
+
+from datetime import timedelta
+from typing import Any
+
+from django.db.models import Count
+from django.utils import timezone
+
+from plenum.equipment.conditions import build_due_soon_condition
+from plenum.equipment.models import Equipment
+from plenum.equipment.serializers import EQUIPMENT_SUMMARY_RELATIONS
+from plenum.equipment_api.views import NEXT_VISIT
+from plenum.jobs.conditions import count_jobs_by_group
+from plenum.jobs.models import Job
+from plenum.queries.models import Query, QueryStatus
+from plenum.reports.conditions import build_submitted_weeks_condition
+from plenum.reports.models import ReportStatus, ServiceReport
+from plenum.sales.filters import build_recently_closed_filter
+from plenum.sales.models import Enquiry
+from plenum.sales.services import count_enquiries_by_status
+
+CHART_WEEK_COUNT = 8
+LATEST_REPORT_COUNT = 5
+NEXT_DUE_EQUIPMENT_COUNT = 3
+
+
+def calculate_customer_figures() -> dict[str, Any]:
+    due_equipment = Equipment.objects.filter(build_due_soon_condition())
+    next_due_equipment = (
+        due_equipment.select_related("customer", "product", "site")
+        .annotate(next_visit=NEXT_VISIT)
+        .order_by("next_service_date", "serial_no")
+    )
+    latest_reports = (
+        ServiceReport.objects.filter(status=ReportStatus.SUBMITTED)
+        .select_related(*EQUIPMENT_SUMMARY_RELATIONS)
+        .order_by("-submitted_at", "id")
+    )
+    return {
+        "equipment_by_status": count_equipment_by_status(),
+        "due_soon_count": due_equipment.count(),
+        "next_due_equipment": next_due_equipment[:NEXT_DUE_EQUIPMENT_COUNT],
+        "latest_reports": latest_reports[:LATEST_REPORT_COUNT],
+    }
+
+
+def calculate_coordinator_figures() -> dict[str, Any]:
+    job_counts = count_jobs_by_group(Job.objects.all())
+    return {
+        "open_query_count": Query.objects.filter(status=QueryStatus.OPEN).count(),
+        "jobs_by_group": [
+            {"job_group": group, "count": count} for group, count in job_counts.items()
+        ],
+        "reports_by_week": count_reports_by_week(),
+        "equipment_by_status": count_equipment_by_status(),
+        **calculate_sales_figures(),
+    }
+
+
+def calculate_sales_figures() -> dict[str, Any]:
+    recently_closed = Enquiry.objects.filter(build_recently_closed_filter())
+    return {
+        "enquiries_by_status": count_enquiries_by_status(Enquiry.objects.all()),
+        "recently_closed_by_status": count_enquiries_by_status(recently_closed),
+    }
+
+
+def count_equipment_by_status() -> list[Any]:
+    """Return `{status, count}` for each status that occurs."""
+    return list(Equipment.objects.values("status").annotate(count=Count("*")).order_by("status"))
+
+
+def count_reports_by_week() -> list[dict[str, Any]]:
+    """Return `{week_start, count}` for CHART_WEEK_COUNT weeks; the current week is the last."""
+    today = timezone.localdate()
+    monday = today - timedelta(days=today.weekday())
+    week_starts = [monday - timedelta(weeks=offset) for offset in reversed(range(CHART_WEEK_COUNT))]
+    reports = ServiceReport.objects.filter(
+        build_submitted_weeks_condition(week_starts[0], CHART_WEEK_COUNT),
+        status=ReportStatus.SUBMITTED,
+    )
+    # Counting submitted_at instead of id permits an index-only scan.
+    counts = reports.aggregate(
+        **{
+            str(day): Count("submitted_at", filter=build_submitted_weeks_condition(day))
+            for day in week_starts
+        }
+    )
+    return [{"week_start": day, "count": counts[str(day)]} for day in week_starts]
