@@ -5,6 +5,7 @@ export const colors = {
   brandTint: '#CAF0F8',
   chartSeries: '#0077B6',
   chartSeriesMuted: '#7CC4E8',
+  chartTrack: '#EEF1F5',
   background: '#F4F7FA',
   surface: '#FFFFFF',
   divider: '#E5E7EB',

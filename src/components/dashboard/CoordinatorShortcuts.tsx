@@ -1,43 +1,49 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
 import { type IconName, spacing } from '../../theme';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
-import { Card } from '../display/Card';
+import { RowCard } from '../display/Card';
 import { IconTile } from '../display/IconTile';
+import { ListRow } from '../display/ListRow';
 
 export function CoordinatorShortcuts(): ReactNode {
   const navigation = useNavigation();
   return (
-    <Card style={styles.card}>
-      <Shortcut
-        icon="business"
-        label="Customers"
-        onPress={() => navigation.navigate('CustomerList')}
+    <RowCard>
+      <View style={styles.shortcuts}>
+        <Shortcut
+          icon="business"
+          label="Customers"
+          onPress={() => navigation.navigate('CustomerList')}
+        />
+        <Shortcut
+          icon="cube"
+          label="Equipment"
+          onPress={() => navigation.navigate('EquipmentList', {})}
+        />
+        <Shortcut icon="calendar" label="Due soon" onPress={() => navigation.navigate('DueSoon')} />
+        <Shortcut icon="grid" label="Products" onPress={() => navigation.navigate('ProductList')} />
+      </View>
+      <ListRow
+        leading={<IconTile icon="pulse" tone="warning" size={36} isRound />}
+        title="Needs attention"
+        subtitle="Units to follow up"
+        onPress={() => navigation.navigate('NeedsAttention')}
       />
-      <Shortcut
-        icon="cube"
-        label="Equipment"
-        onPress={() => navigation.navigate('EquipmentList', {})}
-      />
-      <Shortcut icon="grid" label="Products" onPress={() => navigation.navigate('ProductList')} />
-    </Card>
+    </RowCard>
   );
 }
 
-function Shortcut({
-  icon,
-  label,
-  onPress,
-}: {
-  icon: IconName;
-  label: string;
-  onPress(): void;
-}): ReactNode {
+type ShortcutProps = { icon: IconName; label: string; onPress(): void };
+
+function Shortcut({ icon, label, onPress }: ShortcutProps): ReactNode {
+  const width = useIsNarrowScreen() ? '50%' : '25%';
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.shortcut}>
+    <Touchable aria-label={label} onPress={onPress} style={[styles.shortcut, { width }]}>
       <IconTile icon={icon} />
       <AppText variant="caption">{label}</AppText>
     </Touchable>
@@ -45,11 +51,12 @@ function Shortcut({
 }
 
 const styles = StyleSheet.create({
-  card: {
+  shortcuts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    rowGap: spacing.md,
+    marginHorizontal: -spacing.sm,
+    paddingVertical: spacing.md,
   },
-  shortcut: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
+  shortcut: { alignItems: 'center', gap: spacing.xs },
 });

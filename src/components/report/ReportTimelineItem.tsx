@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { colors, jobTypes, spacing, statuses } from '../../theme';
+import { FindingBadges } from './FindingBadges';
+import { colors, jobTypes, spacing } from '../../theme';
 import type { ReportSummary } from '../../types/api';
 import { formatDate } from '../../utils/dates';
 import { formatCount, formatQuantity } from '../../utils/numbers';
@@ -15,7 +16,7 @@ type Props = { report: ReportSummary; isFirst: boolean; isLast: boolean };
 export function ReportTimelineItem({ report, ...position }: Props): ReactNode {
   const navigation = useNavigation();
   const { title, tone } = jobTypes[report.jobType];
-  const { failedCount, attentionCount, outOfRangeCount, attachmentCount } = report;
+  const { attachmentCount } = report;
   return (
     <TimelineItem
       {...position}
@@ -38,16 +39,7 @@ export function ReportTimelineItem({ report, ...position }: Props): ReactNode {
         color={colors.textSecondary}
       >{`${report.engineerName} · ${formatQuantity(report.runningHours, 'h')}`}</AppText>
       <Row gap={spacing.xs} isWrapping>
-        {failedCount > 0 && <Badge {...statuses.failed} label={`${failedCount} failed`} />}
-        {attentionCount > 0 && (
-          <Badge
-            {...statuses.attention}
-            label={formatCount(attentionCount, 'needs attention', 'need attention')}
-          />
-        )}
-        {outOfRangeCount > 0 && (
-          <Badge {...statuses.out_of_range} label={`${outOfRangeCount} out of range`} />
-        )}
+        <FindingBadges report={report} />
         {attachmentCount > 0 && (
           <Badge icon="image" tone="neutral" label={formatCount(attachmentCount, 'file')} />
         )}

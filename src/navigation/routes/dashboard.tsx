@@ -1,1 +1,4 @@
-export const dashboardRoutes = <></>;
+import { ReportListScreen } from '../../screens/shared/ReportListScreen';
+import { MainStack } from '../MainStack';
+
+export const dashboardRoutes = <MainStack.Screen name="ReportList" component={ReportListScreen} />;

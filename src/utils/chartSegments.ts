@@ -1,0 +1,24 @@
+export type ChartSegment = { label: string; value: number; color: string };
+
+/** `start` and `length` are fractions of the whole chart. */
+export type PositionedSegment = ChartSegment & { start: number; length: number };
+
+// Keeps a segment visible however small its share of the total is.
+const MIN_SHARE = 0.025;
+
+export function sumBy<Row>(rows: Row[], getValue: (row: Row) => number): number {
+  return rows.reduce((total, row) => total + getValue(row), 0);
+}
+
+/** Positions the non-zero segments end to end. */
+export function positionSegments(segments: ChartSegment[]): PositionedSegment[] {
+  const visibleSegments = segments.filter(({ value }) => value > 0);
+  const minWeight = sumBy(visibleSegments, ({ value }) => value) * MIN_SHARE;
+  const getWeight = ({ value }: ChartSegment): number => Math.max(value, minWeight);
+  const totalWeight = sumBy(visibleSegments, getWeight);
+  return visibleSegments.map((segment, index) => ({
+    ...segment,
+    start: sumBy(visibleSegments.slice(0, index), getWeight) / totalWeight,
+    length: getWeight(segment) / totalWeight,
+  }));
+}
