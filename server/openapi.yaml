@@ -551,6 +551,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /dashboard:
+    get:
+      operationId: dashboard_retrieve
+      description: Return the figures of the caller's role. A status without rows
+        is omitted.
+      tags:
+      - dashboard
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /dealer:
     get:
       operationId: dealer_retrieve
@@ -2345,12 +2367,17 @@ paths:
         schema:
           type: string
           format: uuid
-      - name: search
-        required: false
-        in: query
-        description: A search term.
+      - in: query
+        name: search
         schema:
           type: string
+        description: Parts of a serial number, model or customer name.
+      - in: query
+        name: weekStart
+        schema:
+          type: string
+          format: date
+        description: Submitted on this day or on the six days after it.
       tags:
       - reports
       security:
@@ -2985,6 +3012,44 @@ components:
       required:
       - mobile
       - name
+    CoordinatorFigures:
+      type: object
+      properties:
+        role:
+          type: string
+        enquiriesByStatus:
+          type: array
+          items:
+            $ref: '#/components/schemas/EnquiryStatusCount'
+        recentlyClosedByStatus:
+          type: array
+          items:
+            $ref: '#/components/schemas/EnquiryStatusCount'
+          description: Enquiries won or lost in the last 90 days.
+        openQueryCount:
+          type: integer
+        jobsByGroup:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobGroupCount'
+          description: Open jobs, and jobs closed in the last 30 days.
+        reportsByWeek:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeekCount'
+          description: Eight weeks, oldest first.
+        equipmentByStatus:
+          type: array
+          items:
+            $ref: '#/components/schemas/EquipmentStatusCount'
+      required:
+      - enquiriesByStatus
+      - equipmentByStatus
+      - jobsByGroup
+      - openQueryCount
+      - recentlyClosedByStatus
+      - reportsByWeek
+      - role
     Customer:
       type: object
       properties:
@@ -3063,6 +3128,34 @@ components:
       - companyName
       - contacts
       - sites
+    CustomerFigures:
+      type: object
+      properties:
+        role:
+          type: string
+        equipmentByStatus:
+          type: array
+          items:
+            $ref: '#/components/schemas/EquipmentStatusCount'
+        dueSoonCount:
+          type: integer
+          description: Overdue or due within 30 days.
+        nextDueEquipment:
+          type: array
+          items:
+            $ref: '#/components/schemas/EquipmentListItem'
+          description: The three earliest of the equipment in dueSoonCount.
+        latestReports:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportSummary'
+          description: The five newest. Empty until the caller's link is confirmed.
+      required:
+      - dueSoonCount
+      - equipmentByStatus
+      - latestReports
+      - nextDueEquipment
+      - role
     CustomerListItem:
       type: object
       properties:
@@ -3164,6 +3257,17 @@ components:
           maxLength: 40
       required:
       - companyName
+    Dashboard:
+      oneOf:
+      - $ref: '#/components/schemas/CustomerFigures'
+      - $ref: '#/components/schemas/CoordinatorFigures'
+      - $ref: '#/components/schemas/SalesFigures'
+      discriminator:
+        propertyName: role
+        mapping:
+          customer: '#/components/schemas/CustomerFigures'
+          coordinator: '#/components/schemas/CoordinatorFigures'
+          sales_engineer: '#/components/schemas/SalesFigures'
     Dealer:
       type: object
       properties:
@@ -5255,6 +5359,8 @@ components:
           type: string
           format: uuid
           readOnly: true
+        equipment:
+          $ref: '#/components/schemas/EquipmentSummary'
         engineerName:
           type: string
           readOnly: true
@@ -5287,6 +5393,7 @@ components:
       - attachmentCount
       - attentionCount
       - engineerName
+      - equipment
       - equipmentId
       - failedCount
       - id
@@ -5306,6 +5413,24 @@ components:
       - service_engineer
       - sales_engineer
       type: string
+    SalesFigures:
+      type: object
+      properties:
+        role:
+          type: string
+        enquiriesByStatus:
+          type: array
+          items:
+            $ref: '#/components/schemas/EnquiryStatusCount'
+        recentlyClosedByStatus:
+          type: array
+          items:
+            $ref: '#/components/schemas/EnquiryStatusCount'
+          description: Enquiries won or lost in the last 90 days.
+      required:
+      - enquiriesByStatus
+      - recentlyClosedByStatus
+      - role
     ServiceReport:
       type: object
       properties:
@@ -5668,6 +5793,18 @@ components:
       - jobId
       - scheduledAt
       - type
+    WeekCount:
+      type: object
+      properties:
+        weekStart:
+          type: string
+          format: date
+          description: A Monday.
+        count:
+          type: integer
+      required:
+      - count
+      - weekStart
   securitySchemes:
     tokenAuth:
       type: apiKey
