@@ -26,7 +26,7 @@ module.exports = defineConfig({
   reporter: 'list',
   globalSetup: './e2e/support/buildPreview.js',
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['screenshots/**', 'outages/**'] },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
     {
       name: 'screenshots-small',

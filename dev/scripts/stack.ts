@@ -36,20 +36,26 @@ export function definePythonService(name: string, pythonArguments: string, ports
 export function defineApi(ports: Ports, uvicornOptions = ''): Service {
   return definePythonService(
     'api',
-    `-m uvicorn plenum.config.asgi:application --port ${ports.api} --lifespan off --log-level warning ${uvicornOptions}`,
+    `-m uvicorn plenum.config.asgi:application --port ${ports.api} --lifespan off --timeout-keep-alive 120 --log-level warning ${uvicornOptions}`,
     ports,
   );
 }
 
-/** The mailbox and, if REDIS_URL is set, a Celery worker. Without Redis, tasks run inline. */
-export function defineBackgroundServices(ports: Ports): Service[] {
-  const mailbox = definePythonService('mail', 'manage.py run_mailbox', ports);
-  const worker = definePythonService(
+export function defineMailbox(ports: Ports): Service {
+  return definePythonService('mail', 'manage.py run_mailbox', ports);
+}
+
+export function defineWorker(ports: Ports): Service {
+  return definePythonService(
     'worker',
     `-m celery --app plenum.config --quiet worker --pool threads --hostname plenum-${ports.api} --without-mingle --without-gossip`,
     ports,
   );
-  return process.env.REDIS_URL ? [mailbox, worker] : [mailbox];
+}
+
+/** Without REDIS_URL there is no worker, and tasks run inline. */
+export function defineBackgroundServices(ports: Ports): Service[] {
+  return [defineMailbox(ports), ...(process.env.REDIS_URL ? [defineWorker(ports)] : [])];
 }
 
 export function definePreview(ports: Ports): Service {
