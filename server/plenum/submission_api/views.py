@@ -12,6 +12,7 @@ from plenum.core.roles import Role
 from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet
 from plenum.equipment.serializers import EQUIPMENT_SUMMARY_RELATIONS
+from plenum.planning.findings import update_latest_findings
 from plenum.report_pdf.tasks import schedule_report_emails
 from plenum.reports.models import ServiceReport
 from plenum.reports.request_serializers import ReportSubmitSerializer
@@ -31,6 +32,8 @@ class ReportSubmissionViewSet(RowSecurityViewSet[ServiceReport]):
         is_first_submit = submit_report(
             engineer=get_request_user(request), report_id=pk, submission=submission
         )
+        report = self.get_object()
         if is_first_submit:
+            update_latest_findings(equipment_id=report.equipment_id)
             schedule_report_emails(report_id=pk)
-        return Response(ServiceReportSerializer(self.get_object()).data)
+        return Response(ServiceReportSerializer(report).data)
