@@ -1,4 +1,8 @@
+import type { SelectOption } from '../list';
+
 export type PlanningRoutes = {
-  DueSoon: undefined;
+  /** The selected equipment is a route parameter, so that JobBatchForm can clear it. */
+  DueSoon: { selection: SelectOption[] } | undefined;
+  JobBatchForm: { equipment: SelectOption[] };
   NeedsAttention: undefined;
 };
