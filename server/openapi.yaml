@@ -1978,6 +1978,182 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /planning/dismissals:
+    get:
+      operationId: planning_dismissals_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+        description: Parts of a serial number, model or customer name.
+      tags:
+      - planning
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDismissalList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: planning_dismissals_create
+      tags:
+      - planning
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DismissalCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dismissal'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dismissal'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /planning/due-sites:
+    get:
+      operationId: planning_due_sites_list
+      description: Sites with their overdue and due equipment that has no open preventive
+        job.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: isOverdue
+        schema:
+          type: boolean
+          default: false
+        description: Only equipment whose service date has passed.
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+        description: Parts of a serial number, model or customer name.
+      tags:
+      - planning
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDueSiteList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /planning/findings:
+    get:
+      operationId: planning_findings_list
+      description: Equipment that needs attention, most severe first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+        description: Parts of a serial number, model or customer name.
+      tags:
+      - planning
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFindingsList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /planning/job-batches:
+    post:
+      operationId: planning_job_batches_create
+      description: Create a preventive job for each due unit. A repeated request creates
+        none.
+      tags:
+      - planning
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobBatchRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobBatchResult'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobBatchResult'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /products:
     get:
       operationId: products_list
@@ -3291,11 +3467,141 @@ components:
       - helpline
       - logoUrl
       - name
+    Dismissal:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        equipment:
+          $ref: '#/components/schemas/EquipmentSummary'
+        downSince:
+          type: string
+          format: date-time
+          nullable: true
+        reportId:
+          type: string
+          format: uuid
+          nullable: true
+        reportedAt:
+          type: string
+          format: date-time
+          nullable: true
+        failedItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistEntry'
+        flaggedReadings:
+          type: array
+          items:
+            $ref: '#/components/schemas/FlaggedReading'
+        note:
+          type: string
+        authorName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - authorName
+      - createdAt
+      - downSince
+      - equipment
+      - failedItems
+      - flaggedReadings
+      - id
+      - note
+      - reportId
+      - reportedAt
+    DismissalCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        equipmentId:
+          type: string
+          format: uuid
+        reportId:
+          type: string
+          format: uuid
+          nullable: true
+          description: As listed. A stale value gets 409.
+        downSince:
+          type: string
+          format: date-time
+          nullable: true
+          description: As listed. A stale value gets 409.
+        note:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - downSince
+      - equipmentId
+      - note
+      - reportId
     Drift:
       enum:
       - rising
       - falling
       type: string
+    DueEquipment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        serialNo:
+          type: string
+          readOnly: true
+          title: Serial number
+        status:
+          allOf:
+          - $ref: '#/components/schemas/EquipmentStatus'
+          readOnly: true
+        nextServiceDate:
+          type: string
+          format: date
+        product:
+          $ref: '#/components/schemas/ProductSummary'
+      required:
+      - id
+      - nextServiceDate
+      - product
+      - serialNo
+      - status
+    DueSite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        label:
+          type: string
+          readOnly: true
+        address:
+          type: string
+          readOnly: true
+        customerId:
+          type: string
+          format: uuid
+          readOnly: true
+        customerName:
+          type: string
+        equipment:
+          type: array
+          items:
+            $ref: '#/components/schemas/DueEquipment'
+      required:
+      - address
+      - customerId
+      - customerName
+      - equipment
+      - id
+      - label
     Engineer:
       type: object
       properties:
@@ -3911,6 +4217,77 @@ components:
             $ref: '#/components/schemas/ErrorDetail'
       required:
       - errors
+    Findings:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        equipment:
+          $ref: '#/components/schemas/EquipmentSummary'
+        downSince:
+          type: string
+          format: date-time
+          nullable: true
+        reportId:
+          type: string
+          format: uuid
+          nullable: true
+        reportedAt:
+          type: string
+          format: date-time
+          nullable: true
+        failedItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistEntry'
+        flaggedReadings:
+          type: array
+          items:
+            $ref: '#/components/schemas/FlaggedReading'
+      required:
+      - downSince
+      - equipment
+      - failedItems
+      - flaggedReadings
+      - id
+      - reportId
+      - reportedAt
+    FlaggedReading:
+      type: object
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        unit:
+          type: string
+        min:
+          type: number
+          format: double
+          nullable: true
+        max:
+          type: number
+          format: double
+          nullable: true
+        value:
+          type: number
+          format: double
+        outOfRange:
+          type: boolean
+        drift:
+          allOf:
+          - $ref: '#/components/schemas/Drift'
+          nullable: true
+      required:
+      - drift
+      - key
+      - label
+      - max
+      - min
+      - outOfRange
+      - unit
+      - value
     HoursCorrection:
       type: object
       properties:
@@ -4096,6 +4473,42 @@ components:
           nullable: true
       required:
       - engineerId
+    JobBatchRequest:
+      type: object
+      properties:
+        equipmentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+          minItems: 1
+        scheduledAt:
+          type: string
+          format: date-time
+        engineerId:
+          type: string
+          format: uuid
+          nullable: true
+        description:
+          type: string
+          default: ''
+          maxLength: 2000
+      required:
+      - equipmentIds
+      - scheduledAt
+    JobBatchResult:
+      type: object
+      properties:
+        createdCount:
+          type: integer
+        skippedCount:
+          type: integer
+          description: Equipment that already has an open preventive job, or is no
+            longer due.
+      required:
+      - createdCount
+      - skippedCount
     JobChangeRequest:
       type: object
       properties:
@@ -4555,6 +4968,34 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedDismissalList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Dismissal'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedDueSiteList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DueSite'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedEngineerList:
       type: object
       required:
@@ -4593,6 +5034,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/EquipmentListItem'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedFindingsList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Findings'
         next:
           type: string
           format: uri
