@@ -14,8 +14,9 @@ from plenum.equipment.models import EquipmentStatus
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job
 from plenum.planning.models import Dismissal, FlaggedReading, LatestFindings
 from plenum.planning.policies import DISMISSAL_COLUMNS, REPORT_COLUMNS
-from plenum.reports.models import ChecklistResult, ParameterReading, ReportStatus, ServiceReport
+from plenum.reports.models import ChecklistResult, ParameterReading
 from plenum.trends.drift import DRIFT_REPORT_COUNT, find_drifts
+from plenum.trends.series import LATEST_REPORTS
 
 
 def get_unattended_findings() -> QuerySet[LatestFindings]:
@@ -31,11 +32,8 @@ def update_latest_findings(*, equipment_id: UUID) -> None:
 
     The caller locks the equipment, which must have a submitted report.
     """
-    reports = list(
-        ServiceReport.objects.filter(equipment=equipment_id, status=ReportStatus.SUBMITTED)
-        .only("submitted_at", "parameters", "checklist")
-        .order_by("-submitted_at", "id")[:DRIFT_REPORT_COUNT]
-    )
+    history = LATEST_REPORTS.filter(equipment=equipment_id)
+    reports = list(history.only("submitted_at", "parameters", "checklist")[:DRIFT_REPORT_COUNT])
     latest_report = reports[0]
     findings = LatestFindings(
         equipment_id=equipment_id,
