@@ -11,7 +11,12 @@ import {
 } from './support/app';
 import { openEquipment } from './support/dispatch';
 import { openJob } from './support/reportEditor';
-import { cancelJob, createEquipmentWithHistory, createRepeatJob } from './support/trends';
+import {
+  cancelJob,
+  chooseParameter,
+  createEquipmentWithHistory,
+  createRepeatJob,
+} from './support/trends';
 
 async function openChart(page, temperatures) {
   const equipment = await createEquipmentWithHistory(temperatures);
@@ -32,6 +37,7 @@ test('a point of a rising parameter opens its report', async ({ page }) => {
 test('points are 48 px wide on the narrowest screen', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openChart(page, [78, 81, 80, 79, 82]);
+  await chooseParameter(page, 'Outlet temperature');
 
   const { width } = await getButton(page, /^82 °C on/).boundingBox();
 

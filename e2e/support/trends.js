@@ -1,6 +1,7 @@
-import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+
+import { expect } from '@playwright/test';
 
 import { API_URL } from './addresses';
 import { ACCOUNTS, createApiClient, createJob } from './api';

@@ -5,6 +5,7 @@ import type { ChecklistEntry, Trend, TrendReading } from '../types/api';
 
 // The share of the value axis that is added beyond the readings where the range has no limit.
 const OPEN_END_MARGIN = 0.25;
+const NO_BREAK_SPACE = '\u00A0';
 
 export type ValueAxis = { bottom: number; top: number };
 
@@ -54,7 +55,7 @@ export function describeTrend(trend: Trend): string {
   }
   if (trend.min === null && trend.max === null) return 'This reading has no set range.';
   const range = `${formatRange(trend).toLowerCase()} ${trend.unit}`.trim();
-  return `The green band is the allowed range, ${range}.`;
+  return `The green band is the allowed range, ${range.replaceAll(' ', NO_BREAK_SPACE)}.`;
 }
 
 /** Returns the failed entries, then those that need attention. */

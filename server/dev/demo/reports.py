@@ -7,7 +7,7 @@ from uuid import uuid4
 from dev.demo.dates import get_local_time
 from dev.demo.equipment import HISTORY_DAYS
 from dev.demo.files import PHOTO_CAPTIONS, draw_certificate, draw_signature, load_photo
-from dev.demo.findings import get_fixed_results, get_fixed_values
+from dev.demo.findings import LATEST_VALUES_BY_SERIAL_NUMBER, get_fixed_results, get_fixed_values
 from dev.demo.jobs import OPEN_JOBS, create_demo_job
 from plenum.accounts.models import User
 from plenum.attachments.models import Attachment, AttachmentKind, ParentType
@@ -93,7 +93,11 @@ def create_report(
     work_done, parts_replaced = random.choice(WORK_BY_JOB_TYPE[job.type])
     submitted_at = job.scheduled_at + timedelta(minutes=random.randint(60, 150))
     elapsed_days = (submitted_at - equipment.hours_recorded_at).days
-    values = {item["key"]: choose_value(item, random) for item in job.parameter_template.items}
+    outlier_probability = 0 if equipment.serial_no in LATEST_VALUES_BY_SERIAL_NUMBER else 0.015
+    values = {
+        item["key"]: choose_value(item, outlier_probability, random)
+        for item in job.parameter_template.items
+    }
     results = {item["key"]: choose_result(random) for item in job.checklist_template.items}
     submission = Submission(
         parameters={**values, **get_fixed_values(equipment.serial_no, later_report_count)},
@@ -112,10 +116,10 @@ def create_report(
     finalize_report(draft, job, submission, submitted_at)
 
 
-def choose_value(item: ParameterItem, random: Random) -> float:
+def choose_value(item: ParameterItem, outlier_probability: float, random: Random) -> float:
     maximum = item["max"] or 0
     minimum = maximum / 2 if item["min"] is None else item["min"]
-    range_fraction = 1.1 if random.random() < 0.015 else random.uniform(0.35, 0.7)
+    range_fraction = 1.1 if random.random() < outlier_probability else random.uniform(0.35, 0.7)
     span = maximum - minimum
     return round(minimum + span * range_fraction, 0 if span > 20 else 1)
 

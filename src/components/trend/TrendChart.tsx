@@ -49,7 +49,7 @@ export function TrendChart({ trend }: { trend: Trend }): ReactNode {
             <AppText
               variant="caption"
               color={colors.textSecondary}
-              maxFontSizeMultiplier={1.1}
+              maxFontSizeMultiplier={1.2}
               style={styles.date}
             >
               {formatPattern(reading.submittedAt, 'D MMM\nYYYY')}
@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   plot: { position: 'absolute', top: 0, left: 0 },
   columns: { marginLeft: AXIS_WIDTH, alignItems: 'stretch' },
   column: { flex: 1, paddingTop: PLOT_HEIGHT },
-  date: { fontSize: 12, lineHeight: 15, textAlign: 'center' },
+  date: { fontSize: 11, lineHeight: 14, textAlign: 'center' },
   pager: { marginBottom: -spacing.sm },
   pagerButton: { width: sizes.touchTarget },
   pageLabel: { flex: 1, textAlign: 'center' },

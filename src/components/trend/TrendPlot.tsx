@@ -12,6 +12,7 @@ export const PLOT_HEIGHT = 128;
 const TOP_Y = 22;
 const BOTTOM_Y = PLOT_HEIGHT - 10;
 const FONT_SIZE = 12;
+const VALUE_LABEL_GAP = 10;
 const CHARACTER_WIDTH_EM = 0.62;
 
 type Props = { width: number; range: Pick<Trend, 'min' | 'max'>; readings: TrendReading[] };
@@ -30,6 +31,15 @@ export function TrendPlot({ width, range, readings }: Props): ReactNode {
   const bandHeight = getY(min ?? bottom) - bandTopY;
   // Separates the limits' labels when a reading far outside the range compresses the band.
   const labelOffset = Math.max(0, FONT_SIZE - bandHeight) / 2;
+  // A value is written below its point if a limit line would cross it above.
+  const getValueLabelY = (value: number): number => {
+    const y = getY(value);
+    const isCrossed = [min, max].some(
+      (limit) => limit !== null && limit > value && y - getY(limit) < VALUE_LABEL_GAP + FONT_SIZE,
+    );
+    const belowY = y + VALUE_LABEL_GAP + FONT_SIZE * 0.75;
+    return isCrossed && belowY <= PLOT_HEIGHT ? belowY : y - VALUE_LABEL_GAP;
+  };
 
   return (
     <Svg width={width} height={PLOT_HEIGHT}>
@@ -66,7 +76,7 @@ export function TrendPlot({ width, range, readings }: Props): ReactNode {
           />
           <Text
             x={getX(index)}
-            y={getY(value) - 11}
+            y={getValueLabelY(value)}
             textAnchor="middle"
             fontFamily={fonts.semiBold}
             fontSize={fitFontSize(value, columnWidth)}
