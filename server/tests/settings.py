@@ -12,6 +12,8 @@ SIGN_IN_CODES_PER_IP_PER_HOUR = base.SIGN_IN_CODES_PER_IP_PER_HOUR
 CELERY_BROKER_URL = "memory://"
 CELERY_TASK_ALWAYS_EAGER = True
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+# One test's simulated outage must not affect the next test.
+REDIS_COOLDOWN_SECONDS = 0
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 STORAGES = {
     "default": {"BACKEND": "django.core.files.storage.InMemoryStorage"},

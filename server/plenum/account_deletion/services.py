@@ -1,8 +1,12 @@
+from django.db.models import Q
+
 from plenum.accounts.models import SignInChallenge, User
 from plenum.accounts.sign_in import revoke_token
 from plenum.core.errors import ForbiddenError
 from plenum.core.identity import assume_system_role
 from plenum.core.roles import Role
+from plenum.notifications.models import Notification, SubjectType
+from plenum.onboarding.announcements import announce_user_change
 from plenum.onboarding.linking import acquire_linking_lock
 from plenum.queries.erasure import ERASED_AUTHOR_NAME, erase_author_details
 
@@ -24,4 +28,8 @@ def delete_account(*, user: User) -> None:
     )
     with assume_system_role():
         SignInChallenge.objects.filter(email=user.auth_subject).delete()
+        Notification.objects.filter(
+            Q(recipient=user) | Q(subject_type=SubjectType.ONBOARDING, subject_id=user.id)
+        ).delete()
         erased_user.save(force_update=True)
+    announce_user_change(user=erased_user)

@@ -47,6 +47,7 @@ class UserSerializer(serializers.ModelSerializer[User]):
             "is_link_confirmed",
             "onboarding_status",
             "reject_reason",
+            "is_email_enabled",
             "time_zone",
             "phone_region",
             "created_at",

@@ -15,6 +15,7 @@ from plenum.accounts.authentication import TOKEN_LIFETIME
 from plenum.accounts.models import SignInChallenge, SignInFailure, User
 from plenum.core.errors import ForbiddenError, InvalidInputError, UnavailableError
 from plenum.core.identity import assume_system_role
+from plenum.core.live_events import request_session_check
 from plenum.core.rate_limit import acquire_transaction_lock, enforce_rate_limit
 from plenum.core.tasks import send_email
 
@@ -56,6 +57,7 @@ def verify_code(*, challenge_id: UUID, code: str) -> Token | None:
 def revoke_token(user: User) -> None:
     with assume_system_role():
         Token.objects.filter(user=user).delete()
+    request_session_check(user)
 
 
 def hash_code(challenge_id: UUID, code: str) -> str:

@@ -11,6 +11,8 @@ from plenum.core.identity import assume_system_role
 from plenum.core.lookup import find_visible_object
 from plenum.core.rate_limit import acquire_transaction_lock, enforce_rate_limit
 from plenum.core.roles import Role
+from plenum.queries.announcements import announce_query_change
+from plenum.queries.models import Query
 from plenum.queries.photos import validate_message_upload
 from plenum.reports.drafts import validate_draft_upload
 
@@ -46,6 +48,8 @@ def upload_attachment(
         kind=kind,
         content=file.read(),
     )
+    if parent_type == ParentType.QUERY:
+        announce_query_change(query=Query.objects.get(messages=parent_id))
     return attachment, True
 
 

@@ -16,6 +16,7 @@ from plenum.back_office.models import LoginFailure
 from plenum.core.identity import assume_system_role
 from plenum.dealer.models import Dealer
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job
+from plenum.notifications.models import Notification
 from plenum.products.models import Product
 from plenum.reports.drafts import discard_job_draft
 from plenum.reports.models import ReportStatus
@@ -23,6 +24,7 @@ from plenum.reports.models import ReportStatus
 # Sign-in limits count the codes of the last hour and the failures of the last day.
 CODE_RETENTION = timedelta(hours=1)
 FAILURE_RETENTION = timedelta(days=1)
+NOTIFICATION_RETENTION = timedelta(days=90)
 # A file is stored before its row commits, so a newer file may belong to an open transaction.
 MIN_ORPHAN_AGE = timedelta(days=1)
 STORAGE_DIRECTORIES = ["attachments", "dealer", "products"]
@@ -44,6 +46,12 @@ def delete_abandoned_drafts() -> None:
     with assume_system_role():
         for job in jobs_with_draft.select_for_update(of=["self"], no_key=True, skip_locked=True):
             discard_job_draft(job)
+
+
+def delete_old_notifications() -> None:
+    cutoff = timezone.now() - NOTIFICATION_RETENTION
+    with assume_system_role():
+        Notification.objects.filter(created_at__lte=cutoff).delete()
 
 
 def delete_orphaned_files() -> None:

@@ -7,12 +7,15 @@ from django.utils.http import urlsafe_base64_encode
 
 from plenum.accounts.models import OnboardingStatus, User
 from plenum.accounts.sign_in import revoke_token
+from plenum.core.live_events import Topic, publish_event
 from plenum.core.tasks import send_email
 from plenum.core.transactions import run_after_commit
 from plenum.dealer.models import get_dealer
 from plenum.dispatch.services import assign_job, cancel_job
 from plenum.equipment.models import Equipment, EquipmentStatus
+from plenum.jobs.announcements import announce_engineer_removal, find_job_readers
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job
+from plenum.onboarding.announcements import announce_user_change
 
 
 def add_staff_member(*, member: User) -> None:
@@ -22,15 +25,18 @@ def add_staff_member(*, member: User) -> None:
     member.company_name = ""
     member.is_active = True
     member.save()
+    announce_user_change(user=member)
 
 
 def update_staff_member(*, member: User) -> int:
     """Save member and return the number of open jobs that were taken from them."""
     stored = User.objects.select_for_update(no_key=True).get(id=member.id)
     member.save(update_fields=["name", "mobile", "role", "is_staff", "is_active"])
+    announce_user_change(user=member)
     if member.is_active and member.role == stored.role:
         open_jobs = Job.objects.filter(engineer=member, status__in=OPEN_JOB_STATUSES)
         open_jobs.update(engineer_name=member.name)
+        publish_event(find_job_readers(list(open_jobs)), Topic.JOBS)
         return 0
     revoke_token(member)
     return unassign_open_jobs(member)
@@ -42,11 +48,15 @@ def unassign_open_jobs(engineer: User) -> int:
     equipment = Equipment.objects.filter(id__in=open_jobs.values("equipment_id"))
     list(equipment.order_by("id").select_for_update(no_key=True))
     jobs = list(open_jobs.select_related("equipment").select_for_update(of=["self"], no_key=True))
+    unassigned_count = 0
     for job in jobs:
         if job.equipment.status == EquipmentStatus.DECOMMISSIONED:
             cancel_job(job=job)
         else:
             assign_job(job=job, engineer_id=None)
+            unassigned_count += 1
+    if unassigned_count:
+        announce_engineer_removal(engineer=engineer, job_count=unassigned_count)
     return len(jobs)
 
 

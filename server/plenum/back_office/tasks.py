@@ -7,4 +7,5 @@ from plenum.back_office import cleanup
 def delete_stale_data() -> None:
     cleanup.delete_expired_credentials()
     cleanup.delete_abandoned_drafts()
+    cleanup.delete_old_notifications()
     cleanup.delete_orphaned_files()

@@ -1,10 +1,21 @@
 import warnings
 
+from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
+from django.urls import path, re_path
 
 from plenum.core.body_limit import BodyLimitMiddleware
 
 # WhiteNoise reads the back office's small static files synchronously, which Django warns about.
 warnings.filterwarnings("ignore", "StreamingHttpResponse must consume synchronous iterators")
 
-application = BodyLimitMiddleware(get_asgi_application())
+http_application = BodyLimitMiddleware(get_asgi_application())
+
+# Consumers import models, which requires the app registry that get_asgi_application() loads.
+from plenum.notifications.consumers import LiveConsumer, UnknownPathConsumer  # noqa: E402
+
+websocket_application = URLRouter(
+    [path("live", LiveConsumer.as_asgi()), re_path("", UnknownPathConsumer.as_asgi())]
+)
+
+application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})

@@ -1,30 +1,34 @@
 import logging
+import math
 import time
 from collections.abc import Callable
+
+from django.conf import settings
+
+from plenum.core.transactions import run_after_commit
 
 logger = logging.getLogger(__name__)
 
 
-class CircuitBreaker:
-    """Skips calls for cooldown_seconds after a failure, so that only one waits for a timeout."""
+class RedisCircuitBreaker:
+    """Skips calls for REDIS_COOLDOWN_SECONDS after a failure, so that timeouts do not add up."""
 
-    def __init__(self, *, name: str, cooldown_seconds: float) -> None:
-        self.name = name
-        self.cooldown_seconds = cooldown_seconds
-        self.open_until = 0.0
+    failed_at = -math.inf
 
     def run_operation(self, operation: Callable[[], object]) -> None:
-        if time.monotonic() < self.open_until:
-            logger.warning("Skipped a call to %s: the circuit breaker is open", self.name)
+        if time.monotonic() < self.failed_at + settings.REDIS_COOLDOWN_SECONDS:
+            logger.warning("Skipped an event or task: a recent call to Redis failed")
             return
         try:
             operation()
         except Exception:
-            self.open_until = time.monotonic() + self.cooldown_seconds
+            self.failed_at = time.monotonic()
             raise
 
-    def reset(self) -> None:
-        self.open_until = 0.0
+
+circuit_breaker = RedisCircuitBreaker()
 
 
-redis_circuit_breaker = CircuitBreaker(name="Redis", cooldown_seconds=5)
+def dispatch_after_commit(operation: Callable[[], object]) -> None:
+    """Run operation, which publishes events or enqueues tasks, after the transaction commits."""
+    run_after_commit(lambda: circuit_breaker.run_operation(operation))

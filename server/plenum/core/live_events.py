@@ -10,8 +10,7 @@ from channels.layers import get_channel_layer
 from django.contrib.auth.base_user import AbstractBaseUser
 from django.db import models
 
-from plenum.core.circuit_breaker import redis_circuit_breaker
-from plenum.core.transactions import run_after_commit
+from plenum.core.circuit_breaker import dispatch_after_commit
 
 SEND_TIMEOUT_SECONDS = 2
 
@@ -53,4 +52,5 @@ def send_after_commit(users: Iterable[AbstractBaseUser], message: dict[str, Any]
             async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
                 await get_channel_layer().group_send(group_name, message)
 
-    run_after_commit(lambda: redis_circuit_breaker.run_operation(async_to_sync(send_to_groups)))
+    if group_names:
+        dispatch_after_commit(async_to_sync(send_to_groups))

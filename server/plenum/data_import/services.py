@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from plenum.accounts.models import User
 from plenum.core.rate_limit import acquire_transaction_lock
+from plenum.data_import.announcements import announce_import
 from plenum.data_import.models import SheetImport
 from plenum.data_import.parsing.sheets import parse_sheet, validate_file
 from plenum.data_import.planning.builder import build_plan
@@ -56,4 +57,5 @@ def apply_import(*, import_id: UUID, plan_digest: str) -> SheetImport:
     sheet_import.summary = format_summary(plan)
     sheet_import.content = b""
     sheet_import.save(update_fields=["applied_at", "summary", "content"])
+    announce_import(plan)
     return sheet_import

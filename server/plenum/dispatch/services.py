@@ -7,9 +7,8 @@ state that the job already has is a replay, and succeeds whatever its version.
 from datetime import datetime
 from uuid import UUID
 
-from django.utils import dateformat, timezone
-
 from plenum.core.errors import ConflictError
+from plenum.jobs.announcements import announce_job_change, announce_unassignment, format_schedule
 from plenum.jobs.models import Job, JobStatus
 from plenum.jobs.services import (
     get_engineer,
@@ -18,6 +17,7 @@ from plenum.jobs.services import (
     save_job,
     set_job_status,
 )
+from plenum.notifications.models import NotificationKind
 from plenum.reports.drafts import discard_job_draft
 
 
@@ -28,10 +28,14 @@ def assign_job(*, job: Job, engineer_id: UUID | None, version: int | None = None
     if job.engineer_id == engineer_id and job.status != JobStatus.CANCELLED:
         return
     require_version(job, version)
+    former_engineer = job.engineer
     job.engineer = get_engineer(engineer_id) if engineer_id else None
     job.engineer_name = job.engineer.name if job.engineer else ""
     set_job_status(job, JobStatus.ASSIGNED, changed_fields=["engineer", "engineer_name"])
     discard_job_draft(job)
+    announce_job_change(job=job, kind=NotificationKind.JOB_ASSIGNED)
+    if former_engineer is not None and former_engineer != job.engineer:
+        announce_unassignment(job=job, former_engineer=former_engineer)
 
 
 def reschedule_job(*, job: Job, scheduled_at: datetime, version: int | None = None) -> None:
@@ -44,6 +48,7 @@ def reschedule_job(*, job: Job, scheduled_at: datetime, version: int | None = No
     require_version(job, version)
     job.scheduled_at = scheduled_at
     save_job(job, ["scheduled_at"])
+    announce_job_change(job=job, kind=NotificationKind.JOB_RESCHEDULED)
 
 
 def cancel_job(*, job: Job, version: int | None = None) -> None:
@@ -53,6 +58,7 @@ def cancel_job(*, job: Job, version: int | None = None) -> None:
     require_version(job, version)
     set_job_status(job, JobStatus.CANCELLED)
     discard_job_draft(job)
+    announce_job_change(job=job, kind=NotificationKind.JOB_CANCELLED)
 
 
 def lock_unsubmitted_job(job_id: UUID) -> Job:
@@ -78,7 +84,4 @@ def describe_job_state(job: Job) -> str:
     if job.status == JobStatus.IN_PROGRESS:
         return f"in progress with {job.engineer_name}"
     assignment = f"assigned to {job.engineer_name}" if job.engineer_id else "unassigned"
-    local_time = timezone.localtime(job.scheduled_at)
-    day = dateformat.format(local_time, "j M Y")
-    time = dateformat.format(local_time, "g:i A").lower()
-    return f"{assignment}, for {day} at {time}"
+    return f"{assignment}, for {format_schedule(job.scheduled_at)}"

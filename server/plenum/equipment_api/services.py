@@ -23,6 +23,7 @@ from plenum.equipment.models import (
     ReadingSource,
 )
 from plenum.equipment.service_dates import calculate_first_service_date
+from plenum.jobs.announcements import announce_equipment_change
 from plenum.jobs.models import OPEN_JOB_STATUSES
 from plenum.products.models import Product
 
@@ -73,6 +74,7 @@ def register_equipment(
             recorded_at=equipment.hours_recorded_at,
             source=ReadingSource.REGISTRATION,
         )
+        announce_equipment_change(equipment=equipment)
     return equipment, is_created
 
 
@@ -95,6 +97,7 @@ def edit_equipment(*, equipment: Equipment, site_label: str | None = None, **cha
         equipment.save(update_fields=list(changes))
     if site_label is not None:
         Site.objects.filter(id=equipment.site_id).update(label=site_label)
+    announce_equipment_change(equipment=equipment)
 
 
 def decommission_equipment(*, equipment: Equipment) -> None:
@@ -104,12 +107,14 @@ def decommission_equipment(*, equipment: Equipment) -> None:
         cancel_job(job=job)
     equipment.status = EquipmentStatus.DECOMMISSIONED
     equipment.save(update_fields=["status"])
+    announce_equipment_change(equipment=equipment)
 
 
 def recommission_equipment(*, equipment: Equipment) -> None:
     Equipment.objects.filter(id=equipment.id, status=EquipmentStatus.DECOMMISSIONED).update(
         status=EquipmentStatus.RUNNING
     )
+    announce_equipment_change(equipment=equipment)
 
 
 def correct_running_hours(
@@ -135,6 +140,7 @@ def correct_running_hours(
             author_name=coordinator.name,
         )
     )
+    announce_equipment_change(equipment=equipment)
 
 
 def lock_editable_equipment(equipment_id: UUID) -> Equipment:

@@ -1,14 +1,15 @@
-"""Events and notifications about jobs. The audiences mirror the SELECT policies."""
+"""Events and notifications about jobs and equipment. Audiences mirror the SELECT policies."""
 
 from collections.abc import Sequence
 from datetime import datetime
 
-from django.db.models import Q, QuerySet
+from django.db.models import Q
 from django.utils import dateformat, timezone
 
 from plenum.accounts.audiences import (
     IS_COORDINATOR,
     build_confirmed_member_condition,
+    build_engineer_condition,
     build_member_condition,
     filter_by_role,
     find_active_users,
@@ -18,7 +19,7 @@ from plenum.core.identity import assume_system_role
 from plenum.core.live_events import Topic, publish_event
 from plenum.core.roles import Role
 from plenum.equipment.models import Equipment
-from plenum.jobs.models import Job, JobStatus
+from plenum.jobs.models import Job
 from plenum.notifications.models import NotificationKind, SubjectType
 from plenum.notifications.services import (
     NotificationContent,
@@ -60,7 +61,7 @@ def announce_job_change(*, job: Job, kind: NotificationKind | None = None) -> No
 @assume_system_role()
 def announce_unassignment(*, job: Job, former_engineer: User) -> None:
     """former_engineer can no longer read job, so they are sent only its number."""
-    if not former_engineer.is_active:
+    if not former_engineer.is_active or former_engineer.role != Role.SERVICE_ENGINEER:
         return
     publish_event([former_engineer], Topic.JOBS)
     content = NotificationContent(
@@ -70,6 +71,23 @@ def announce_unassignment(*, job: Job, former_engineer: User) -> None:
         body="You don't need to make this visit.",
     )
     notify_users([former_engineer], content)
+
+
+@assume_system_role()
+def announce_engineer_removal(*, engineer: User, job_count: int) -> None:
+    """Tell coordinators that the back office has unassigned job_count jobs from engineer."""
+    content = NotificationContent(
+        kind=NotificationKind.JOB_UNASSIGNED,
+        subject_type=SubjectType.JOB,
+        title=f"{job_count} {'job needs' if job_count == 1 else 'jobs need'} a new engineer",
+        body=f"{engineer} is no longer an active service engineer.",
+    )
+    notify_users(find_active_users(IS_COORDINATOR), content)
+
+
+@assume_system_role()
+def announce_equipment_change(*, equipment: Equipment) -> None:
+    publish_event(find_equipment_readers(equipment), Topic.EQUIPMENT, equipment.id)
 
 
 def find_job_readers(jobs: Sequence[Job]) -> list[User]:
@@ -86,11 +104,6 @@ def find_equipment_readers(equipment: Equipment) -> list[User]:
         | build_member_condition([equipment.customer_id])
         | build_engineer_condition(equipment.jobs.all())
     )
-
-
-def build_engineer_condition(jobs: QuerySet[Job]) -> Q:
-    engineer_ids = jobs.exclude(status=JobStatus.CANCELLED).values("engineer_id")
-    return Q(role=Role.SERVICE_ENGINEER, id__in=engineer_ids)
 
 
 def build_assignment_content(jobs: Sequence[Job]) -> NotificationContent:

@@ -8,6 +8,7 @@ from plenum.accounts.models import User
 from plenum.core.errors import ConflictError, InvalidInputError
 from plenum.core.roles import Role
 from plenum.equipment.models import Equipment, EquipmentStatus
+from plenum.jobs.announcements import announce_created_jobs
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job, JobStatus
 from plenum.queries.models import Query
 
@@ -37,7 +38,7 @@ def create_job(
     if follow_up_report_id:
         validate_follow_up_report(equipment, follow_up_report_id)
     engineer = get_engineer(engineer_id) if engineer_id else None
-    return Job.objects.get_or_create(
+    job, is_created = Job.objects.get_or_create(
         id=id,
         defaults={
             "equipment": equipment,
@@ -54,6 +55,9 @@ def create_job(
             "created_by": coordinator,
         },
     )
+    if is_created:
+        announce_created_jobs(jobs=[job])
+    return job, is_created
 
 
 def validate_source_query(equipment: Equipment, query_id: UUID) -> None:

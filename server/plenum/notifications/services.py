@@ -2,12 +2,12 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.utils.text import Truncator
 
 from plenum.accounts.models import User
-from plenum.core.circuit_breaker import redis_circuit_breaker
+from plenum.core.circuit_breaker import dispatch_after_commit
 from plenum.core.live_events import Topic, publish_event
-from plenum.core.transactions import run_after_commit
 from plenum.notifications.models import Notification, NotificationKind, SubjectType
 from plenum.notifications.tasks import enqueue_emails
 
@@ -52,8 +52,15 @@ def save_notifications(notifications: Sequence[Notification]) -> None:
     Notification.objects.bulk_create(notifications)
     publish_event([notification.recipient for notification in notifications], Topic.NOTIFICATIONS)
     pending_ids = [row.id for row in notifications if row.is_email_pending]
+    dispatch_after_commit(lambda: enqueue_emails(pending_ids))
 
-    def enqueue_pending_emails() -> None:
-        redis_circuit_breaker.run_operation(lambda: enqueue_emails(pending_ids))
 
-    run_after_commit(enqueue_pending_emails)
+def mark_notifications_read(*, user: User, notifications: QuerySet[Notification]) -> None:
+    if notifications.filter(is_read=False).update(is_read=True):
+        publish_event([user], Topic.NOTIFICATIONS)
+
+
+def save_notification_settings(*, user: User, is_email_enabled: bool) -> None:
+    user.is_email_enabled = is_email_enabled
+    user.save(update_fields=["is_email_enabled"])
+    publish_event([user], Topic.ME, user.id)

@@ -9,6 +9,7 @@ from plenum.accounts.models import User
 from plenum.core.errors import ConflictError, InvalidInputError, NotFoundError
 from plenum.core.identity import assume_system_role
 from plenum.customers.models import Customer, CustomerContact, Site
+from plenum.onboarding.announcements import announce_customer_change
 from plenum.onboarding.linking import acquire_linking_lock, link_pending_visitor
 
 
@@ -29,14 +30,26 @@ def create_customer(
     if not is_created:
         return customer
     for site_fields in sites:
-        create_site(customer=customer, **site_fields)
+        get_or_create_site(customer, **site_fields)
     for index, contact_fields in enumerate(contacts):
         contact = CustomerContact(customer=customer, **contact_fields)
         save_contact(contact, error_field=f"contacts.{index}.mobile")
+    announce_customer_change(customer=customer)
     return customer
 
 
+def update_customer(*, customer: Customer, **changes: str) -> None:
+    Customer.objects.filter(id=customer.id).update(**changes)
+    announce_customer_change(customer=customer)
+
+
 def create_site(*, customer: Customer, id: UUID, label: str, address: str) -> Site:
+    site = get_or_create_site(customer, id=id, label=label, address=address)
+    announce_customer_change(customer=customer)
+    return site
+
+
+def get_or_create_site(customer: Customer, *, id: UUID, label: str, address: str) -> Site:
     site, _ = Site.objects.get_or_create(
         id=id, defaults={"customer": customer, "label": label, "address": address}
     )
@@ -52,6 +65,7 @@ def update_site(*, site: Site, label: str, address: str) -> None:
     site.label = label
     site.address = address
     site.save(update_fields=["label", "address", "lat", "lng"])
+    announce_customer_change(customer=site.customer)
 
 
 def create_contact(*, customer: Customer, contact_fields: dict[str, Any]) -> CustomerContact:
@@ -61,6 +75,7 @@ def create_contact(*, customer: Customer, contact_fields: dict[str, Any]) -> Cus
     if contact is None:
         contact = CustomerContact(customer=customer, **contact_fields)
         save_contact(contact)
+        announce_customer_change(customer=customer)
     return contact
 
 
@@ -76,6 +91,7 @@ def update_contact(
     contact.role = role
     contact.email = email
     save_contact(contact, update_fields=["name", "mobile", "role", "email"])
+    announce_customer_change(customer=customer)
     return contact
 
 
@@ -85,6 +101,7 @@ def delete_contact(*, customer: Customer, contact_id: UUID) -> None:
     # The deletion clears User.contact, which no application role may write.
     with assume_system_role():
         customer.contacts.filter(id=contact_id).delete()
+    announce_customer_change(customer=customer)
 
 
 def save_contact(

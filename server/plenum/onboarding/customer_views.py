@@ -63,7 +63,9 @@ class CustomerViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Cus
 
     @extend_schema(request=CustomerUpdateSerializer)
     def update(self, request: Request, pk: UUID) -> Response:
-        Customer.objects.filter(id=pk).update(**parse_body(CustomerUpdateSerializer, request))
+        body = parse_body(CustomerUpdateSerializer, request)
+        customer = get_visible_object(Customer.objects.all(), pk)
+        customer_services.update_customer(customer=customer, **body)
         return self.retrieve(request)
 
     @extend_schema(request=CustomerSiteCreateSerializer, responses={201: SiteSerializer})

@@ -7,6 +7,7 @@ from plenum.core.identity import assume_system_role
 from plenum.core.rate_limit import acquire_transaction_lock
 from plenum.core.roles import Role
 from plenum.customers.models import Customer, CustomerContact
+from plenum.onboarding.announcements import announce_decision
 
 LINK_FIELDS = [
     "role",
@@ -24,6 +25,8 @@ def acquire_linking_lock() -> None:
 
 
 def link_user(*, user: User, customer: Customer, is_confirmed: bool) -> None:
+    if user.customer_id == customer.id and user.is_link_confirmed == is_confirmed:
+        return
     with assume_system_role():
         if user.customer_id != customer.id:
             user.contact = customer.contacts.filter(mobile=user.mobile).first()
@@ -33,10 +36,12 @@ def link_user(*, user: User, customer: Customer, is_confirmed: bool) -> None:
         user.onboarding_status = OnboardingStatus.APPROVED
         user.reject_reason = ""
         user.save(update_fields=LINK_FIELDS)
+    announce_decision(user=user)
 
 
 def revoke_link(*, user: User, reason: str) -> None:
     """Make user a rejected visitor, whom only a coordinator can link again."""
+    is_replay = user.onboarding_status == OnboardingStatus.REJECTED
     user.role = Role.VISITOR
     user.customer = None
     user.contact = None
@@ -46,6 +51,8 @@ def revoke_link(*, user: User, reason: str) -> None:
     user.is_auto_link_blocked = True
     with assume_system_role():
         user.save(update_fields=[*LINK_FIELDS, "is_auto_link_blocked"])
+    if not is_replay:
+        announce_decision(user=user)
 
 
 def auto_link_visitor(visitor: User) -> None:

@@ -6,6 +6,11 @@ from plenum.accounts.models import OnboardingStatus, User
 from plenum.core.identity import assume_system_role
 from plenum.core.lookup import get_visible_object
 from plenum.core.roles import Role
+from plenum.onboarding.announcements import (
+    announce_request,
+    announce_user_change,
+    is_awaiting_review,
+)
 from plenum.onboarding.linking import acquire_linking_lock, auto_link_visitor
 
 # Limits how many numbers one account can test against the contact list.
@@ -19,6 +24,7 @@ def save_profile(*, user_id: UUID, name: str, mobile: str, company_name: str, em
     with assume_system_role():
         active_users = User.objects.filter(is_active=True).select_related("customer")
         user = get_visible_object(active_users, user_id)
+    was_awaiting_review = is_awaiting_review(user)
     user.name = name
     user.mobile = mobile
     user.company_name = company_name
@@ -27,6 +33,9 @@ def save_profile(*, user_id: UUID, name: str, mobile: str, company_name: str, em
     if user.role == Role.VISITOR:
         open_request(user)
         auto_link_visitor(user)
+        if is_awaiting_review(user) and not was_awaiting_review:
+            announce_request(applicant=user)
+    announce_user_change(user=user)
     return user
 
 

@@ -16,7 +16,9 @@ from plenum.core.rate_limit import acquire_transaction_lock, enforce_rate_limit
 from plenum.core.roles import Role
 from plenum.customers.models import Customer
 from plenum.equipment.models import Equipment, EquipmentStatus
+from plenum.notifications.models import Notification, SubjectType
 from plenum.products.models import Product
+from plenum.queries.announcements import announce_closure, announce_message, announce_query_change
 from plenum.queries.models import Query, QueryMessage, QueryStatus
 
 QUERIES_PER_HOUR = 30
@@ -85,6 +87,7 @@ def close_query(*, query_id: UUID) -> None:
         return
     query.status = QueryStatus.CLOSED
     query.save(update_fields=["status"])
+    announce_closure(query=query)
 
 
 def delete_query(*, user: User, query_id: UUID) -> None:
@@ -104,15 +107,23 @@ def delete_query(*, user: User, query_id: UUID) -> None:
                 "query_has_job", "A visit was booked for this query, so it can't be deleted."
             )
         delete_threads(Query.objects.filter(id=query_id))
+    announce_query_change(query=query)
 
 
 def delete_threads(queries: QuerySet[Query]) -> None:
-    """Delete queries with their messages and photos. Requires the system role."""
+    """Delete queries with their messages, photos and notifications. Requires the system role."""
     message_ids = QueryMessage.objects.filter(query__in=queries).values("id")
     delete_attachments(
         Attachment.objects.filter(parent_type=ParentType.QUERY, parent_id__in=message_ids)
     )
+    delete_query_notifications(queries)
     queries.delete()
+
+
+def delete_query_notifications(queries: QuerySet[Query]) -> None:
+    Notification.objects.filter(
+        subject_type=SubjectType.QUERY, subject_id__in=queries.values("id")
+    ).delete()
 
 
 def lock_query(query_id: UUID) -> Query | None:
@@ -134,9 +145,11 @@ def find_replayed_message(*, author: User, message_id: UUID, query_id: UUID) -> 
 
 
 def create_message(query: Query, author: User, *, id: UUID, body: str) -> QueryMessage:
-    return query.messages.create(
+    message = query.messages.create(
         id=id, author=author, author_name=author.name, body=body, created_at=query.last_message_at
     )
+    announce_message(message=message)
+    return message
 
 
 def enforce_hourly_limit(

@@ -4,9 +4,9 @@ from uuid import UUID
 
 from django.core.mail import EmailMessage
 
+from plenum.accounts.audiences import build_confirmed_member_condition
 from plenum.accounts.models import User
 from plenum.core.identity import assume_system_role
-from plenum.core.roles import Role
 from plenum.dealer.models import get_dealer
 from plenum.report_pdf.formatting import (
     format_file_name,
@@ -23,7 +23,9 @@ logger = logging.getLogger(__name__)
 
 def get_recipients(report: ServiceReport) -> list[User]:
     users = User.objects.filter(
-        customer_id=report.customer_id, role=Role.CUSTOMER, is_link_confirmed=True, is_active=True
+        build_confirmed_member_condition([report.customer_id]),
+        is_active=True,
+        is_email_enabled=True,
     )
     return list(users.order_by("created_at"))
 

@@ -4,8 +4,8 @@ from uuid import UUID
 from celery import shared_task
 from django.utils import timezone
 
+from plenum.core.circuit_breaker import dispatch_after_commit
 from plenum.core.identity import assume_system_role
-from plenum.core.transactions import run_after_commit
 from plenum.report_pdf.delivery import deliver_report
 from plenum.report_pdf.models import ReportDelivery
 
@@ -14,7 +14,7 @@ MAX_DELIVERY_AGE = timedelta(days=3)
 
 def schedule_report_emails(*, report_id: UUID) -> None:
     ReportDelivery.objects.create(report_id=report_id)
-    run_after_commit(lambda: send_report_emails.delay(report_id=str(report_id)))
+    dispatch_after_commit(lambda: send_report_emails.delay(report_id=str(report_id)))
 
 
 # smtplib.SMTPException and socket errors are subclasses of OSError.

@@ -12,6 +12,7 @@ from plenum.attachments.services import delete_attachments
 from plenum.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from plenum.core.identity import assume_system_role
 from plenum.core.lookup import find_visible_object, get_visible_object
+from plenum.jobs.announcements import announce_job_change
 from plenum.jobs.models import Job, JobStatus
 from plenum.jobs.services import set_job_status
 from plenum.reports.models import MAX_ATTACHMENTS_PER_REPORT, ReportStatus, ServiceReport
@@ -45,6 +46,7 @@ def start_draft(
     discard_job_draft(job)
     report = create_draft(job, engineer, id=id, started_at=started_at, lat=lat, lng=lng)
     set_job_status(job, JobStatus.IN_PROGRESS)
+    announce_job_change(job=job)
     return report, True
 
 
@@ -96,6 +98,7 @@ def delete_draft(*, report_id: UUID) -> None:
     if job is not None and lock_draft(report_id) is not None:
         discard_job_draft(job)
         set_job_status(job, JobStatus.ASSIGNED)
+        announce_job_change(job=job)
 
 
 def discard_job_draft(job: Job) -> None:

@@ -19,6 +19,7 @@ from plenum.equipment.models import (
 )
 from plenum.jobs.models import Job, JobStatus, JobType
 from plenum.jobs.services import set_job_status
+from plenum.reports.announcements import announce_submission
 from plenum.reports.drafts import build_closed_job_error, get_report, lock_draft, lock_open_job
 from plenum.reports.models import ChecklistEntry, ParameterReading, ReportStatus, ServiceReport
 from plenum.reports.validation import ChecklistInput, is_out_of_range, validate_report
@@ -51,7 +52,10 @@ def submit_report(*, engineer: User, report_id: UUID, submission: Submission) ->
     if report.engineer_id != engineer.id:
         raise ForbiddenError
     equipment = (
-        Equipment.objects.select_for_update(no_key=True).filter(id=report.equipment_id).first()
+        Equipment.objects.select_related("customer", "product")
+        .select_for_update(of=["self"], no_key=True)
+        .filter(id=report.equipment_id)
+        .first()
     )
     job = lock_open_job(report.job_id)
     draft = lock_draft(report_id)
@@ -84,6 +88,7 @@ def submit_report(*, engineer: User, report_id: UUID, submission: Submission) ->
     finalize_report(draft, job, submission, submitted_at)
     # Last, because the policies of the writes above require an open job.
     set_job_status(job, JobStatus.SUBMITTED)
+    announce_submission(report=draft, equipment=equipment)
     return True
 
 

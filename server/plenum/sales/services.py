@@ -14,6 +14,7 @@ from plenum.core.lookup import find_visible_object, get_visible_object
 from plenum.core.rate_limit import acquire_transaction_lock
 from plenum.customers.models import Customer
 from plenum.products.models import Product
+from plenum.sales.announcements import announce_meeting_change
 from plenum.sales.models import FINAL_ENQUIRY_STATUSES, Enquiry, Meeting
 from plenum.sales.policies import MEETING_DELETION_DAYS
 
@@ -70,6 +71,7 @@ def create_meeting(
     )
     if enquiry is not None:
         create_enquiry(meeting_id=id, **enquiry)
+    announce_meeting_change(meeting_id=id, sales_engineer_id=sales_engineer.id)
     return True
 
 
@@ -85,6 +87,7 @@ def delete_meeting(*, meeting_id: UUID) -> None:
             f"A meeting can be deleted only within {MEETING_DELETION_DAYS} days of saving it.",
         )
     meeting.delete()
+    announce_meeting_change(meeting_id=meeting_id, sales_engineer_id=meeting.sales_engineer_id)
 
 
 def create_enquiry(
@@ -123,6 +126,7 @@ def create_enquiry(
         status=status,
         closed_at=timezone.now() if status in FINAL_ENQUIRY_STATUSES else None,
     )
+    announce_meeting_change(meeting_id=meeting_id, sales_engineer_id=meeting.sales_engineer_id)
     return True
 
 
@@ -147,6 +151,9 @@ def change_enquiry_status(*, user: User, enquiry_id: UUID, status: str, note: st
     enquiry.status = status
     enquiry.closed_at = change.at if status in FINAL_ENQUIRY_STATUSES else None
     enquiry.save(update_fields=["status", "closed_at"])
+    announce_meeting_change(
+        meeting_id=enquiry.meeting_id, sales_engineer_id=enquiry.sales_engineer_id
+    )
 
 
 def reopen_enquiry(*, enquiry_id: UUID) -> tuple[Enquiry, bool]:
@@ -154,6 +161,9 @@ def reopen_enquiry(*, enquiry_id: UUID) -> tuple[Enquiry, bool]:
     enquiry = lock_enquiry(enquiry_id)
     if enquiry.status not in FINAL_ENQUIRY_STATUSES:
         raise ConflictError("enquiry_open", "This enquiry is still open.")
+    announce_meeting_change(
+        meeting_id=enquiry.meeting_id, sales_engineer_id=enquiry.sales_engineer_id
+    )
     return Enquiry.objects.get_or_create(
         reopened_from=enquiry,
         defaults={

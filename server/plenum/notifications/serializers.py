@@ -1,0 +1,33 @@
+from rest_framework import serializers
+
+from plenum.notifications.models import Notification
+
+MAX_UNREAD_COUNT = 100
+
+
+class NotificationSerializer(serializers.ModelSerializer[Notification]):
+    class Meta:
+        model = Notification
+        fields = [
+            "id",
+            "kind",
+            "subject_type",
+            "subject_id",
+            "title",
+            "body",
+            "is_read",
+            "created_at",
+        ]
+        read_only_fields = fields
+
+
+class UnreadCountSerializer(serializers.Serializer):
+    count = serializers.IntegerField(help_text=f"Counting stops at {MAX_UNREAD_COUNT}.")
+
+
+class NotificationsReadSerializer(serializers.Serializer):
+    subject_id = serializers.UUIDField(required=False)
+
+
+class NotificationSettingsSerializer(serializers.Serializer):
+    is_email_enabled = serializers.BooleanField()
