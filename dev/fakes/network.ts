@@ -2,7 +2,7 @@ import { AxiosError } from 'axios';
 
 import { isConditionActive } from './conditions';
 import { network } from '../../src/native/network';
-import { apiClient } from '../../src/services/apiClient';
+import { apiClient, getSocketUrl } from '../../src/services/apiClient';
 import type { NetworkMonitor } from '../../src/types/device';
 
 /** Reports the browser's connectivity and the control panel's airplane mode. */
@@ -20,12 +20,26 @@ export const fakeNetwork: NetworkMonitor = {
   },
 };
 
-/** Returns a function that removes the interceptor. */
+const BrowserWebSocket = window.WebSocket;
+
+/** The app replaces its socket on each network change, so only new sockets need to be refused. */
+class AirplaneModeWebSocket extends BrowserWebSocket {
+  constructor(url: string | URL, protocols?: string | string[]) {
+    super(url, protocols);
+    if (url === getSocketUrl('/live') && isConditionActive('airplaneMode')) this.close();
+  }
+}
+
+/** Intercepts HTTP requests and the live socket. Returns a function that restores both. */
 export function interceptRequestsInAirplaneMode(): () => void {
   const interceptorId = apiClient.interceptors.request.use((config) => {
     if (isConditionActive('airplaneMode'))
       throw new AxiosError('Airplane mode is on', AxiosError.ERR_NETWORK, config);
     return config;
   });
-  return () => apiClient.interceptors.request.eject(interceptorId);
+  window.WebSocket = AirplaneModeWebSocket;
+  return () => {
+    apiClient.interceptors.request.eject(interceptorId);
+    window.WebSocket = BrowserWebSocket;
+  };
 }

@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { API_URL } from './addresses';
 import { createApiClient } from './api';
+import { blockLiveSockets, interceptLiveSockets, unblockLiveSockets } from './liveSocket';
 
 // Chromium logs every refused or aborted request as a console error.
 const NETWORK_ERROR = /Failed to load resource|WebSocket connection/;
@@ -15,6 +16,7 @@ export const test = baseTest.extend({
       if (message.type() === 'error' && !NETWORK_ERROR.test(message.text()))
         errors.push(message.text());
     });
+    await interceptLiveSockets(page);
     await runTest(page);
     expect(errors).toEqual([]);
   },
@@ -23,6 +25,7 @@ export const test = baseTest.extend({
 /** Launches the app signed in as `email` and returns that user's API client. */
 export async function launchApp(page, email) {
   const client = await createApiClient(email);
+  await interceptLiveSockets(page);
   // Metro's status page gives access to the origin's storage without loading the app.
   await page.goto('/status');
   await page.evaluate(
@@ -54,12 +57,14 @@ export function setCondition(page, condition, isActive) {
 }
 
 /** Blocks the API only, so that the page can still be reloaded to simulate a restart. */
-export function disconnectApi(page) {
-  return page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
+export async function disconnectApi(page) {
+  await page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
+  await blockLiveSockets(page);
 }
 
 export async function reconnectApi(page) {
   await page.unroute(`${API_URL}/**`);
+  unblockLiveSockets(page);
   await page.evaluate(() => window.dispatchEvent(new Event('online')));
 }
 

@@ -14,9 +14,11 @@ import { queryRoutes } from './routes/query';
 import { reportRoutes } from './routes/report';
 import { salesRoutes } from './routes/sales';
 import { scanRoutes } from './routes/scan';
+import { useSubjectListeners } from './useSubjectListeners';
 import { useCurrentUser } from '../context/UserContext';
 import { useSessionStore } from '../context/sessionStore';
 import { useUserRefresh } from '../hooks/session/useUserRefresh';
+import { useLiveUpdates } from '../hooks/sync/useLiveUpdates';
 import { useSyncTriggers } from '../hooks/sync/useSyncTriggers';
 import { LinkedScreen } from '../screens/auth/LinkedScreen';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
@@ -27,6 +29,8 @@ const SCREEN_OPTIONS = { headerShown: false };
 export function MainNavigator(): ReactNode {
   useUserRefresh();
   useSyncTriggers();
+  useLiveUpdates();
+  const subjectListeners = useSubjectListeners();
   const user = useCurrentUser();
   const isLinkNoticeVisible = useSessionStore((state) => state.isLinkNoticeVisible);
 
@@ -45,7 +49,7 @@ export function MainNavigator(): ReactNode {
     );
   }
   return (
-    <MainStack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <MainStack.Navigator screenOptions={SCREEN_OPTIONS} screenListeners={subjectListeners}>
       <MainStack.Screen name="Tabs" component={RoleTabs} />
       {accountRoutes}
       {equipmentRoutes}

@@ -30,6 +30,10 @@ export function getRemoteSource(path: string): RemoteSource {
   };
 }
 
+export function getSocketUrl(path: string): string {
+  return apiClient.getUri({ url: path }).replace(/^http/, 'ws');
+}
+
 export async function getJson<Result>(path: string, params?: object): Promise<Result> {
   return (await apiClient.get<Result>(path, { params })).data;
 }

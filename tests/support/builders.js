@@ -14,6 +14,7 @@ export function buildUser(overrides) {
     isLinkConfirmed: false,
     onboardingStatus: 'approved',
     rejectReason: '',
+    isEmailEnabled: true,
     timeZone: 'Asia/Kolkata',
     phoneRegion: 'IN',
     createdAt: '2026-01-01T10:00:00+05:30',

@@ -21,7 +21,11 @@ export async function renderApp({
   routes,
   isOffline = false,
 } = {}) {
-  const network = installFakeNetwork({ 'GET /me': user, ...routes });
+  const network = installFakeNetwork({
+    'GET /me': user,
+    'GET /notifications/unread-count': { count: 0 },
+    ...routes,
+  });
   network.isOffline = isOffline;
   if (user)
     await device.tokenStorage.writeSession(JSON.stringify({ token: `token-${user.id}`, user }));

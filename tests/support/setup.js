@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 
+import { installFakeWebSocket } from './fakeWebSocket';
 import { useConnectivityStore } from '../../src/context/connectivityStore';
 import { useDialogStore } from '../../src/context/dialogStore';
 import { useToastStore } from '../../src/context/toastStore';
@@ -14,6 +15,7 @@ configure({ asyncUtilTimeout: 3000 });
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-11T09:00:00+05:30') });
   setDealerTimeZone('Asia/Kolkata');
+  installFakeWebSocket();
   for (const store of [useConnectivityStore, useDialogStore, useToastStore])
     store.setState(store.getInitialState());
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { BackButton } from './BackButton';
 import { GradientHeader } from './GradientHeader';
+import { NotificationBell } from './NotificationBell';
 import { useCurrentUser } from '../../context/UserContext';
 import { useIsInsideTabs } from '../../hooks/layout/useBottomInset';
 import { colors, spacing } from '../../theme';
@@ -21,7 +22,7 @@ type Props = {
   children?: ReactNode;
 };
 
-/** The header of a top-level list. It shows the avatar on a tab and a back button elsewhere. */
+/** The header of a top-level list. It shows the bell and avatar on a tab, otherwise a back button. */
 export function ListHeader({ title, overline, actions, children }: Props): ReactNode {
   const navigation = useNavigation();
   const user = useCurrentUser();
@@ -37,11 +38,18 @@ export function ListHeader({ title, overline, actions, children }: Props): React
               {overlineText}
             </AppText>
           )}
-          <AppText variant={isTab ? 'display' : 'title'} role="heading" color={colors.textInverse}>
+          <AppText
+            variant={isTab ? 'display' : 'title'}
+            role="heading"
+            color={colors.textInverse}
+            numberOfLines={isTab ? 1 : undefined}
+            adjustsFontSizeToFit={isTab}
+          >
             {title}
           </AppText>
         </Column>
         {actions}
+        {isTab && <NotificationBell />}
         {isTab && (
           <Touchable
             aria-label="Open profile"

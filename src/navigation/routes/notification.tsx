@@ -1,1 +1,6 @@
-export const notificationRoutes = <></>;
+import { NotificationsScreen } from '../../screens/shared/NotificationsScreen';
+import { MainStack } from '../MainStack';
+
+export const notificationRoutes = (
+  <MainStack.Screen name="Notifications" component={NotificationsScreen} />
+);

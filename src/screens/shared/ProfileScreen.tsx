@@ -12,6 +12,7 @@ import { IconTile } from '../../components/display/IconTile';
 import { ListRow } from '../../components/display/ListRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { EmailSettingCard } from '../../components/profile/EmailSettingCard';
 import { LinkStatusCard } from '../../components/profile/LinkStatusCard';
 import { ProfileHeader } from '../../components/profile/ProfileHeader';
 import { useCurrentUser } from '../../context/UserContext';
@@ -60,6 +61,7 @@ export function ProfileScreen(): ReactNode {
             />
           </RowCard>
         )}
+        <EmailSettingCard />
         <DealerCard />
         <Button
           label="Sign out"

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+
+import { API_URL } from '../support/addresses';
+import { ACCOUNTS, createApiClient } from '../support/api';
+import {
+  disconnectApi,
+  getButton,
+  getText,
+  launchApp,
+  openTab,
+  test,
+  waitForStoredText,
+} from '../support/app';
+import { captureScreen } from '../support/capture';
+import { createVisitor } from '../support/queries';
+
+function openInbox(page) {
+  return getButton(page, /^Notifications/).click();
+}
+
+test("coordinator's bell and inbox", async ({ page }) => {
+  await launchApp(page, ACCOUNTS.coordinator);
+  await getButton(page, /^Notifications, /).waitFor();
+  await captureScreen(page, 'bell');
+  await openInbox(page);
+  await page.getByRole('img', { name: 'Unread' }).first().waitFor();
+  await captureScreen(page, 'coordinator');
+});
+
+test("engineer's inbox, online and offline", async ({ page }) => {
+  await launchApp(page, ACCOUNTS.engineer);
+  await openInbox(page);
+  await waitForStoredText(page, 'is assigned to you');
+  await captureScreen(page, 'engineer');
+  await disconnectApi(page);
+  await page.reload();
+  await openInbox(page);
+  await getButton(page, /assigned to you/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'offline');
+});
+
+test('loading, error and empty', async ({ page }) => {
+  const pendingRoutes = [];
+  await launchApp(page, await createVisitor());
+  await getButton(page, /Vayu/).first().waitFor();
+  await page.route(`${API_URL}/notifications`, (route) => pendingRoutes.push(route));
+  await openInbox(page);
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreen(page, 'loading');
+  await Promise.all(pendingRoutes.map((route) => route.fulfill({ status: 500 })));
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'error');
+  await page.unroute(`${API_URL}/notifications`);
+  await getButton(page, 'Retry').click();
+  await getText(page, "You're all caught up").waitFor();
+  await captureScreen(page, 'empty');
+});
+
+test('email switch and long Hindi text', async ({ page }) => {
+  const visitor = await launchApp(page, await createVisitor());
+  const coordinator = await createApiClient(ACCOUNTS.coordinator);
+  const query = await visitor.postJson('/queries', {
+    id: randomUUID(),
+    subject: 'हमारे नए कारखाने के लिए 37 किलोवाट स्क्रू कंप्रेसर और ड्रायर की कीमत और डिलीवरी का समय',
+    message: 'कृपया कीमत और डिलीवरी का समय बताइए।',
+  });
+  await coordinator.postJson(`/queries/${query.id}/messages`, {
+    id: randomUUID(),
+    body: 'हमारे सेल्स इंजीनियर कल सुबह आपको फ़ोन करेंगे और पूरा कोटेशन भेजेंगे। '.repeat(4),
+  });
+  await coordinator.postJson(`/queries/${query.id}/close`);
+  await coordinator.postJson(`/onboarding/${visitor.user.id}/reject`, {
+    reason: "We couldn't verify your company. Enter its full registered name.",
+  });
+  await page.reload();
+  await openTab(page, 'Profile');
+  await page.getByRole('switch').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'email-switch');
+  await openTab(page, 'Products');
+  await openInbox(page);
+  await getButton(page, /^New reply/).waitFor();
+  await captureScreen(page, 'long-text');
+  await getButton(page, 'Mark all as read').click();
+  await getButton(page, 'Mark all as read').waitFor({ state: 'detached' });
+  await captureScreen(page, 'all-read');
+});
