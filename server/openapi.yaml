@@ -1703,6 +1703,152 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /notification-settings:
+    put:
+      operationId: notification_settings_update
+      tags:
+      - notification-settings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationSettingsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notifications:
+    get:
+      operationId: notifications_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notifications/{id}:
+    get:
+      operationId: notifications_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notifications/{id}/read:
+    post:
+      operationId: notifications_read_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notifications/read-all:
+    post:
+      operationId: notifications_read_all_create
+      description: 'Mark the caller''s notifications as read: all, or all about one
+        subject.'
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationsReadRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notifications/unread-count:
+    get:
+      operationId: notifications_unread_count_retrieve
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /onboarding:
     get:
       operationId: onboarding_list
@@ -2827,6 +2973,9 @@ components:
         rejectReason:
           type: string
           readOnly: true
+        isEmailEnabled:
+          type: boolean
+          readOnly: true
         timeZone:
           type: string
           description: The dealer's IANA time zone, in which the app shows every date.
@@ -2869,6 +3018,7 @@ components:
       - customerName
       - email
       - id
+      - isEmailEnabled
       - isLinkConfirmed
       - mobile
       - name
@@ -4900,6 +5050,84 @@ components:
       - authorId
       - authorName
       - body
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/NotificationKind'
+          readOnly: true
+        subjectType:
+          allOf:
+          - $ref: '#/components/schemas/NotificationSubjectType'
+          readOnly: true
+        subjectId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        isRead:
+          type: boolean
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - body
+      - createdAt
+      - id
+      - isRead
+      - kind
+      - subjectId
+      - subjectType
+      - title
+    NotificationKind:
+      enum:
+      - job_assigned
+      - job_rescheduled
+      - job_unassigned
+      - job_cancelled
+      - query_raised
+      - urgent_query_raised
+      - query_replied
+      - query_closed
+      - onboarding_requested
+      - onboarding_approved
+      - onboarding_rejected
+      - report_submitted
+      type: string
+    NotificationSettingsRequest:
+      type: object
+      properties:
+        isEmailEnabled:
+          type: boolean
+      required:
+      - isEmailEnabled
+    NotificationSubjectType:
+      enum:
+      - account
+      - job
+      - onboarding
+      - query
+      - report
+      type: string
+    NotificationsReadRequest:
+      type: object
+      properties:
+        subjectId:
+          type: string
+          format: uuid
     OnboardingStatus:
       enum:
       - pending
@@ -5076,6 +5304,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Meeting'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedNotificationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
         next:
           type: string
           format: uri
@@ -6153,6 +6395,14 @@ components:
       - reportId
       - submittedAt
       - value
+    UnreadCount:
+      type: object
+      properties:
+        count:
+          type: integer
+          description: Counting stops at 100.
+      required:
+      - count
     User:
       type: object
       properties:
@@ -6201,6 +6451,9 @@ components:
         rejectReason:
           type: string
           readOnly: true
+        isEmailEnabled:
+          type: boolean
+          readOnly: true
         timeZone:
           type: string
           description: The dealer's IANA time zone, in which the app shows every date.
@@ -6222,6 +6475,7 @@ components:
       - customerName
       - email
       - id
+      - isEmailEnabled
       - isLinkConfirmed
       - mobile
       - name
