@@ -1,8 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { TrendBadge } from './TrendBadge';
-import { colors, spacing } from '../../theme';
+import { colors } from '../../theme';
 import type { Trend } from '../../types/api';
 import { formatLatestReading } from '../../utils/trends';
 import { Touchable } from '../controls/Touchable';
@@ -57,14 +57,10 @@ export function ParameterSheet({
           </Fragment>
         ))}
       </View>
-      <AppText variant="bodySmall" color={colors.textSecondary} style={styles.rule}>
+      <AppText variant="bodySmall" color={colors.textSecondary}>
         A parameter is Rising or Falling when its last three changes go one way and, at that rate,
         it leaves its range within two more visits.
       </AppText>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  rule: { paddingBottom: spacing.xs },
-});

@@ -7,11 +7,12 @@ import { formatNumber } from '../../utils/numbers';
 import { calculateValueAxis } from '../../utils/trends';
 
 export const AXIS_WIDTH = 30;
-export const PLOT_HEIGHT = 128;
-// Leaves room for the value above the highest point.
+export const PLOT_HEIGHT = 136;
+// The margins hold the values above the highest point and below the lowest.
 const TOP_Y = 22;
-const BOTTOM_Y = PLOT_HEIGHT - 10;
+const BOTTOM_Y = PLOT_HEIGHT - 22;
 const FONT_SIZE = 12;
+const DIGIT_HEIGHT = 9;
 const VALUE_LABEL_GAP = 10;
 const CHARACTER_WIDTH_EM = 0.62;
 
@@ -37,8 +38,7 @@ export function TrendPlot({ width, range, readings }: Props): ReactNode {
     const isCrossed = [min, max].some(
       (limit) => limit !== null && limit > value && y - getY(limit) < VALUE_LABEL_GAP + FONT_SIZE,
     );
-    const belowY = y + VALUE_LABEL_GAP + FONT_SIZE * 0.75;
-    return isCrossed && belowY <= PLOT_HEIGHT ? belowY : y - VALUE_LABEL_GAP;
+    return isCrossed ? y + VALUE_LABEL_GAP + DIGIT_HEIGHT : y - VALUE_LABEL_GAP;
   };
 
   return (
@@ -106,7 +106,7 @@ function Limit({ value, y, labelOffset, width }: LimitProps): ReactNode {
       />
       <Text
         x={0}
-        y={y + labelOffset + FONT_SIZE / 3}
+        y={y + labelOffset + DIGIT_HEIGHT / 2}
         fontFamily={fonts.medium}
         fontSize={fitFontSize(value, AXIS_WIDTH)}
         fill={colors.textSecondary}
