@@ -3,7 +3,7 @@
 from datetime import timedelta
 from typing import Any
 
-from django.db.models import Count
+from django.db.models import Count, Value
 from django.utils import timezone
 
 from plenum.equipment.conditions import build_due_soon_condition
@@ -13,7 +13,7 @@ from plenum.equipment_api.views import NEXT_VISIT
 from plenum.jobs.conditions import count_jobs_by_group
 from plenum.jobs.models import Job
 from plenum.queries.models import Query, QueryStatus
-from plenum.reports.conditions import build_submitted_weeks_condition
+from plenum.reports.conditions import build_submitted_week_condition
 from plenum.reports.models import ReportStatus, ServiceReport
 from plenum.sales.filters import build_recently_closed_filter
 from plenum.sales.models import Enquiry
@@ -70,20 +70,18 @@ def count_equipment_by_status() -> list[Any]:
     return list(Equipment.objects.values("status").annotate(count=Count("*")).order_by("status"))
 
 
-def count_reports_by_week() -> list[dict[str, Any]]:
+def count_reports_by_week() -> list[Any]:
     """Return `{week_start, count}` for CHART_WEEK_COUNT weeks; the current week is the last."""
     today = timezone.localdate()
     monday = today - timedelta(days=today.weekday())
     week_starts = [monday - timedelta(weeks=offset) for offset in reversed(range(CHART_WEEK_COUNT))]
-    reports = ServiceReport.objects.filter(
-        build_submitted_weeks_condition(week_starts[0], CHART_WEEK_COUNT),
-        status=ReportStatus.SUBMITTED,
-    )
-    # Counting submitted_at instead of id permits an index-only scan.
-    counts = reports.aggregate(
-        **{
-            str(day): Count("submitted_at", filter=build_submitted_weeks_condition(day))
-            for day in week_starts
-        }
-    )
-    return [{"week_start": day, "count": counts[str(day)]} for day in week_starts]
+    # One index range scan per week is faster than assigning each row to its week.
+    first_count, *other_counts = [
+        ServiceReport.objects.filter(
+            build_submitted_week_condition(day), status=ReportStatus.SUBMITTED
+        )
+        .values(week_start=Value(day))
+        .annotate(count=Count("*"))
+        for day in week_starts
+    ]
+    return list(first_count.union(*other_counts, all=True).order_by("week_start"))

@@ -7,9 +7,9 @@ from django.db.models import Q
 from plenum.jobs.conditions import get_day_start
 
 
-def build_submitted_weeks_condition(first_day: date, week_count: int = 1) -> Q:
-    """Match reports submitted in week_count weeks from first_day, in the dealer's time zone."""
+def build_submitted_week_condition(first_day: date) -> Q:
+    """Match reports submitted in the seven days from first_day, in the dealer's time zone."""
     return Q(
         submitted_at__gte=get_day_start(first_day),
-        submitted_at__lt=get_day_start(first_day + timedelta(weeks=week_count)),
+        submitted_at__lt=get_day_start(first_day + timedelta(weeks=1)),
     )

@@ -6,7 +6,7 @@ from django_filters import rest_framework as filters
 from plenum.equipment.conditions import build_search_condition
 from plenum.equipment.models import Equipment
 from plenum.equipment.serializers import validate_year
-from plenum.reports.conditions import build_submitted_weeks_condition
+from plenum.reports.conditions import build_submitted_week_condition
 from plenum.reports.models import ServiceReport
 
 
@@ -26,7 +26,7 @@ class ReportFilter(filters.FilterSet):
     def filter_week(
         self, reports: QuerySet[ServiceReport], name: str, week_start: date
     ) -> QuerySet[ServiceReport]:
-        return reports.filter(build_submitted_weeks_condition(week_start))
+        return reports.filter(build_submitted_week_condition(week_start))
 
     def filter_search(
         self, reports: QuerySet[ServiceReport], name: str, text: str
