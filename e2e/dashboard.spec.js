@@ -65,7 +65,7 @@ test("each week's bar opens as many reports as it counts", async ({ page }) => {
 test('a customer opens a report from the dashboard', async ({ page }) => {
   await openDashboard(page, ACCOUNTS.customer);
 
-  await getButton(page, /Preventive service ·/)
+  await getButton(page, /Preventive ·/)
     .first()
     .click();
 

@@ -39,7 +39,7 @@ export function ChartLegend({
           >
             <LegendDot color={color} />
             <Column gap={0} isFlexible>
-              <AppText variant="bodySmall" color={colors.textSecondary}>
+              <AppText variant="bodySmall" color={colors.textSecondary} numberOfLines={1}>
                 {label}
               </AppText>
               {!!detail && <AppText variant="bodyStrong">{detail}</AppText>}

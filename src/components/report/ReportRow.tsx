@@ -16,7 +16,7 @@ import { Column, Row } from '../layout/Stack';
 export function ReportRow({ report }: { report: ReportSummary }): ReactNode {
   const navigation = useNavigation();
   const isCustomer = useCurrentUser().role === 'customer';
-  const { title, icon, tone } = jobTypes[report.jobType];
+  const { label, icon, tone } = jobTypes[report.jobType];
   const { equipment } = report;
   return (
     <Touchable
@@ -30,7 +30,7 @@ export function ReportRow({ report }: { report: ReportSummary }): ReactNode {
           {isCustomer ? equipment.site.label : equipment.customerName}
         </AppText>
         <AppText variant="caption" color={colors.textSecondary}>
-          {`${title} · ${formatDate(report.submittedAt)}`}
+          {`${label} · ${formatDate(report.submittedAt)}`}
         </AppText>
         <Row gap={spacing.xs} isWrapping style={styles.findings}>
           <FindingBadges report={report} />

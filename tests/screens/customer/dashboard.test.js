@@ -12,7 +12,7 @@ test.each([
   ['Under service: 0 units', '/equipment', { status: 'under_service' }],
   ['View all: Latest reports', '/reports', {}],
   [/Service due in 2 days/, '/equipment/equipment-1', {}],
-  [/Preventive service · 15 Oct 2026/, '/reports/report-1', {}],
+  [/Preventive · 15 Oct 2026/, '/reports/report-1', {}],
 ])('"%s" opens %s', async (name, path, expectedParams) => {
   const { network } = await openDashboard(CUSTOMER_FIGURES);
   network.requests = [];
