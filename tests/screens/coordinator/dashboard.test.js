@@ -26,6 +26,14 @@ test.each([
   expect(getLastParams(network, path)).toEqual(expectedParams);
 });
 
+test.each([/Due soon/, /Needs attention/])('the shortcut %s opens its screen', async (name) => {
+  await openDashboard(COORDINATOR_FIGURES);
+
+  await pressButton(name);
+
+  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+});
+
 test('a dealer without equipment is guided to add a customer', async () => {
   await openDashboard({ ...COORDINATOR_FIGURES, equipmentByStatus: [] });
 
