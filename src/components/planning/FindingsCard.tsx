@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
 import { colors, sizes, spacing, type StatusAppearance, statuses, tones } from '../../theme';
 import type { Findings } from '../../types/api';
 import { formatDate } from '../../utils/dates';
@@ -32,11 +33,12 @@ export function FindingsCard({ findings, children }: Props): ReactNode {
   const navigation = useNavigation();
   const { id, product, serialNo, customerName, site } = findings.equipment;
   const report = getSourceReport(findings);
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Card>
       <Touchable onPress={() => navigation.navigate('EquipmentDetail', { equipmentId: id })}>
         <Row gap={spacing.md}>
-          <ProductPhoto photoUrl={product.photoUrl} height={56} />
+          {!isNarrowScreen && <ProductPhoto photoUrl={product.photoUrl} height={56} />}
           <Column gap={0} isFlexible>
             <AppText variant="heading" numberOfLines={2}>
               {customerName}
