@@ -1,10 +1,11 @@
+import { useState } from 'react';
+
 import { useDevice } from '../../context/DeviceContext';
 import { useCurrentUser } from '../../context/UserContext';
 import { updateSessionUser } from '../../context/sessionStore';
 import { updateNotificationSettings } from '../../services/notifications';
 import { useAction } from '../data/useAction';
 import { useApiMutation } from '../data/useApiMutation';
-import { useState } from 'react';
 
 type EmailSetting = { isEnabled: boolean; setEnabled(isEnabled: boolean): Promise<void> };
 
