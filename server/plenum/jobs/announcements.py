@@ -124,8 +124,8 @@ def build_job_content(job: Job, kind: NotificationKind) -> NotificationContent:
         subject_id=job.id,
         title=TITLE_BY_KIND[kind].format(number=job.number),
         body=(
-            f"{job.get_type_display()}, {format_schedule(job.scheduled_at)}\n"
-            f"{describe_equipment(job.equipment)}"
+            f"{format_schedule(job.scheduled_at)}\n"
+            f"{job.get_type_display()}: {describe_equipment(job.equipment)}"
         ),
     )
 
