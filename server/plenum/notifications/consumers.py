@@ -47,8 +47,10 @@ class LiveConsumer(AsyncWebsocketConsumer):
         self.start_close_timer(AUTHENTICATION_TIMEOUT, CloseCode.AUTHENTICATION_TIMEOUT)
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
-        if self.token is not None:
+        if self.token is not None or self.is_closed:
             return
+        # After a restart, the lookup can wait behind those of many other sockets.
+        self.cancel_close_timer()
         key = parse_token_key(text_data or "")
         token = await load_token(key) if key else None
         if token is None:

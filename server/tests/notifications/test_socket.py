@@ -1,3 +1,4 @@
+import asyncio
 import json
 from datetime import timedelta
 
@@ -83,6 +84,23 @@ def test_unauthenticated_socket_times_out(server, monkeypatch):
     monkeypatch.setattr(consumers, "AUTHENTICATION_TIMEOUT", timedelta(seconds=0.1))
 
     assert wait_for_close_code(server.open_socket()) == 4408
+
+
+def test_slow_token_lookup_does_not_time_out(server, monkeypatch):
+    load_token = consumers.load_token
+
+    async def load_token_slowly(key):
+        await asyncio.sleep(2.5)
+        return await load_token(key)
+
+    monkeypatch.setattr(consumers, "AUTHENTICATION_TIMEOUT", timedelta(seconds=2))
+    monkeypatch.setattr(consumers, "load_token", load_token_slowly)
+    token = Token.objects.create(user=UserFactory())
+    client = server.open_socket()
+
+    client.send(json.dumps({"token": token.key}))
+
+    assert receive_message(client) == {"type": "ready"}
 
 
 def test_socket_closes_at_maximum_lifetime(server, monkeypatch):

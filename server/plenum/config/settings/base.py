@@ -32,10 +32,16 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
 
 def build_channel_layer_settings(redis_url: str, *, prefix: str) -> dict[str, Any]:
     """Return the CHANNEL_LAYERS entry. prefix separates the instances that share one Redis."""
+    host = {
+        "address": redis_url,
+        # Must exceed the 5 seconds for which the layer blocks in BZPOPMIN.
+        "socket_timeout": 15,
+        # Sockets that open or close at the same moment need one each. The default is 100.
+        "max_connections": 2000,
+    }
     return {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
-        # socket_timeout must exceed the 5 seconds for which the layer blocks in BZPOPMIN.
-        "CONFIG": {"hosts": [{"address": redis_url, "socket_timeout": 15}], "prefix": prefix},
+        "CONFIG": {"hosts": [host], "prefix": prefix},
     }
 
 
