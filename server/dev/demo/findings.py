@@ -3,7 +3,7 @@
 from plenum.reports.models import ChecklistResult
 from plenum.reports.validation import ChecklistInput
 
-# The values of each unit's latest reports by parameter key, oldest first.
+# The values of the latest reports by parameter key, oldest first.
 LATEST_VALUES_BY_SERIAL_NUMBER: dict[str, dict[str, list[float]]] = {
     "VS22-10482": {"outlet_temperature": [75, 75, 76, 78, 81, 86, 91]},
     "VS22-10533": {"discharge_pressure": [8.2, 8.3, 8.1, 7.6, 7.1, 6.6]},
@@ -12,7 +12,7 @@ LATEST_VALUES_BY_SERIAL_NUMBER: dict[str, dict[str, list[float]]] = {
     "VD60-00490": {"pressure_dew_point": [-42, -44, -40, -16]},
 }
 
-# The checklist key, result and comment of each unit's latest report.
+# The checklist key, result and comment of the latest report.
 LATEST_FINDING_BY_SERIAL_NUMBER = {
     "VS22-10482": ("coolers", ChecklistResult.ATTENTION, "Fins clogged with lint. Needs a wash."),
     "VP10-40455": ("safety_valve", ChecklistResult.FAILED, "Does not lift at the set pressure."),

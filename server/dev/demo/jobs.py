@@ -7,6 +7,7 @@ from plenum.accounts.models import User
 from plenum.core.roles import Role
 from plenum.equipment.models import Equipment, EquipmentStatus
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job, JobStatus, JobType
+from plenum.jobs.services import build_related_fields
 
 VISIT_DURATION = timedelta(hours=2)
 
@@ -100,16 +101,11 @@ def create_demo_job(
     """Insert a backdated job without the side effects of the dispatch service."""
     visit_end = min(scheduled_at + VISIT_DURATION, timezone.now())
     return Job.objects.create(
-        equipment=equipment,
-        customer_id=equipment.customer_id,
+        **build_related_fields(equipment, engineer),
         type=job_type,
         status=status,
         scheduled_at=scheduled_at,
         description=description,
-        engineer=engineer,
-        engineer_name=engineer.name if engineer else "",
-        parameter_template=equipment.product.parameter_template,
-        checklist_template=equipment.product.checklist_template,
         created_by=User.objects.filter(role=Role.COORDINATOR).earliest("created_at"),
         created_at=min(scheduled_at, timezone.now()) - timedelta(days=2),
         closed_at=None if status in OPEN_JOB_STATUSES else visit_end,

@@ -48,6 +48,10 @@ class User(BaseModel, AbstractBaseUser):
     # The distinct numbers that the user has entered as a visitor.
     attempted_mobiles = ArrayField(models.CharField(max_length=16), default=list, editable=False)
     is_auto_link_blocked = models.BooleanField(default=False, editable=False)
+    # The HMAC of the sign-in address, kept only if the account was deleted while it was blocked.
+    blocked_address_hash = models.CharField(
+        max_length=64, default="", db_default="", editable=False
+    )
     # Governs notifications and report PDFs, but not sign-in codes or invitations.
     is_email_enabled = models.BooleanField(default=True, db_default=True)
     is_active = models.BooleanField(default=True)

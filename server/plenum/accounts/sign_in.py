@@ -1,6 +1,5 @@
 """Sign-in with a one-time code sent by email."""
 
-import logging
 import secrets
 from datetime import timedelta
 from uuid import UUID
@@ -8,7 +7,6 @@ from uuid import UUID
 from django.conf import settings
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare, salted_hmac
-from kombu.exceptions import OperationalError
 from rest_framework.authtoken.models import Token
 
 from plenum.accounts.authentication import TOKEN_LIFETIME
@@ -16,10 +14,9 @@ from plenum.accounts.models import SignInChallenge, SignInFailure, User
 from plenum.core.errors import ForbiddenError, InvalidInputError, UnavailableError
 from plenum.core.identity import assume_system_role
 from plenum.core.live_events import request_session_check
-from plenum.core.rate_limit import acquire_transaction_lock, enforce_rate_limit
-from plenum.core.tasks import send_email
-
-logger = logging.getLogger(__name__)
+from plenum.core.rate_limit import enforce_rate_limit
+from plenum.core.tasks import enqueue_email
+from plenum.core.transactions import acquire_transaction_lock
 
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_ATTEMPTS_PER_CODE = 5
@@ -64,21 +61,23 @@ def hash_code(challenge_id: UUID, code: str) -> str:
     return salted_hmac("sign-in-code", f"{challenge_id}:{code}", algorithm="sha256").hexdigest()
 
 
+def hash_address(email: str) -> str:
+    return salted_hmac("sign-in-address", email, algorithm="sha256").hexdigest()
+
+
 def send_code(email: str, code: str) -> None:
-    try:
-        send_email.delay(
-            recipient=email,
-            subject=f"{code} is your Plenum sign-in code",
-            body=(
-                f"Your Plenum sign-in code is {code}.\n\n"
-                "It works once, for 10 minutes. If you didn't ask for it, ignore this email."
-            ),
-        )
-    except OperationalError as error:
-        logger.exception("Cannot enqueue the sign-in email: the Celery broker is unreachable")
+    is_enqueued = enqueue_email(
+        recipient=email,
+        subject=f"{code} is your Plenum sign-in code",
+        body=(
+            f"Your Plenum sign-in code is {code}.\n\n"
+            "It works once, for 10 minutes. If you didn't ask for it, ignore this email."
+        ),
+    )
+    if not is_enqueued:
         raise UnavailableError(
             "email_unavailable", "We can't send codes right now. Try again in a few minutes."
-        ) from error
+        )
 
 
 def enforce_code_limits(challenge: SignInChallenge) -> None:
@@ -128,9 +127,18 @@ def lock_usable_challenge(challenge_id: UUID) -> SignInChallenge:
     return challenge
 
 
+def create_visitor(email: str) -> User:
+    """Create the account of email. It inherits the auto-link block of a deleted account."""
+    is_blocked = User.objects.filter(blocked_address_hash=hash_address(email)).exists()
+    user, _ = User.objects.get_or_create(
+        auth_subject=email, defaults={"is_auto_link_blocked": is_blocked}
+    )
+    return user
+
+
 def issue_token(email: str) -> Token:
     """Return the user's token with its lifetime restarted. An expired key is replaced."""
-    user, _ = User.objects.get_or_create(auth_subject=email)
+    user = User.objects.filter(auth_subject=email).first() or create_visitor(email)
     if not user.is_active:
         raise ForbiddenError(
             "account_deactivated", "This account has been deactivated. Contact your dealer."

@@ -9,8 +9,9 @@ from plenum.attachments.services import create_attachment
 from plenum.core.errors import ConflictError, ForbiddenError
 from plenum.core.identity import assume_system_role
 from plenum.core.lookup import find_visible_object
-from plenum.core.rate_limit import acquire_transaction_lock, enforce_rate_limit
+from plenum.core.rate_limit import enforce_rate_limit
 from plenum.core.roles import Role
+from plenum.core.transactions import acquire_transaction_lock
 from plenum.queries.announcements import announce_query_change
 from plenum.queries.models import Query
 from plenum.queries.photos import validate_message_upload

@@ -11,9 +11,9 @@ from plenum.accounts.authentication import get_request_user
 from plenum.attachment_api.services import upload_attachment
 from plenum.attachments.models import Attachment
 from plenum.attachments.serializers import AttachmentSerializer, AttachmentUploadSerializer
-from plenum.core.errors import NotFoundError
+from plenum.core.file_responses import build_file_response
 from plenum.core.serializers import parse_body
-from plenum.core.views import RowSecurityViewSet, build_file_response
+from plenum.core.views import RowSecurityViewSet
 from plenum.queries.policies import READER_ROLES
 
 
@@ -37,13 +37,9 @@ class AttachmentViewSet(RowSecurityViewSet[Attachment]):
 
     @extend_schema(responses={(200, "*/*"): bytes})
     def retrieve(self, request: Request, pk: UUID) -> HttpResponse:
-        attachment = self.get_object()
-        return build_file_response(attachment.file_key, attachment.mime)
+        return build_file_response(self.get_object().file_key)
 
     @extend_schema(responses={(200, "image/jpeg"): bytes})
     @action(detail=True, url_path="thumbnail")
     def get_thumbnail(self, request: Request, pk: UUID) -> HttpResponse:
-        thumbnail_key = self.get_object().thumbnail_key
-        if not thumbnail_key:
-            raise NotFoundError
-        return build_file_response(thumbnail_key, "image/jpeg")
+        return build_file_response(self.get_object().thumbnail_key)

@@ -14,6 +14,7 @@ from plenum.accounts.models import SignInChallenge
 from plenum.attachments.models import Attachment
 from plenum.back_office.models import LoginFailure
 from plenum.core.identity import assume_system_role
+from plenum.data_import.models import SheetImport
 from plenum.dealer.models import Dealer
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job
 from plenum.notifications.models import Notification
@@ -25,6 +26,7 @@ from plenum.reports.models import ReportStatus
 CODE_RETENTION = timedelta(hours=1)
 FAILURE_RETENTION = timedelta(days=1)
 NOTIFICATION_RETENTION = timedelta(days=90)
+UNCONFIRMED_IMPORT_RETENTION = timedelta(days=1)
 # A file is stored before its row commits, so a newer file may belong to an open transaction.
 MIN_ORPHAN_AGE = timedelta(days=1)
 STORAGE_DIRECTORIES = ["attachments", "dealer", "products"]
@@ -52,6 +54,12 @@ def delete_old_notifications() -> None:
     cutoff = timezone.now() - NOTIFICATION_RETENTION
     with assume_system_role():
         Notification.objects.filter(created_at__lte=cutoff).delete()
+
+
+def delete_unconfirmed_imports() -> None:
+    cutoff = timezone.now() - UNCONFIRMED_IMPORT_RETENTION
+    with assume_system_role():
+        SheetImport.objects.filter(applied_at=None, created_at__lte=cutoff).delete()
 
 
 def delete_orphaned_files() -> None:

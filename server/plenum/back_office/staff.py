@@ -8,14 +8,13 @@ from django.utils.http import urlsafe_base64_encode
 from plenum.accounts.models import OnboardingStatus, User
 from plenum.accounts.sign_in import revoke_token
 from plenum.core.live_events import Topic, publish_event
-from plenum.core.tasks import send_email
-from plenum.core.transactions import run_after_commit
+from plenum.core.tasks import enqueue_email
 from plenum.dealer.models import get_dealer
 from plenum.dispatch.services import assign_job, cancel_job
 from plenum.equipment.models import Equipment, EquipmentStatus
 from plenum.jobs.announcements import announce_engineer_removal, find_job_readers
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job
-from plenum.onboarding.announcements import announce_user_change
+from plenum.onboarding.announcements import announce_user_change, delete_request_notifications
 
 
 def add_staff_member(*, member: User) -> None:
@@ -25,6 +24,7 @@ def add_staff_member(*, member: User) -> None:
     member.company_name = ""
     member.is_active = True
     member.save()
+    delete_request_notifications(applicant=member)
     announce_user_change(user=member)
 
 
@@ -60,18 +60,16 @@ def unassign_open_jobs(engineer: User) -> int:
     return len(jobs)
 
 
-def send_invitation(*, member: User, origin: str) -> None:
-    """Email member how to sign in. origin is the scheme and host of the back office."""
+def send_invitation(*, member: User, origin: str) -> bool:
+    """Return whether the email was enqueued. origin is the back office's scheme and host."""
     dealer = get_dealer()
     password_url = origin + build_set_password_path(member) if member.is_staff else ""
     body = render_to_string(
         "back_office/invitation.txt",
         {"member": member, "dealer": dealer, "password_url": password_url},
     )
-    run_after_commit(
-        lambda: send_email.delay(
-            recipient=member.auth_subject, subject="You're invited to Plenum", body=body
-        )
+    return enqueue_email(
+        recipient=member.auth_subject, subject="You're invited to Plenum", body=body
     )
 
 

@@ -1,12 +1,10 @@
-import mimetypes
-
 from django.contrib import admin
 from django.contrib.auth.views import PasswordResetConfirmView
 from django.http import Http404, HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.urls import reverse_lazy
 
-from plenum.core.views import build_file_response
+from plenum.core.file_responses import build_file_response
 from plenum.dealer.models import Dealer
 from plenum.products.models import Product
 
@@ -26,8 +24,7 @@ def get_image(request: HttpRequest, file_key: str) -> HttpResponse:
     is_photo = Product.objects.filter(photo=file_key).exists()
     if not is_photo and not Dealer.objects.filter(logo=file_key).exists():
         raise Http404
-    content_type, _ = mimetypes.guess_type(file_key)
-    return build_file_response(file_key, str(content_type))
+    return build_file_response(file_key)
 
 
 def render_error_page(request: HttpRequest, *, title: str, status: int) -> HttpResponse:

@@ -9,6 +9,8 @@ class ForwardCursorPagination(CursorPagination):
     """Returns `{results, next}` in the order of the view's `ordering` attribute."""
 
     page_size = 50
+    # Rows that tie on the first ordering field are paged by offset. Beyond this, a page repeats.
+    offset_cutoff = 1_000_000
 
     def get_ordering(self, request: Request, queryset: Any, view: Any) -> tuple[str, ...]:
         return tuple(view.ordering)

@@ -2,18 +2,11 @@ import math
 from datetime import timedelta
 from typing import Any
 
-from django.db import connection
 from django.db.models import QuerySet
 from django.utils import timezone
 from django.utils.timesince import timeuntil
 
 from plenum.core.errors import RateLimitError
-
-
-def acquire_transaction_lock(key: str) -> None:
-    """Serialize the transactions that use the same key."""
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [key])
 
 
 def enforce_rate_limit(

@@ -26,6 +26,13 @@ class CoordinatesSerializer(serializers.Serializer):
     lat = FiniteFloatField(min_value=-90, max_value=90, allow_null=True, default=None)
     lng = FiniteFloatField(min_value=-180, max_value=180, allow_null=True, default=None)
 
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if (attrs["lat"] is None) != (attrs["lng"] is None):
+            raise serializers.ValidationError(
+                {"lat": "A location needs a latitude and a longitude."}, code="incomplete_location"
+            )
+        return attrs
+
 
 class ErrorDetailSerializer(serializers.Serializer):
     code = serializers.CharField()

@@ -1,6 +1,12 @@
 from collections.abc import Callable
 
-from django.db import transaction
+from django.db import connection, transaction
+
+
+def acquire_transaction_lock(key: str) -> None:
+    """Serialize the transactions that use the same key."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [key])
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

@@ -1,8 +1,6 @@
 from collections.abc import Mapping, Sequence
 from typing import Any
 
-from django.core.files.storage import default_storage
-from django.http import HttpResponse
 from rest_framework.permissions import BasePermission, IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.routers import SimpleRouter
@@ -34,13 +32,3 @@ class RowSecurityViewSet(GenericViewSet[ModelT]):
 
 def create_router() -> SimpleRouter:
     return SimpleRouter(trailing_slash=False, use_regex_path=False)
-
-
-def build_file_response(file_key: str, content_type: str) -> HttpResponse:
-    """Return a stored file. The content behind a key never changes, so clients may cache it."""
-    with default_storage.open(file_key) as file:
-        return HttpResponse(
-            file.read(),
-            content_type=content_type,
-            headers={"Cache-Control": "private, max-age=86400", "Vary": "Authorization"},
-        )

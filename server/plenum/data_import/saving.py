@@ -1,12 +1,11 @@
 from collections.abc import Iterable
 
-from django.utils import timezone
-
 from plenum.accounts.models import AWAITING_APPROVAL, User
 from plenum.customers.models import Customer, CustomerContact, Site
 from plenum.data_import.models import ImportedRecord
 from plenum.data_import.planning.plan import ImportPlan
-from plenum.equipment.models import Equipment, HoursReading, ReadingSource
+from plenum.equipment.hours import record_registered_hours
+from plenum.equipment.models import Equipment
 from plenum.onboarding.linking import acquire_linking_lock, link_pending_visitor
 
 BATCH_SIZE = 500
@@ -24,7 +23,9 @@ def save_plan(plan: ImportPlan) -> None:
         records = plan.get_changed_records(model, field_name)
         model._default_manager.bulk_update(records, [field_name], BATCH_SIZE)
     clear_coordinates(plan.get_changed_records(Site, "address"))
-    save_hours_readings(plan)
+    record_registered_hours(
+        [*plan.get_new_records(Equipment), *plan.get_changed_records(Equipment, "running_hours")]
+    )
     save_history(plan.history.modified_entries.values())
     link_visitors(
         [*plan.get_new_records(CustomerContact), *plan.get_changed_records(CustomerContact)]
@@ -34,26 +35,6 @@ def save_plan(plan: ImportPlan) -> None:
 def clear_coordinates(sites: Iterable[Site]) -> None:
     """Directions prefer coordinates, which would still lead to the previous address."""
     Site.objects.filter(id__in=[site.id for site in sites]).update(lat=None, lng=None)
-
-
-def save_hours_readings(plan: ImportPlan) -> None:
-    """The bulk form of record_reading(), for readings that are all the latest."""
-    recorded_at = timezone.now()
-    changed_equipment = plan.get_changed_records(Equipment, "running_hours")
-    for equipment in changed_equipment:
-        equipment.hours_recorded_at = recorded_at
-    changed_ids = [equipment.id for equipment in changed_equipment]
-    Equipment.objects.filter(id__in=changed_ids).update(hours_recorded_at=recorded_at)
-    readings = [
-        HoursReading(
-            equipment=equipment,
-            running_hours=equipment.running_hours,
-            recorded_at=equipment.hours_recorded_at,
-            source=ReadingSource.REGISTRATION,
-        )
-        for equipment in [*plan.get_new_records(Equipment), *changed_equipment]
-    ]
-    HoursReading.objects.bulk_create(readings, BATCH_SIZE)
 
 
 def link_visitors(contacts: list[CustomerContact]) -> None:

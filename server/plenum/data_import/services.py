@@ -1,11 +1,10 @@
-from datetime import timedelta
 from uuid import UUID
 
 from django.db import IntegrityError, transaction
 from django.utils import timezone
 
 from plenum.accounts.models import User
-from plenum.core.rate_limit import acquire_transaction_lock
+from plenum.core.transactions import acquire_transaction_lock
 from plenum.data_import.announcements import announce_import
 from plenum.data_import.models import SheetImport
 from plenum.data_import.parsing.sheets import parse_sheet, validate_file
@@ -14,19 +13,14 @@ from plenum.data_import.planning.plan import ImportPlan
 from plenum.data_import.preview import calculate_plan_digest, format_summary
 from plenum.data_import.saving import save_plan
 
-UPLOAD_RETENTION = timedelta(days=1)
-
 
 class OutdatedPreviewError(Exception):
     """The import would now have other effects than those of the confirmed preview."""
 
 
 def create_import(*, uploaded_by: User, file_name: str, content: bytes) -> SheetImport:
-    """Store content for a preview and delete expired uploads. Raises SheetError."""
+    """Store content for a preview. Raises SheetError."""
     validate_file(content)
-    SheetImport.objects.filter(
-        applied_at=None, created_at__lt=timezone.now() - UPLOAD_RETENTION
-    ).delete()
     return SheetImport.objects.create(uploaded_by=uploaded_by, file_name=file_name, content=content)
 
 

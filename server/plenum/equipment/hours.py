@@ -3,25 +3,46 @@
 from datetime import datetime
 from decimal import Decimal
 
+from django.db.models import Min
+from django.utils import timezone
+
 from plenum.equipment.models import Equipment, HoursReading, ReadingSource
+
+BATCH_SIZE = 500
 
 
 def get_minimum_hours(equipment: Equipment, recorded_at: datetime) -> Decimal:
     """Return the lowest valid value for a reading taken at recorded_at."""
     if recorded_at >= equipment.hours_recorded_at:
         return equipment.running_hours
-    previous_reading = (
-        equipment.hours_readings.filter(recorded_at__lte=recorded_at)
-        .order_by("-recorded_at")
-        .first()
+    earlier_readings = equipment.hours_readings.filter(recorded_at__lte=recorded_at)
+    corrected_hours = (
+        equipment.hours_readings.filter(recorded_at__gt=recorded_at)
+        .exclude(source=ReadingSource.REPORT)
+        .aggregate(hours=Min("running_hours"))["hours"]
     )
-    if previous_reading is None:
-        return Decimal(0)
-    # A later correction can mean that previous_reading was a typo.
-    corrected_values = equipment.hours_readings.filter(
-        source=ReadingSource.CORRECTION, recorded_at__gt=recorded_at
-    ).values_list("running_hours", flat=True)
-    return min([previous_reading.running_hours, *corrected_values])
+    # A reading above a later correction or import is a typo, or is from a replaced meter.
+    if corrected_hours is not None:
+        earlier_readings = earlier_readings.filter(running_hours__lte=corrected_hours)
+    previous_reading = earlier_readings.order_by("-recorded_at").first()
+    return previous_reading.running_hours if previous_reading else Decimal(0)
+
+
+def record_registered_hours(equipment_list: list[Equipment]) -> None:
+    """Record the saved running_hours of each item as its latest reading. The caller locks them."""
+    recorded_at = timezone.now()
+    readings = [
+        HoursReading(
+            equipment=equipment,
+            running_hours=equipment.running_hours,
+            recorded_at=recorded_at,
+            source=ReadingSource.REGISTRATION,
+        )
+        for equipment in equipment_list
+    ]
+    HoursReading.objects.bulk_create(readings, BATCH_SIZE)
+    equipment_ids = [equipment.id for equipment in equipment_list]
+    Equipment.objects.filter(id__in=equipment_ids).update(hours_recorded_at=recorded_at)
 
 
 def record_reading(reading: HoursReading) -> None:

@@ -14,7 +14,7 @@ from plenum.accounts.models import User
 from plenum.core.errors import ConflictError, ForbiddenError, InvalidInputError
 from plenum.customers.models import Customer, Site
 from plenum.dispatch.services import cancel_job
-from plenum.equipment.hours import record_reading
+from plenum.equipment.hours import record_reading, record_registered_hours
 from plenum.equipment.models import (
     NORMALIZED_SERIAL_NO,
     Equipment,
@@ -69,11 +69,7 @@ def register_equipment(
             },
         )
     if is_created:
-        equipment.hours_readings.create(
-            running_hours=running_hours,
-            recorded_at=equipment.hours_recorded_at,
-            source=ReadingSource.REGISTRATION,
-        )
+        record_registered_hours([equipment])
         announce_equipment_change(equipment=equipment)
     return equipment, is_created
 

@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from django.utils import timezone
@@ -41,15 +42,10 @@ def create_job(
     job, is_created = Job.objects.get_or_create(
         id=id,
         defaults={
-            "equipment": equipment,
-            "customer_id": equipment.customer_id,
+            **build_related_fields(equipment, engineer),
             "type": type,
             "scheduled_at": scheduled_at,
             "description": description,
-            "engineer": engineer,
-            "engineer_name": engineer.name if engineer else "",
-            "parameter_template_id": equipment.product.parameter_template_id,
-            "checklist_template_id": equipment.product.checklist_template_id,
             "source_query_id": source_query_id,
             "follow_up_report_id": follow_up_report_id,
             "created_by": coordinator,
@@ -58,6 +54,18 @@ def create_job(
     if is_created:
         announce_created_jobs(jobs=[job])
     return job, is_created
+
+
+def build_related_fields(equipment: Equipment, engineer: User | None) -> dict[str, Any]:
+    """Return the fields that a new job takes from its equipment and its engineer."""
+    return {
+        "equipment": equipment,
+        "customer_id": equipment.customer_id,
+        "parameter_template_id": equipment.product.parameter_template_id,
+        "checklist_template_id": equipment.product.checklist_template_id,
+        "engineer": engineer,
+        "engineer_name": engineer.name if engineer else "",
+    }
 
 
 def validate_source_query(equipment: Equipment, query_id: UUID) -> None:

@@ -49,6 +49,13 @@ def announce_customer_change(*, customer: Customer) -> None:
     publish_event(readers, Topic.CUSTOMERS, customer.id)
 
 
+def delete_request_notifications(*, applicant: User) -> None:
+    """Requires the system role."""
+    Notification.objects.filter(
+        subject_type=SubjectType.ONBOARDING, subject_id=applicant.id
+    ).delete()
+
+
 def is_awaiting_review(user: User) -> bool:
     return User.objects.filter(AWAITING_REVIEW, id=user.id).exists()
 

@@ -4,8 +4,8 @@ from django.db.models import Q
 
 from plenum.accounts.models import AWAITING_APPROVAL, OnboardingStatus, User
 from plenum.core.identity import assume_system_role
-from plenum.core.rate_limit import acquire_transaction_lock
 from plenum.core.roles import Role
+from plenum.core.transactions import acquire_transaction_lock
 from plenum.customers.models import Customer, CustomerContact
 from plenum.onboarding.announcements import announce_decision
 

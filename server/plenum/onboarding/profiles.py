@@ -35,6 +35,9 @@ def save_profile(*, user_id: UUID, name: str, mobile: str, company_name: str, em
         auto_link_visitor(user)
         if is_awaiting_review(user) and not was_awaiting_review:
             announce_request(applicant=user)
+    elif user.role == Role.SERVICE_ENGINEER:
+        with assume_system_role():
+            user.jobs.filter(closed_at=None).exclude(engineer_name=name).update(engineer_name=name)
     announce_user_change(user=user)
     return user
 

@@ -16,7 +16,7 @@ def approve_request(*, user: User, customer_id: UUID) -> None:
     if customer is None:
         raise InvalidInputError("unknown_customer", "Choose a customer.", field="customerId")
     if user.customer_id != customer_id:
-        ensure_undecided(user)
+        require_open_request(user)
     link_user(user=user, customer=customer, is_confirmed=True)
 
 
@@ -25,7 +25,7 @@ def approve_with_new_customer(
 ) -> None:
     user = lock_user(user.id)
     if user.customer_id != customer_fields["id"]:
-        ensure_undecided(user)
+        require_open_request(user)
     customer = create_customer(coordinator=coordinator, **customer_fields)
     link_user(user=user, customer=customer, is_confirmed=True)
 
@@ -33,7 +33,7 @@ def approve_with_new_customer(
 def reject_request(*, user: User, reason: str) -> None:
     user = lock_user(user.id)
     if user.reject_reason != reason:
-        ensure_undecided(user)
+        require_open_request(user)
     revoke_link(user=user, reason=reason)
 
 
@@ -60,7 +60,7 @@ def lock_user(user_id: UUID) -> User:
     return user
 
 
-def ensure_undecided(user: User) -> None:
+def require_open_request(user: User) -> None:
     if user.is_link_confirmed:
         raise ConflictError(
             "already_approved", f"{user.name} has already been linked to {user.customer}."

@@ -11,7 +11,7 @@ from plenum.equipment.conditions import build_due_soon_condition
 from plenum.equipment.models import Equipment
 from plenum.jobs.announcements import announce_created_jobs
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job, JobType
-from plenum.jobs.services import get_engineer
+from plenum.jobs.services import build_related_fields, get_engineer
 
 
 def get_unscheduled_due_equipment() -> QuerySet[Equipment]:
@@ -37,15 +37,10 @@ def schedule_preventive_jobs(
     due_equipment = get_unscheduled_due_equipment().filter(id__in=equipment_ids)
     jobs = Job.objects.bulk_create(
         Job(
-            equipment=equipment,
-            customer_id=equipment.customer_id,
+            **build_related_fields(equipment, engineer),
             type=JobType.PREVENTIVE,
             scheduled_at=scheduled_at,
             description=description,
-            engineer=engineer,
-            engineer_name=engineer.name if engineer else "",
-            parameter_template_id=equipment.product.parameter_template_id,
-            checklist_template_id=equipment.product.checklist_template_id,
             created_by=coordinator,
         )
         for equipment in due_equipment.select_related("product").order_by("site", "serial_no")

@@ -1,4 +1,3 @@
-import mimetypes
 from uuid import UUID
 
 from django.db.models import Count, QuerySet
@@ -9,9 +8,9 @@ from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from plenum.core.errors import NotFoundError
+from plenum.core.file_responses import build_file_response
 from plenum.core.roles import ALL_ROLES
-from plenum.core.views import RowSecurityViewSet, build_file_response
+from plenum.core.views import RowSecurityViewSet
 from plenum.products.models import ChecklistTemplate, ParameterTemplate, Product
 from plenum.products.serializers import (
     ChecklistTemplateSerializer,
@@ -52,11 +51,7 @@ class ProductViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Prod
     @extend_schema(responses={(200, "image/*"): bytes})
     @action(detail=True, url_path="photo")
     def get_photo(self, request: Request, pk: UUID) -> HttpResponse:
-        file_key = self.get_object().photo.name
-        if not file_key:
-            raise NotFoundError
-        content_type, _ = mimetypes.guess_type(file_key)
-        return build_file_response(file_key, content_type or "application/octet-stream")
+        return build_file_response(self.get_object().photo.name)
 
 
 class ParameterTemplateViewSet(RetrieveModelMixin, RowSecurityViewSet[ParameterTemplate]):

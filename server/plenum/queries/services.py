@@ -12,8 +12,9 @@ from plenum.attachments.services import delete_attachments
 from plenum.core.errors import ConflictError, ForbiddenError, InvalidInputError
 from plenum.core.identity import assume_system_role
 from plenum.core.lookup import find_visible_object, get_visible_object
-from plenum.core.rate_limit import acquire_transaction_lock, enforce_rate_limit
+from plenum.core.rate_limit import enforce_rate_limit
 from plenum.core.roles import Role
+from plenum.core.transactions import acquire_transaction_lock
 from plenum.customers.models import Customer
 from plenum.equipment.models import Equipment, EquipmentStatus
 from plenum.notifications.models import Notification, SubjectType

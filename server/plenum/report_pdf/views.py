@@ -6,6 +6,7 @@ from rest_framework.decorators import action
 from rest_framework.request import Request
 
 from plenum.core.errors import NotFoundError
+from plenum.core.file_responses import build_pdf_response
 from plenum.core.roles import SERVICE_ROLES
 from plenum.core.views import RowSecurityViewSet
 from plenum.equipment.serializers import EQUIPMENT_SUMMARY_RELATIONS
@@ -24,11 +25,4 @@ class ReportPdfViewSet(RowSecurityViewSet[ServiceReport]):
         report = self.get_object()
         if report.status != ReportStatus.SUBMITTED:
             raise NotFoundError("report_not_submitted", "Submit the report to get its PDF.")
-        return HttpResponse(
-            render_report_pdf(report),
-            content_type="application/pdf",
-            headers={
-                "Content-Disposition": f'attachment; filename="{format_file_name(report)}"',
-                "Cache-Control": "private, no-store",
-            },
-        )
+        return build_pdf_response(render_report_pdf(report), format_file_name(report))

@@ -11,7 +11,7 @@ from django.utils import timezone
 from plenum.accounts.models import User
 from plenum.core.errors import ConflictError, InvalidInputError
 from plenum.core.lookup import find_visible_object, get_visible_object
-from plenum.core.rate_limit import acquire_transaction_lock
+from plenum.core.transactions import acquire_transaction_lock
 from plenum.customers.models import Customer
 from plenum.products.models import Product
 from plenum.sales.announcements import announce_meeting_change
@@ -52,10 +52,7 @@ def create_meeting(
             "This customer no longer exists. Enter the company again.",
             field="customerId",
         )
-    if (lat is None) != (lng is None):
-        raise InvalidInputError(
-            "incomplete_location", "A location needs a latitude and a longitude.", field="lat"
-        )
+
     Meeting.objects.create(
         id=id,
         sales_engineer=sales_engineer,

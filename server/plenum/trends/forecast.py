@@ -13,7 +13,7 @@ from plenum.equipment.models import Equipment, EquipmentStatus, HoursReading, Re
 FORECAST_READING_COUNT = 12
 MIN_MEASURED_DAYS = 7
 MAX_HOURS_PER_DAY = 24
-# A meter is read some time before its report is submitted, so a machine that never stops can
+# A meter is read some time before its report is submitted, so equipment that never stops can
 # show more running hours than have elapsed between two submissions.
 READING_TOLERANCE_HOURS = 24
 SECONDS_PER_DAY = 86_400

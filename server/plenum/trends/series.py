@@ -1,4 +1,4 @@
-"""Regroups the readings of a unit's reports into one series per parameter."""
+"""Regroups the readings of the equipment's reports into one series per parameter."""
 
 from collections import defaultdict
 from collections.abc import Sequence

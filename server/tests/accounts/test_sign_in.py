@@ -1,26 +1,14 @@
-import re
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
-from django.core import mail
 from django.utils import timezone
+from kombu.exceptions import OperationalError
 
 from plenum.accounts.models import SignInChallenge
+from tests.accounts.helpers import request_code, start_sign_in, verify_code
 from tests.api import ApiClient, get_errors, send_concurrently
 from tests.factories import EngineerFactory
-
-
-def start_sign_in(email="meera@plenum.test", **extra):
-    return ApiClient().post("/auth/start", {"email": email}, **extra)
-
-
-def request_code(email="meera@plenum.test"):
-    challenge_id = start_sign_in(email).json()["challengeId"]
-    return challenge_id, re.search(r"\d{6}", mail.outbox[-1].body).group()
-
-
-def verify_code(challenge_id, code):
-    return ApiClient().post("/auth/verify", {"challengeId": challenge_id, "code": code})
 
 
 def get_signed_in_user(verify_response):
@@ -134,3 +122,8 @@ def test_sign_in_replaces_expired_token(time_machine):
     time_machine.move_to(timezone.now() + timedelta(days=91))
 
     assert verify_code(*request_code()).json()["token"] != expired_token
+
+
+def test_broker_outage_gives_503():
+    with patch("celery.app.task.Task.apply_async", side_effect=OperationalError):
+        assert start_sign_in().status_code == 503

@@ -1,6 +1,8 @@
 import re
+from unittest.mock import patch
 
 import pytest
+from kombu.exceptions import OperationalError
 
 from plenum.accounts.models import User
 from plenum.reports.models import ServiceReport
@@ -18,21 +20,22 @@ from tests.factories import (
     ReportFactory,
     UserFactory,
 )
+from tests.notifications.helpers import get_inbox
+from tests.onboarding.helpers import put_profile
 
 STAFF_PATH = "/admin/back_office/staffmember/"
 NEW_PASSWORD = dict.fromkeys(["new_password1", "new_password2"], "seven bar at the header")
 
 
 @pytest.fixture
-def invite_member(client, django_capture_on_commit_callbacks):
+def invite_member(client):
     def send_form(**fields):
         defaults = {
             "auth_subject": "arjun@plenum.test",
             "name": "Arjun",
             "role": "service_engineer",
         }
-        with django_capture_on_commit_callbacks(execute=True):
-            return client.post(f"{STAFF_PATH}add/", defaults | fields)
+        return client.post(f"{STAFF_PATH}add/", defaults | fields)
 
     return send_form
 
@@ -108,11 +111,28 @@ def test_password_link_works_once(invite_member, mailoutbox):
     assert "This link has expired" in AdminClient().get(get_link_path(mailoutbox[0])).text
 
 
-def test_invitation_can_be_sent_again(client, mailoutbox, django_capture_on_commit_callbacks):
+def test_broker_outage_is_reported_instead_of_success(client, invite_member):
+    with patch("celery.app.task.Task.apply_async", side_effect=OperationalError):
+        invite_member()
+
+    page = client.get(STAFF_PATH).text
+
+    assert "arjun@plenum.test got no invitation" in page
+    assert "on its way" not in page
+
+
+def test_promotion_of_visitor_deletes_request_notification(administrator, invite_member):
+    put_profile(UserFactory(auth_subject="arjun@plenum.test"))
+
+    invite_member()
+
+    assert get_inbox(administrator) == []
+
+
+def test_invitation_can_be_sent_again(client, mailoutbox):
     engineer = EngineerFactory()
 
-    with django_capture_on_commit_callbacks(execute=True):
-        run_action(client, "resend_invitations", engineer)
+    run_action(client, "resend_invitations", engineer)
 
     assert [email.to for email in mailoutbox] == [[engineer.auth_subject]]
 

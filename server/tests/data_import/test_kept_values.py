@@ -141,3 +141,13 @@ def test_earlier_sheet_reverts_later_import():
     import_rows(ROW)
 
     assert Equipment.objects.get().notes == "Key at the gate"
+
+
+def test_report_signed_before_import_corrected_typo_is_accepted():
+    import_rows(ROW | {"running_hours": "50000"})
+    draft, signed_at = DraftFactory(job__equipment=Equipment.objects.get()), timezone.now()
+    import_rows(ROW | {"running_hours": "5000"})
+
+    response = submit_draft(draft, runningHours=5200, submittedAt=signed_at)
+
+    assert response.status_code == 200

@@ -137,3 +137,17 @@ def test_record_renamed_in_app_matches_its_imported_name(model, values):
     model.objects.update(**values)
 
     assert import_rows(build_row(), build_row(serial_no="SN-2")) == "Added 1 machine."
+
+
+def test_new_equipment_of_namesake_with_other_tax_id_is_an_error():
+    CustomerFactory(company_name="Acme", tax_id="27AAPFU0939F1ZV")
+
+    assert get_error_locations(plan_rows(build_row(tax_id="TRN 100"))) == [(2, "tax_id")]
+
+
+def test_row_of_registered_equipment_replaces_tax_id():
+    import_rows(build_row(tax_id="TRN 100"))
+
+    import_rows(build_row(tax_id="TRN 200"))
+
+    assert Customer.objects.get().tax_id == "TRN 200"

@@ -6,6 +6,7 @@ from django.core.files.uploadedfile import SimpleUploadedFile
 from django.db import ProgrammingError, transaction
 from django.utils import timezone
 
+from plenum.back_office.tasks import delete_stale_data
 from plenum.customers.models import Customer
 from plenum.data_import.models import ImportedRecord, SheetImport
 from plenum.equipment.models import Equipment
@@ -149,11 +150,11 @@ def test_confirmation_discards_file_content():
     assert SheetImport.objects.get().content == b""
 
 
-def test_upload_expires_previews_older_than_one_day():
+def test_cleanup_expires_previews_older_than_one_day():
     preview = upload_rows(build_row())
     SheetImport.objects.update(created_at=timezone.now() - timedelta(hours=25))
 
-    upload_rows(build_row())
+    delete_stale_data()
 
     assert "That preview has expired." in confirm_preview(preview).text
 

@@ -83,3 +83,19 @@ def test_customer_reads_readings_only_after_confirmation(client, is_link_confirm
     assert len(response.json()) == expected_count
     with assume_user_identity(user):
         assert execute_sql("SELECT count(*) FROM equipment_hoursreading") == [(expected_count,)]
+
+
+@pytest.mark.parametrize(("running_hours", "expected_status"), [(5200, 200), (5099, 400)])
+def test_report_older_than_correction_is_compared_with_reading_before_typo(
+    client, running_hours, expected_status
+):
+    equipment = EquipmentFactory(running_hours=5000)
+    submit_hours(equipment, 5100, submittedAt=timezone.now() - timedelta(days=4))
+    submit_hours(equipment, 52_000, submittedAt=timezone.now() - timedelta(days=3))
+    correct_hours(client, equipment, runningHours=5240)
+
+    response = submit_hours(
+        equipment, running_hours, submittedAt=timezone.now() - timedelta(days=2)
+    )
+
+    assert response.status_code == expected_status

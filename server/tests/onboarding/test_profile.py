@@ -1,7 +1,8 @@
 import pytest
+from django.utils import timezone
 
 from tests.api import ApiClient, get_errors
-from tests.factories import CustomerFactory, UserFactory
+from tests.factories import CustomerFactory, JobFactory, UserFactory
 from tests.onboarding.helpers import ApplicantFactory, build_profile, get_link, put_profile
 
 
@@ -66,3 +67,15 @@ def test_saving_rejected_profile_reopens_request():
 
 def test_profile_requires_token():
     assert ApiClient().put("/profile", build_profile()).status_code == 401
+
+
+def test_engineer_rename_applies_to_open_jobs_only():
+    engineer = JobFactory(engineer__name="Arjun").engineer
+    JobFactory(engineer=engineer, status="submitted", closed_at=timezone.now())
+
+    put_profile(engineer, name="Arjun Kale")
+
+    assert dict(engineer.jobs.values_list("status", "engineer_name")) == {
+        "assigned": "Arjun Kale",
+        "submitted": "Arjun",
+    }

@@ -103,3 +103,7 @@ def test_delete_rejects_submitted_report():
     response = authenticate_client(report.engineer).delete(f"/reports/{report.id}")
 
     assert get_errors(response) == [(None, "report_locked")]
+
+
+def test_start_rejects_latitude_without_longitude():
+    assert get_errors(start_report(JobFactory(), lat=18.6)) == [("lat", "incomplete_location")]

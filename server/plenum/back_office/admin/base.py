@@ -1,12 +1,12 @@
 from typing import Any, Literal
 
 from django.contrib import admin
-from django.http import HttpRequest, HttpResponse
+from django.http import HttpRequest
 from django.utils.html import format_html
 from django.utils.text import capfirst
 
 from plenum.core.lookup import ModelT
-from plenum.core.rate_limit import acquire_transaction_lock
+from plenum.core.transactions import acquire_transaction_lock
 
 Tone = Literal["success", "warning", "danger", "neutral"]
 
@@ -47,11 +47,6 @@ class ReadOnlyAdmin(BaseAdmin[ModelT]):
 
     def has_delete_permission(self, request: HttpRequest, obj: ModelT | None = None) -> bool:
         return False
-
-
-def build_pdf_response(content: bytes, file_name: str) -> HttpResponse:
-    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
-    return HttpResponse(content, content_type="application/pdf", headers=headers)
 
 
 def render_badge(label: object, tone: Tone) -> str:

@@ -1,4 +1,3 @@
-from datetime import timedelta
 from typing import Any
 
 from django.contrib import admin, messages
@@ -6,7 +5,9 @@ from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.utils import timezone
 
-from plenum.back_office.admin.base import ReadOnlyAdmin, Tone, build_pdf_response, render_badge
+from plenum.back_office.admin.base import ReadOnlyAdmin, Tone, render_badge
+from plenum.core.file_responses import build_pdf_response
+from plenum.equipment.conditions import build_due_soon_condition
 from plenum.equipment.models import Equipment, EquipmentStatus
 from plenum.report_pdf.formatting import format_number
 from plenum.report_pdf.labels import render_label_sheet
@@ -29,13 +30,10 @@ class NextServiceFilter(admin.SimpleListFilter):
         return [("overdue", "Overdue"), ("due", "Due within 30 days")]
 
     def queryset(self, request: HttpRequest, queryset: QuerySet) -> QuerySet:
-        today = timezone.localdate()
-        operating = queryset.exclude(status=EquipmentStatus.DECOMMISSIONED)
+        due_equipment = queryset.filter(build_due_soon_condition())
         if self.value() == "overdue":
-            return operating.filter(next_service_date__lt=today)
-        if self.value() == "due":
-            return operating.filter(next_service_date__lte=today + timedelta(days=30))
-        return queryset
+            return due_equipment.filter(next_service_date__lt=timezone.localdate())
+        return due_equipment if self.value() == "due" else queryset
 
 
 @admin.register(Equipment)

@@ -11,7 +11,8 @@ from django.urls import URLPattern, path, reverse
 from django.utils import timezone
 from django.utils.html import format_html
 
-from plenum.back_office.admin.base import ReadOnlyAdmin, build_pdf_response
+from plenum.back_office.admin.base import ReadOnlyAdmin
+from plenum.core.file_responses import build_pdf_response
 from plenum.report_pdf.formatting import format_file_name, format_number
 from plenum.report_pdf.rendering import render_report_pdf
 from plenum.reports.models import ReportStatus, ServiceReport

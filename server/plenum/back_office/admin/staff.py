@@ -83,8 +83,14 @@ class StaffAdmin(BaseAdmin[StaffMember]):
             self.log_change(request, member, "Deactivated.")
 
     def invite_member(self, request: HttpRequest, member: StaffMember) -> None:
-        send_invitation(member=member, origin=f"{request.scheme}://{request.get_host()}")
-        messages.success(request, f"An invitation is on its way to {member.auth_subject}.")
+        if send_invitation(member=member, origin=f"{request.scheme}://{request.get_host()}"):
+            messages.success(request, f"An invitation is on its way to {member.auth_subject}.")
+        else:
+            messages.error(
+                request,
+                f"We can't send email right now, so {member.auth_subject} got no invitation."
+                " In a few minutes, select them and choose “Send the invitation again”.",
+            )
 
     def update_member(self, request: HttpRequest, member: StaffMember) -> None:
         job_count = update_staff_member(member=member)

@@ -8,7 +8,8 @@ from rest_framework.throttling import BaseThrottle
 
 from plenum.back_office.models import LoginFailure
 from plenum.core.errors import RateLimitError
-from plenum.core.rate_limit import acquire_transaction_lock, enforce_rate_limit
+from plenum.core.rate_limit import enforce_rate_limit
+from plenum.core.transactions import acquire_transaction_lock
 
 FAILURE_WINDOW = timedelta(minutes=15)
 MAX_FAILURES_BY_FIELD = {"email": 5, "ip_address": 20}

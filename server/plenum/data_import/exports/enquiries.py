@@ -30,7 +30,7 @@ COLUMNS = [
 
 def build_enquiry_sheet(period: Period) -> ExportSheet:
     enquiries = (
-        Enquiry.objects.filter(period.build_filter("created_at"))
+        Enquiry.objects.filter(period.build_condition("created_at"))
         .select_related("meeting", "product")
         .prefetch_related("status_changes")
     )

@@ -12,7 +12,7 @@ class Period:
     start_date: date | None = None
     end_date: date | None = None
 
-    def build_filter(self, field_name: str) -> Q:
+    def build_condition(self, field_name: str) -> Q:
         zone = timezone.get_current_timezone()
         lookups = {}
         if self.start_date:

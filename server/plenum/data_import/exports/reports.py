@@ -34,7 +34,7 @@ COLUMNS = [
 
 def build_report_sheet(period: Period) -> ExportSheet:
     reports = (
-        ServiceReport.objects.filter(period.build_filter("submitted_at"))
+        ServiceReport.objects.filter(period.build_condition("submitted_at"))
         .filter(status=ReportStatus.SUBMITTED)
         .select_related("customer", "equipment__site", "equipment__product")
         .order_by("-submitted_at")

@@ -1,7 +1,7 @@
 from plenum.accounts.models import User
 from plenum.customers.models import Customer
 from plenum.data_import.parsing.sheets import SheetRow
-from plenum.data_import.planning.names import NameIndex
+from plenum.data_import.planning.names import NameIndex, normalize_name
 from plenum.data_import.planning.plan import ImportPlan
 from plenum.equipment.models import Equipment
 
@@ -36,9 +36,23 @@ class CustomerPlanner:
                 self.plan.add_error(row, "company_name", message)
                 return None
         customer = matches[0] if matches else self.add_customer(row)
+        if owner is None and self.has_other_tax_id(customer, row.tax_id):
+            message = (
+                f"{customer} is registered with the tax ID {customer.tax_id}. If this is another"
+                " company, give it a different name; otherwise correct the tax ID in the app."
+            )
+            self.plan.add_error(row, "tax_id", message)
+            return None
         self.plan.history.mark_seen(customer, "company_name", row.company_name)
         self.plan.merge_value(row, customer, "tax_id", row.tax_id)
         return customer
+
+    def has_other_tax_id(self, customer: Customer, tax_id: str) -> bool:
+        """Return whether tax_id may identify another company with the name of customer."""
+        if not tax_id or not customer.tax_id or customer._state.adding:
+            return False
+        known_ids = [customer.tax_id, *self.plan.history.get_seen_values(customer, "tax_id")]
+        return normalize_name(tax_id) not in map(normalize_name, known_ids)
 
     def add_customer(self, row: SheetRow) -> Customer:
         customer = Customer(company_name=row.company_name, created_by=self.created_by)

@@ -1,0 +1,18 @@
+import re
+
+from django.core import mail
+
+from tests.api import ApiClient
+
+
+def start_sign_in(email="meera@plenum.test", **extra):
+    return ApiClient().post("/auth/start", {"email": email}, **extra)
+
+
+def request_code(email="meera@plenum.test"):
+    challenge_id = start_sign_in(email).json()["challengeId"]
+    return challenge_id, re.search(r"\d{6}", mail.outbox[-1].body).group()
+
+
+def verify_code(challenge_id, code):
+    return ApiClient().post("/auth/verify", {"challengeId": challenge_id, "code": code})
