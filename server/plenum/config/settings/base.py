@@ -34,8 +34,10 @@ def build_channel_layer_settings(redis_url: str, *, prefix: str) -> dict[str, An
     """Return the CHANNEL_LAYERS entry. prefix separates the instances that share one Redis."""
     host = {
         "address": redis_url,
-        # Must exceed the 5 seconds for which the layer blocks in BZPOPMIN.
-        "socket_timeout": 15,
+        # The layer blocks in BZPOPMIN. With a timeout, redis-py also uses asyncio.wait_for, which
+        # on Python 3.11 can swallow a closed socket's cancellation and so block shutdown.
+        "socket_timeout": None,
+        "socket_keepalive": True,
         # Sockets that open or close at the same moment need one each. The default is 100.
         "max_connections": 2000,
     }
