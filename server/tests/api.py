@@ -1,8 +1,11 @@
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
+from unittest.mock import patch
 
-from django.db import connection, transaction
+import pytest
+from django.db import ProgrammingError, connection, transaction
 from django.test.utils import CaptureQueriesContext
+from kombu.exceptions import OperationalError
 from rest_framework.authtoken.models import Token
 from rest_framework.test import APIClient
 
@@ -10,14 +13,9 @@ from plenum.accounts.authentication import set_user_identity
 
 
 class ApiClient(APIClient):
-    """Starts each request as app_anonymous, as a production connection does."""
-
     def request(self, **kwargs):
-        execute_sql("SET ROLE app_anonymous")
-        try:
+        with assume_anonymous_role():
             return super().request(**kwargs)
-        finally:
-            execute_sql("SET ROLE NONE")
 
 
 def authenticate_client(user):
@@ -32,11 +30,46 @@ def execute_sql(statement, parameters=None):
 
 
 @contextmanager
+def assume_anonymous_role():
+    """Run the block as app_anonymous, the role in which web and worker connections start."""
+    execute_sql("SET ROLE app_anonymous")
+    try:
+        yield
+    finally:
+        execute_sql("SET ROLE NONE")
+
+
+def run_as_worker(task, **arguments):
+    with assume_anonymous_role():
+        task(**arguments)
+
+
+@contextmanager
 def assume_user_identity(user):
     with transaction.atomic():
         set_user_identity(user)
         yield
         execute_sql("SET LOCAL ROLE NONE")
+
+
+def assert_statement_denied(user, statement):
+    with pytest.raises(ProgrammingError, match="permission denied"), assume_user_identity(user):
+        execute_sql(statement)
+
+
+@contextmanager
+def assert_policy_violation(user):
+    """Run the block as user, and expect a policy to reject the row that it writes."""
+    with pytest.raises(ProgrammingError, match="row-level security"), assume_user_identity(user):
+        yield
+
+
+def simulate_broker_outage():
+    return patch("celery.app.task.Task.apply_async", side_effect=OperationalError)
+
+
+def get_error_message(response):
+    return response.json()["errors"][0]["message"]
 
 
 def get_errors(response):

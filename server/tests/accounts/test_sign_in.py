@@ -1,13 +1,11 @@
 from datetime import timedelta
-from unittest.mock import patch
 
 import pytest
 from django.utils import timezone
-from kombu.exceptions import OperationalError
 
 from plenum.accounts.models import SignInChallenge
 from tests.accounts.helpers import request_code, start_sign_in, verify_code
-from tests.api import ApiClient, get_errors, send_concurrently
+from tests.api import ApiClient, get_errors, send_concurrently, simulate_broker_outage
 from tests.factories import EngineerFactory
 
 
@@ -125,5 +123,5 @@ def test_sign_in_replaces_expired_token(time_machine):
 
 
 def test_broker_outage_gives_503():
-    with patch("celery.app.task.Task.apply_async", side_effect=OperationalError):
+    with simulate_broker_outage():
         assert start_sign_in().status_code == 503

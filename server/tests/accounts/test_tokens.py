@@ -1,10 +1,12 @@
 from datetime import timedelta
 
 import pytest
-from django.db import ProgrammingError
 from django.utils import timezone
 
-from tests.api import assume_user_identity, authenticate_client, execute_sql
+from tests.api import (
+    assert_statement_denied,
+    authenticate_client,
+)
 from tests.factories import UserFactory
 
 
@@ -32,7 +34,4 @@ def test_token_of_deactivated_user_is_rejected():
     "assignment", ["role = 'coordinator'", "customer_id = NULL", "is_link_confirmed = true"]
 )
 def test_user_cannot_write_own_access_columns(assignment):
-    user = UserFactory()
-
-    with pytest.raises(ProgrammingError, match="permission denied"), assume_user_identity(user):
-        execute_sql(f"UPDATE accounts_user SET {assignment}")
+    assert_statement_denied(UserFactory(), f"UPDATE accounts_user SET {assignment}")

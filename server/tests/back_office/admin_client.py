@@ -1,19 +1,14 @@
 from django.test import Client
 
 from plenum.core.roles import Role
-from tests.api import execute_sql
+from tests.api import assume_anonymous_role
 from tests.factories import UserFactory
 
 
 class AdminClient(Client):
-    """Starts each request as app_anonymous, as a production connection does."""
-
     def request(self, **kwargs):
-        execute_sql("SET ROLE app_anonymous")
-        try:
+        with assume_anonymous_role():
             return super().request(**kwargs)
-        finally:
-            execute_sql("SET ROLE NONE")
 
 
 def create_administrator(**fields):

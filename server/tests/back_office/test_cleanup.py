@@ -14,7 +14,7 @@ from plenum.back_office.tasks import delete_stale_data
 from plenum.config import celery_app
 from plenum.dealer.models import Dealer
 from plenum.reports.models import ServiceReport
-from tests.api import execute_sql
+from tests.api import run_as_worker
 from tests.back_office.admin_client import authenticate_admin_client
 from tests.factories import (
     DraftFactory,
@@ -28,13 +28,11 @@ from tests.factories import (
 
 @pytest.fixture
 def run_cleanup_after(time_machine):
-    """Runs the task as app_anonymous, as the worker does, after the given timedelta arguments."""
+    """Runs the task after the given timedelta arguments."""
 
     def run_task(**delay):
         time_machine.move_to(timezone.now() + timedelta(**delay))
-        execute_sql("SET ROLE app_anonymous")
-        delete_stale_data()
-        execute_sql("SET ROLE NONE")
+        run_as_worker(delete_stale_data)
 
     return run_task
 

@@ -1,13 +1,12 @@
 from datetime import timedelta
-from io import BytesIO
 
 import pytest
 from django.utils import timezone
-from pypdf import PdfReader
 
 from tests.api import count_statements
 from tests.back_office.admin_client import AdminClient
 from tests.factories import DraftFactory, EquipmentFactory, ReportFactory
+from tests.report_pdf.helpers import extract_text
 
 EQUIPMENT_PATH = "/admin/equipment/equipment/"
 REPORT_PATH = "/admin/reports/servicereport/"
@@ -24,14 +23,10 @@ def print_labels(client, equipment_list):
     )
 
 
-def extract_pdf_text(response):
-    return "".join(page.extract_text() for page in PdfReader(BytesIO(response.content)).pages)
-
-
 def test_label_sheet_holds_selected_equipment_only(client):
     EquipmentFactory(serial_no="VS0002")
 
-    text = extract_pdf_text(print_labels(client, [EquipmentFactory(serial_no="VS0001")]))
+    text = extract_text(print_labels(client, [EquipmentFactory(serial_no="VS0001")]).content)
 
     assert "VS0001" in text
     assert "VS0002" not in text
@@ -46,7 +41,7 @@ def test_label_count_is_limited(client, monkeypatch):
 def test_report_pdf_is_downloaded(client):
     report = ReportFactory(work_done="Replaced the belt")
 
-    assert "Replaced the belt" in extract_pdf_text(client.get(f"{REPORT_PATH}{report.id}/pdf/"))
+    assert "Replaced the belt" in extract_text(client.get(f"{REPORT_PATH}{report.id}/pdf/").content)
 
 
 def test_report_pdf_requires_login():

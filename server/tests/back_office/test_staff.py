@@ -1,12 +1,10 @@
 import re
-from unittest.mock import patch
 
 import pytest
-from kombu.exceptions import OperationalError
 
 from plenum.accounts.models import User
 from plenum.reports.models import ServiceReport
-from tests.api import authenticate_client
+from tests.api import authenticate_client, simulate_broker_outage
 from tests.back_office.admin_client import (
     AdminClient,
     authenticate_admin_client,
@@ -112,7 +110,7 @@ def test_password_link_works_once(invite_member, mailoutbox):
 
 
 def test_broker_outage_is_reported_instead_of_success(client, invite_member):
-    with patch("celery.app.task.Task.apply_async", side_effect=OperationalError):
+    with simulate_broker_outage():
         invite_member()
 
     page = client.get(STAFF_PATH).text

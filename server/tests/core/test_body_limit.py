@@ -6,17 +6,9 @@ from plenum.config.asgi import application
 CHUNK_BYTES = 512 * 1024
 
 
-@pytest.mark.parametrize(
-    ("content_type", "expected_chunk_count"),
-    [(b"application/json", 3), (b"multipart/form-data; boundary=x", 33)],
-)
-def test_endless_body_is_rejected_at_limit(content_type, expected_chunk_count):
-    scope = {
-        "type": "http",
-        "method": "POST",
-        "path": "/attachments",
-        "headers": [(b"content-type", content_type)],
-    }
+def send_endless_body(headers):
+    """Return the response's status and body, and the number of chunks that the server read."""
+    scope = {"type": "http", "method": "POST", "path": "/attachments", "headers": headers}
     chunk_count = 0
     sent_messages = []
 
@@ -29,5 +21,22 @@ def test_endless_body_is_rejected_at_limit(content_type, expected_chunk_count):
         sent_messages.append(message)
 
     async_to_sync(application)(scope, receive_chunk, send_message)
+    return sent_messages[0]["status"], sent_messages[1]["body"], chunk_count
 
-    assert (sent_messages[0]["status"], chunk_count) == (413, expected_chunk_count)
+
+@pytest.mark.parametrize(
+    ("content_type", "expected_chunk_count"),
+    [(b"application/json", 3), (b"multipart/form-data; boundary=x", 33)],
+)
+def test_endless_body_is_rejected_at_limit(content_type, expected_chunk_count):
+    status, _, chunk_count = send_endless_body([(b"content-type", content_type)])
+
+    assert (status, chunk_count) == (413, expected_chunk_count)
+
+
+def test_browser_gets_readable_rejection():
+    headers = [(b"content-type", b"multipart/form-data"), (b"accept", b"text/html")]
+
+    _, body, _ = send_endless_body(headers)
+
+    assert body == b"Files must be 15 MB or less. Go back and try again."

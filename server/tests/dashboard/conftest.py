@@ -1,7 +1,7 @@
 import pytest
 import time_machine
 
-from tests.factories import CoordinatorFactory, CustomerUserFactory, SalesEngineerFactory
+from tests.factories import CustomerUserFactory, SalesEngineerFactory
 
 
 @pytest.fixture(autouse=True)
@@ -9,11 +9,6 @@ def clock():
     """Monday 11 January in the dealer's time zone, while it is still Sunday in UTC."""
     with time_machine.travel("2027-01-11T00:30:00+05:30", tick=False) as traveller:
         yield traveller
-
-
-@pytest.fixture
-def coordinator():
-    return CoordinatorFactory()
 
 
 @pytest.fixture

@@ -3,14 +3,13 @@ from uuid import uuid4
 
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
-from django.db import ProgrammingError, transaction
 from django.utils import timezone
 
 from plenum.back_office.tasks import delete_stale_data
 from plenum.customers.models import Customer
 from plenum.data_import.models import ImportedRecord, SheetImport
 from plenum.equipment.models import Equipment
-from tests.api import assume_user_identity, execute_sql, send_concurrently
+from tests.api import assert_statement_denied, send_concurrently
 from tests.back_office.admin_client import AdminClient, authenticate_admin_client
 from tests.data_import.helpers import OVERVIEW_PATH, build_csv, build_row, import_rows
 from tests.factories import CoordinatorFactory, CustomerFactory
@@ -176,9 +175,4 @@ def test_confirmation_requires_login():
 
 @pytest.mark.parametrize("model", [SheetImport, ImportedRecord])
 def test_application_role_cannot_read_import_table(model):
-    with (
-        assume_user_identity(CoordinatorFactory()),
-        pytest.raises(ProgrammingError, match="permission denied"),
-        transaction.atomic(),
-    ):
-        execute_sql(f"SELECT * FROM {model._meta.db_table}")
+    assert_statement_denied(CoordinatorFactory(), f"SELECT * FROM {model._meta.db_table}")

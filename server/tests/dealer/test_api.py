@@ -1,9 +1,12 @@
 import pytest
 from django.core.files.base import ContentFile
-from django.db import ProgrammingError
 
 from plenum.dealer.models import Dealer
-from tests.api import ApiClient, assume_user_identity, authenticate_client, execute_sql
+from tests.api import (
+    ApiClient,
+    assert_statement_denied,
+    authenticate_client,
+)
 from tests.factories import CoordinatorFactory, UserFactory, build_image
 
 
@@ -44,10 +47,4 @@ def test_request_requires_token(path):
 
 
 def test_database_denies_update_by_coordinator():
-    coordinator = CoordinatorFactory()
-
-    with (
-        pytest.raises(ProgrammingError, match="permission denied"),
-        assume_user_identity(coordinator),
-    ):
-        execute_sql("UPDATE dealer_dealer SET name = 'Eastern Air'")
+    assert_statement_denied(CoordinatorFactory(), "UPDATE dealer_dealer SET name = 'Eastern Air'")

@@ -5,8 +5,8 @@ from tests.factories import CoordinatorFactory
 
 
 @pytest.fixture
-def client():
-    return authenticate_client(CoordinatorFactory())
+def client(coordinator):
+    return authenticate_client(coordinator)
 
 
 @pytest.fixture

@@ -1,7 +1,7 @@
 import pytest
 
 from plenum.reports.models import ServiceReport
-from tests.api import get_errors, send_concurrently
+from tests.api import get_error_message, get_errors, send_concurrently
 from tests.factories import EngineerFactory, JobFactory
 from tests.reports.helpers import start_report
 
@@ -21,7 +21,7 @@ def test_stale_change_is_refused_with_the_current_state(client, other_client, ac
     response = client.post(f"/jobs/{job.id}/{action}", {**body, "version": 1})
 
     assert response.status_code == 409
-    assert response.json()["errors"][0]["message"] == (
+    assert get_error_message(response) == (
         "Someone has just changed this job. It is now assigned to Imran Shaikh,"
         " for 11 Jan 2027 at 10:30 am. Your change wasn't saved."
     )

@@ -4,10 +4,8 @@ import pytest
 from django.utils import timezone
 
 from plenum.jobs.models import Job
-from plenum.queries.models import Query
 from tests.api import authenticate_client, get_errors, send_concurrently
 from tests.factories import (
-    CustomerFactory,
     CustomerUserFactory,
     DraftFactory,
     EngineerFactory,
@@ -16,20 +14,12 @@ from tests.factories import (
     SalesEngineerFactory,
     UserFactory,
 )
+from tests.queries.helpers import EquipmentQueryFactory, QueryFactory
 
 
 def post_job(client, equipment, **overrides):
     body = {"equipmentId": equipment.id, "type": "audit", "scheduledAt": timezone.now()}
     return client.post("/jobs", body | overrides)
-
-
-def create_query(customer, equipment=None):
-    return Query.objects.create(
-        author=CustomerUserFactory(customer=customer),
-        customer=customer,
-        equipment=equipment,
-        subject="Trips on load",
-    )
 
 
 def test_create_pins_product_templates(client):
@@ -81,7 +71,7 @@ def test_concurrent_requests_with_one_id_create_one_job(client, other_client):
 
 def test_create_links_query_about_the_equipment(client):
     equipment = EquipmentFactory()
-    query = create_query(equipment.customer, equipment)
+    query = EquipmentQueryFactory(author__customer=equipment.customer, equipment=equipment)
 
     response = post_job(client, equipment, sourceQueryId=query.id)
 
@@ -90,7 +80,7 @@ def test_create_links_query_about_the_equipment(client):
 
 def test_create_rejects_query_about_other_equipment(client):
     equipment = EquipmentFactory()
-    query = create_query(equipment.customer, EquipmentFactory(customer=equipment.customer))
+    query = EquipmentQueryFactory(author__customer=equipment.customer)
 
     response = post_job(client, equipment, sourceQueryId=query.id)
 
@@ -98,7 +88,7 @@ def test_create_rejects_query_about_other_equipment(client):
 
 
 def test_create_rejects_query_without_equipment(client):
-    query = create_query(CustomerFactory())
+    query = QueryFactory(author=CustomerUserFactory())
 
     response = post_job(client, EquipmentFactory(), sourceQueryId=query.id)
 
@@ -107,7 +97,7 @@ def test_create_rejects_query_without_equipment(client):
 
 def test_second_open_job_for_query_is_a_conflict(client, other_client):
     equipment = EquipmentFactory()
-    query = create_query(equipment.customer, equipment)
+    query = EquipmentQueryFactory(author__customer=equipment.customer, equipment=equipment)
     post_job(client, equipment, sourceQueryId=query.id)
 
     response = post_job(other_client, equipment, sourceQueryId=query.id)

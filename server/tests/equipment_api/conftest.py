@@ -1,9 +1,8 @@
 import pytest
 
 from tests.api import authenticate_client
-from tests.factories import CoordinatorFactory
 
 
 @pytest.fixture
-def client():
-    return authenticate_client(CoordinatorFactory(name="Priya Nair"))
+def client(coordinator):
+    return authenticate_client(coordinator)

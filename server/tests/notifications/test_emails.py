@@ -1,13 +1,12 @@
 import socket
 from email import message_from_bytes, policy
-from unittest.mock import patch
 
 import pytest
 from aiosmtpd.controller import Controller
-from kombu.exceptions import OperationalError
 
 from plenum.accounts.models import User
 from plenum.notifications.tasks import send_missed_notification_emails
+from tests.api import run_as_worker, simulate_broker_outage
 from tests.factories import CoordinatorFactory, CustomerUserFactory, DraftFactory
 from tests.notifications.helpers import get_inbox_kinds, send_write
 from tests.queries.helpers import EquipmentQueryFactory, QueryFactory, post_reply
@@ -48,7 +47,7 @@ def smtp_server(settings):
 
 
 def reply_without_broker(query):
-    with patch("celery.app.task.Task.apply_async", side_effect=OperationalError):
+    with simulate_broker_outage():
         post_reply(CoordinatorFactory(), query)
 
 
@@ -109,8 +108,8 @@ def test_email_missed_in_broker_outage_is_sent_once(smtp_server):
     query = QueryFactory()
     reply_without_broker(query)
 
-    send_missed_notification_emails()
-    send_missed_notification_emails()
+    run_as_worker(send_missed_notification_emails)
+    run_as_worker(send_missed_notification_emails)
 
     assert len(smtp_server.get_messages(query.author)) == 1
 
@@ -124,6 +123,6 @@ def test_pending_email_is_dropped_after_recipient_changes(smtp_server, changes):
     reply_without_broker(query)
     User.objects.filter(id=query.author_id).update(**changes)
 
-    send_missed_notification_emails()
+    run_as_worker(send_missed_notification_emails)
 
     assert smtp_server.envelopes == []

@@ -39,7 +39,3 @@ def get_link(user):
     """Return the stored (role, onboarding_status, customer_id, is_link_confirmed) of user."""
     user.refresh_from_db()
     return user.role, user.onboarding_status, user.customer_id, user.is_link_confirmed
-
-
-def get_error_message(response):
-    return response.json()["errors"][0]["message"]

@@ -1,7 +1,11 @@
 import pytest
-from django.db import ProgrammingError
 
-from tests.api import assume_user_identity, authenticate_client, execute_sql
+from tests.api import (
+    assert_statement_denied,
+    assume_user_identity,
+    authenticate_client,
+    execute_sql,
+)
 from tests.factories import (
     ContactFactory,
     CoordinatorFactory,
@@ -65,10 +69,7 @@ def test_route_is_for_coordinators_only(factory, route):
     ],
 )
 def test_database_refuses_write_to_link_column(factory, assignment):
-    user = factory()
-
-    with pytest.raises(ProgrammingError, match="permission denied"), assume_user_identity(user):
-        execute_sql(f"UPDATE accounts_user SET {assignment}")
+    assert_statement_denied(factory(), f"UPDATE accounts_user SET {assignment}")
 
 
 @pytest.mark.parametrize("factory", OTHER_ROLE_FACTORIES)
@@ -85,10 +86,7 @@ def test_database_refuses_write_to_link_column(factory, assignment):
     ],
 )
 def test_database_refuses_customer_writes_by_other_roles(factory, statement):
-    user = factory()
-
-    with pytest.raises(ProgrammingError, match="permission denied"), assume_user_identity(user):
-        execute_sql(statement)
+    assert_statement_denied(factory(), statement)
 
 
 @pytest.mark.parametrize("factory", OTHER_ROLE_FACTORIES)

@@ -3,15 +3,9 @@ from uuid import uuid4
 import pytest
 
 from plenum.customers.models import Customer
-from tests.api import get_errors, get_result_ids
+from tests.api import get_error_message, get_errors, get_result_ids
 from tests.factories import ContactFactory, CustomerFactory, CustomerUserFactory, SiteFactory
-from tests.onboarding.helpers import (
-    MOBILE,
-    build_customer,
-    create_coordinator_client,
-    get_error_message,
-    get_link,
-)
+from tests.onboarding.helpers import MOBILE, build_customer, create_coordinator_client, get_link
 
 
 @pytest.fixture

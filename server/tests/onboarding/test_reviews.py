@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from plenum.customers.models import Customer
-from tests.api import authenticate_client, get_errors, send_concurrently
+from tests.api import authenticate_client, get_error_message, get_errors, send_concurrently
 from tests.factories import (
     ContactFactory,
     CustomerFactory,
@@ -18,7 +18,6 @@ from tests.onboarding.helpers import (
     ApplicantFactory,
     build_customer,
     create_coordinator_client,
-    get_error_message,
     get_link,
     post_decision,
 )

@@ -1,12 +1,6 @@
 import pytest
 
 from tests.api import authenticate_client
-from tests.factories import CoordinatorFactory
-
-
-@pytest.fixture
-def coordinator():
-    return CoordinatorFactory(name="Priya Nair")
 
 
 @pytest.fixture

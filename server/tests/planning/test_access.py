@@ -1,8 +1,13 @@
 import pytest
-from django.db import ProgrammingError
 
 from plenum.planning.models import Dismissal, LatestFindings
-from tests.api import assume_user_identity, authenticate_client, execute_sql
+from tests.api import (
+    assert_policy_violation,
+    assert_statement_denied,
+    assume_user_identity,
+    authenticate_client,
+    execute_sql,
+)
 from tests.factories import (
     CoordinatorFactory,
     CustomerUserFactory,
@@ -16,11 +21,6 @@ from tests.planning.helpers import submit_visit
 
 NON_SERVICE_FACTORIES = [UserFactory, CustomerUserFactory, SalesEngineerFactory]
 NON_COORDINATOR_FACTORIES = [*NON_SERVICE_FACTORIES, EngineerFactory]
-
-
-def assert_statement_denied(user, statement):
-    with pytest.raises(ProgrammingError, match="permission denied"), assume_user_identity(user):
-        execute_sql(statement)
 
 
 @pytest.mark.parametrize("user_factory", NON_COORDINATOR_FACTORIES)
@@ -68,7 +68,7 @@ def test_engineer_cannot_update_findings_of_other_equipment():
 def test_engineer_cannot_insert_findings_of_other_equipment():
     report, engineer = ReportFactory(), EngineerFactory()
 
-    with pytest.raises(ProgrammingError, match="row-level"), assume_user_identity(engineer):
+    with assert_policy_violation(engineer):
         LatestFindings.objects.create(equipment=report.equipment, report=report)
 
 
@@ -90,5 +90,5 @@ def test_dismissals_are_append_only(coordinator, statement):
 def test_coordinator_cannot_dismiss_as_another_author(coordinator):
     equipment, author = EquipmentFactory(), CoordinatorFactory()
 
-    with pytest.raises(ProgrammingError, match="row-level"), assume_user_identity(coordinator):
+    with assert_policy_violation(coordinator):
         Dismissal.objects.create(equipment=equipment, author=author, note="Repaired.")

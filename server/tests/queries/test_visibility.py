@@ -2,7 +2,12 @@ import pytest
 from django.db import ProgrammingError
 
 from plenum.accounts.models import User
-from tests.api import assume_user_identity, authenticate_client, execute_sql
+from tests.api import (
+    assert_policy_violation,
+    assume_user_identity,
+    authenticate_client,
+    execute_sql,
+)
 from tests.factories import (
     CoordinatorFactory,
     CustomerUserFactory,
@@ -102,7 +107,7 @@ def test_author_mobile_is_hidden_from_colleagues():
 def test_database_rejects_query_on_equipment_of_another_company():
     user, equipment = CustomerUserFactory(), EquipmentFactory()
 
-    with pytest.raises(ProgrammingError, match="row-level security"), assume_user_identity(user):
+    with assert_policy_violation(user):
         QueryFactory(author=user, equipment=equipment)
 
 
@@ -110,7 +115,7 @@ def test_database_rejects_message_from_colleague():
     query = EquipmentQueryFactory()
     user = create_colleague(query)
 
-    with pytest.raises(ProgrammingError, match="row-level security"), assume_user_identity(user):
+    with assert_policy_violation(user):
         MessageFactory(query=query, author=user)
 
 

@@ -1,17 +1,20 @@
 from datetime import timedelta
 from smtplib import SMTPRecipientsRefused
-from unittest.mock import patch
 
 import pytest
 import time_machine
 from django.core.mail.backends.locmem import EmailBackend
-from django.db import ProgrammingError
 from django.utils import timezone
-from kombu.exceptions import OperationalError
 
 from plenum.report_pdf.models import ReportDelivery
 from plenum.report_pdf.tasks import send_missed_report_emails, send_report_emails
-from tests.api import assume_user_identity, execute_sql, send_concurrently
+from tests.api import (
+    assert_policy_violation,
+    assert_statement_denied,
+    run_as_worker,
+    send_concurrently,
+    simulate_broker_outage,
+)
 from tests.factories import CustomerUserFactory, DraftFactory, JobFactory, ReportFactory
 from tests.report_pdf.helpers import extract_text
 from tests.reports.helpers import submit_draft
@@ -51,16 +54,8 @@ def smtp_errors(monkeypatch):
 
 
 def submit_without_broker(draft):
-    with patch("celery.app.task.Task.apply_async", side_effect=OperationalError):
+    with simulate_broker_outage():
         return submit_draft(draft)
-
-
-def run_as_worker(task, **arguments):
-    execute_sql("SET ROLE app_anonymous")
-    try:
-        task(**arguments)
-    finally:
-        execute_sql("SET ROLE NONE")
 
 
 def get_addresses(mailoutbox):
@@ -95,11 +90,11 @@ def test_colleague_without_access_gets_no_email(draft, mailoutbox, overrides):
 
 
 def test_other_company_gets_no_email(mailoutbox):
-    outsider = CustomerUserFactory()
+    other_user = CustomerUserFactory()
 
     submit_draft(DraftFactory())
 
-    assert [outsider.auth_subject] not in [email.to for email in mailoutbox]
+    assert [other_user.auth_subject] not in [email.to for email in mailoutbox]
 
 
 def test_line_break_in_serial_number_stays_out_of_headers(mailoutbox):
@@ -213,10 +208,7 @@ def test_periodic_task_ignores_seeded_reports(mailoutbox):
 
 
 def test_database_rejects_delivery_of_draft(draft):
-    with (
-        pytest.raises(ProgrammingError, match="row-level security"),
-        assume_user_identity(draft.engineer),
-    ):
+    with assert_policy_violation(draft.engineer):
         ReportDelivery.objects.create(report=draft)
 
 
@@ -224,16 +216,9 @@ def test_database_rejects_delivery_of_other_engineers_report():
     report = ReportFactory()
     engineer = JobFactory(equipment=report.equipment).engineer
 
-    with (
-        pytest.raises(ProgrammingError, match="row-level security"),
-        assume_user_identity(engineer),
-    ):
+    with assert_policy_violation(engineer):
         ReportDelivery.objects.create(report=report)
 
 
 def test_database_hides_deliveries_from_engineer(draft):
-    with (
-        pytest.raises(ProgrammingError, match="permission denied"),
-        assume_user_identity(draft.engineer),
-    ):
-        execute_sql("SELECT * FROM report_pdf_reportdelivery")
+    assert_statement_denied(draft.engineer, "SELECT * FROM report_pdf_reportdelivery")

@@ -4,7 +4,7 @@ from pathlib import Path
 import pytest
 
 from plenum.reports.validation import is_out_of_range
-from tests.api import get_errors
+from tests.api import get_error_message, get_errors
 from tests.factories import DraftFactory, ProductFactory
 from tests.reports.helpers import submit_draft
 
@@ -78,4 +78,4 @@ def test_submit_rejects_duplicate_key():
 def test_hours_error_names_current_value():
     response = submit_draft(DraftFactory(job__equipment__running_hours=5000), runningHours=4900)
 
-    assert response.json()["errors"][0]["message"] == "Running hours can't be less than 5,000."
+    assert get_error_message(response) == "Running hours can't be less than 5,000."

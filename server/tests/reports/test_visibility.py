@@ -1,9 +1,15 @@
 from uuid import uuid4
 
 import pytest
-from django.db import ProgrammingError
 
-from tests.api import assume_user_identity, authenticate_client, execute_sql, get_result_ids
+from tests.api import (
+    assert_policy_violation,
+    assert_statement_denied,
+    assume_user_identity,
+    authenticate_client,
+    execute_sql,
+    get_result_ids,
+)
 from tests.factories import (
     CoordinatorFactory,
     CustomerFactory,
@@ -58,10 +64,7 @@ def test_missing_report_gives_404():
 
 @pytest.mark.parametrize("user_factory", [UserFactory, SalesEngineerFactory])
 def test_sql_is_denied_to_roles_without_reports(user_factory):
-    user = user_factory()
-
-    with pytest.raises(ProgrammingError, match="permission denied"), assume_user_identity(user):
-        execute_sql("SELECT id FROM reports_servicereport")
+    assert_statement_denied(user_factory(), "SELECT id FROM reports_servicereport")
 
 
 def test_coordinator_cannot_read_draft():
@@ -88,7 +91,7 @@ def test_engineer_cannot_move_draft_to_other_customer():
     draft = DraftFactory()
     other_customer = CustomerFactory()
 
-    with pytest.raises(ProgrammingError, match="row-level"), assume_user_identity(draft.engineer):
+    with assert_policy_violation(draft.engineer):
         execute_sql("UPDATE reports_servicereport SET customer_id = %s", [other_customer.id])
 
 

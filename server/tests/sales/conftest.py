@@ -5,10 +5,10 @@ from tests.factories import SalesEngineerFactory
 
 
 @pytest.fixture
-def engineer():
+def sales_engineer():
     return SalesEngineerFactory(name="Vikram Rao")
 
 
 @pytest.fixture
-def client(engineer):
-    return authenticate_client(engineer)
+def client(sales_engineer):
+    return authenticate_client(sales_engineer)

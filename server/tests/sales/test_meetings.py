@@ -64,9 +64,12 @@ def test_replay_returns_stored_meeting(client):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_concurrent_requests_create_one_meeting(engineer):
+def test_concurrent_requests_create_one_meeting(sales_engineer):
     body = build_meeting_body(enquiry=build_enquiry_body())
-    first_client, second_client = authenticate_client(engineer), authenticate_client(engineer)
+    first_client, second_client = (
+        authenticate_client(sales_engineer),
+        authenticate_client(sales_engineer),
+    )
 
     responses = send_concurrently(
         lambda: first_client.post("/meetings", body), lambda: second_client.post("/meetings", body)
@@ -98,38 +101,40 @@ def test_invalid_input_names_field_and_stores_nothing(client, overrides, expecte
     assert not Meeting.objects.exists()
 
 
-def test_create_rejects_enquiry_id_of_another_meeting(client, engineer):
-    enquiry = build_enquiry_body(id=str(EnquiryFactory(sales_engineer=engineer).id))
+def test_create_rejects_enquiry_id_of_another_meeting(client, sales_engineer):
+    enquiry = build_enquiry_body(id=str(EnquiryFactory(sales_engineer=sales_engineer).id))
 
     response = client.post("/meetings", build_meeting_body(enquiry=enquiry))
 
     assert get_errors(response) == [("id", "id_in_use")]
 
 
-def test_list_is_newest_first(client, engineer):
-    newer = MeetingFactory(sales_engineer=engineer)
-    older = MeetingFactory(sales_engineer=engineer, at=newer.at - timedelta(days=1))
+def test_list_is_newest_first(client, sales_engineer):
+    newer = MeetingFactory(sales_engineer=sales_engineer)
+    older = MeetingFactory(sales_engineer=sales_engineer, at=newer.at - timedelta(days=1))
 
     assert get_result_ids(client.get("/meetings")) == [str(newer.id), str(older.id)]
 
 
-def test_search_matches_company(client, engineer):
-    meeting = MeetingFactory(sales_engineer=engineer, company_name="Bhima Castings")
-    MeetingFactory(sales_engineer=engineer)
+def test_search_matches_company(client, sales_engineer):
+    meeting = MeetingFactory(sales_engineer=sales_engineer, company_name="Bhima Castings")
+    MeetingFactory(sales_engineer=sales_engineer)
 
     assert get_result_ids(client.get("/meetings?search=bhima")) == [str(meeting.id)]
 
 
-def test_outcome_is_status_of_newest_enquiry(client, engineer):
-    meeting = EnquiryFactory(sales_engineer=engineer, status="lost").meeting
-    EnquiryFactory(sales_engineer=engineer, meeting=meeting, status="quoted")
+def test_outcome_is_status_of_newest_enquiry(client, sales_engineer):
+    meeting = EnquiryFactory(sales_engineer=sales_engineer, status="lost").meeting
+    EnquiryFactory(sales_engineer=sales_engineer, meeting=meeting, status="quoted")
 
     assert client.get(f"/meetings/{meeting.id}").json()["outcome"] == "quoted"
 
 
-def test_delete_removes_enquiries_and_history(client, engineer):
-    enquiry = StatusChangeFactory(enquiry__sales_engineer=engineer, enquiry__status="lost").enquiry
-    EnquiryFactory(sales_engineer=engineer, meeting=enquiry.meeting, reopened_from=enquiry)
+def test_delete_removes_enquiries_and_history(client, sales_engineer):
+    enquiry = StatusChangeFactory(
+        enquiry__sales_engineer=sales_engineer, enquiry__status="lost"
+    ).enquiry
+    EnquiryFactory(sales_engineer=sales_engineer, meeting=enquiry.meeting, reopened_from=enquiry)
 
     client.delete(f"/meetings/{enquiry.meeting_id}")
 
@@ -140,8 +145,10 @@ def test_delete_removes_enquiries_and_history(client, engineer):
     ("age", "expected_status", "expected_count"),
     [(timedelta(days=7, minutes=-1), 204, 0), (timedelta(days=7), 409, 1)],
 )
-def test_delete_is_limited_to_seven_days(client, engineer, age, expected_status, expected_count):
-    meeting = MeetingFactory(sales_engineer=engineer, created_at=timezone.now() - age)
+def test_delete_is_limited_to_seven_days(
+    client, sales_engineer, age, expected_status, expected_count
+):
+    meeting = MeetingFactory(sales_engineer=sales_engineer, created_at=timezone.now() - age)
 
     response = client.delete(f"/meetings/{meeting.id}")
 

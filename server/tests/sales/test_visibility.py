@@ -1,10 +1,15 @@
 from datetime import timedelta
 
 import pytest
-from django.db import ProgrammingError
 from django.utils import timezone
 
-from tests.api import assume_user_identity, authenticate_client, execute_sql
+from tests.api import (
+    assert_policy_violation,
+    assert_statement_denied,
+    assume_user_identity,
+    authenticate_client,
+    execute_sql,
+)
 from tests.factories import CoordinatorFactory, CustomerUserFactory, EngineerFactory, UserFactory
 from tests.sales.factories import (
     EnquiryFactory,
@@ -32,43 +37,40 @@ def send_writes(client, enquiry):
 
 
 @pytest.mark.parametrize("statement", SELECT_STATEMENTS)
-def test_sql_returns_only_own_rows(engineer, statement):
-    StatusChangeFactory(enquiry__sales_engineer=engineer)
+def test_sql_returns_only_own_rows(sales_engineer, statement):
+    StatusChangeFactory(enquiry__sales_engineer=sales_engineer)
     own_rows = execute_sql(statement)
     StatusChangeFactory()
 
-    with assume_user_identity(engineer):
+    with assume_user_identity(sales_engineer):
         assert execute_sql(statement) == own_rows
 
 
 @pytest.mark.parametrize("statement", SELECT_STATEMENTS)
 @pytest.mark.parametrize("user_factory", [UserFactory, CustomerUserFactory, EngineerFactory])
 def test_sql_denies_other_roles(user_factory, statement):
-    user = user_factory()
-
-    with pytest.raises(ProgrammingError, match="permission denied"), assume_user_identity(user):
-        execute_sql(statement)
+    assert_statement_denied(user_factory(), statement)
 
 
-def test_sql_cannot_change_final_status(engineer):
-    EnquiryFactory(sales_engineer=engineer, status="won")
+def test_sql_cannot_change_final_status(sales_engineer):
+    EnquiryFactory(sales_engineer=sales_engineer, status="won")
 
-    with assume_user_identity(engineer):
+    with assume_user_identity(sales_engineer):
         assert execute_sql("UPDATE sales_enquiry SET status = 'new', closed_at = NULL") == 0
 
 
-def test_sql_cannot_delete_meeting_after_seven_days(engineer):
-    MeetingFactory(sales_engineer=engineer, created_at=timezone.now() - timedelta(days=8))
+def test_sql_cannot_delete_meeting_after_seven_days(sales_engineer):
+    MeetingFactory(sales_engineer=sales_engineer, created_at=timezone.now() - timedelta(days=8))
 
-    with assume_user_identity(engineer):
+    with assume_user_identity(sales_engineer):
         assert execute_sql("DELETE FROM sales_meeting") == 0
 
 
-def test_sql_cannot_add_enquiry_to_meeting_of_another_engineer(engineer):
+def test_sql_cannot_add_enquiry_to_meeting_of_another_engineer(sales_engineer):
     meeting = MeetingFactory()
 
-    with pytest.raises(ProgrammingError, match="row-level"), assume_user_identity(engineer):
-        EnquiryFactory(sales_engineer=engineer, meeting=meeting, product=None)
+    with assert_policy_violation(sales_engineer):
+        EnquiryFactory(sales_engineer=sales_engineer, meeting=meeting, product=None)
 
 
 def test_another_engineer_cannot_read(client):

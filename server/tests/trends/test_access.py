@@ -58,10 +58,10 @@ def test_unconfirmed_customer_gets_no_readings(equipment):
 
 @pytest.mark.parametrize("resource", RESOURCES)
 @pytest.mark.parametrize(
-    "create_user", [CustomerUserFactory, EngineerFactory, SalesEngineerFactory, UserFactory]
+    "user_factory", [CustomerUserFactory, EngineerFactory, SalesEngineerFactory, UserFactory]
 )
-def test_unrelated_user_is_refused(equipment, create_user, resource):
-    response = authenticate_client(create_user()).get(f"/equipment/{equipment.id}/{resource}")
+def test_unrelated_user_is_refused(equipment, user_factory, resource):
+    response = authenticate_client(user_factory()).get(f"/equipment/{equipment.id}/{resource}")
 
     assert response.status_code == 403
 
