@@ -46,17 +46,23 @@ def process_image(content: bytes) -> ProcessedFile:
     if source.width * source.height > MAX_IMAGE_PIXELS:
         raise Image.DecompressionBombError(f"Image size {source.size} exceeds MAX_IMAGE_PIXELS")
     source.thumbnail(MAX_IMAGE_SIZE)
-    image = composite_on_white(ImageOps.exif_transpose(source))
-    thumbnail_image = image.copy()
-    thumbnail_image.thumbnail(THUMBNAIL_SIZE)
-    thumbnail = encode_image(thumbnail_image, "JPEG")
+    # Each step works in place, because a decoded copy of a 1,600 px photo takes 8 MB.
+    ImageOps.exif_transpose(source, in_place=True)
+    image = composite_on_white(source)
+    normalized_content = encode_image(image, "PNG" if source.format == "PNG" else "JPEG")
+    image.thumbnail(THUMBNAIL_SIZE)
+    thumbnail = encode_image(image, "JPEG")
     if source.format == "PNG":
-        return ProcessedFile(encode_image(image, "PNG"), "image/png", "png", thumbnail)
-    return ProcessedFile(encode_image(image, "JPEG"), "image/jpeg", "jpg", thumbnail)
+        return ProcessedFile(normalized_content, "image/png", "png", thumbnail)
+    return ProcessedFile(normalized_content, "image/jpeg", "jpg", thumbnail)
 
 
 def composite_on_white(image: Image.Image) -> Image.Image:
-    """Return an RGB copy of image without metadata. Plain conversion turns transparency black."""
+    """Return image as RGB without metadata. Plain conversion turns transparency black."""
+    image.load()
+    if image.mode == "RGB" and not image.has_transparency_data:
+        image.info.clear()
+        return image
     foreground = image.convert("RGBA")
     background = Image.new("RGB", image.size, "white")
     background.paste(foreground, mask=foreground)

@@ -84,6 +84,10 @@ class Document(FPDF):
         """Draw one wrapped paragraph and move below it. A width of 0 extends to the margin."""
         self.set_variant(variant)
         text = self.prepare_text(text)
+        # multi_cell shapes the line again after each character to find its breaks.
+        if self.get_string_width(text) < width:
+            self.cell(width, variant.line_height, text, align=align, new_x="LEFT", new_y="NEXT")
+            return
         if max_line_count:
             lines = self.wrap_text(text, variant, width=width)
             if len(lines) > max_line_count:

@@ -13,5 +13,6 @@ def load_image(file_key: str, image_format: str) -> BytesIO:
     """Return the stored image, reduced to MAX_IMAGE_SIZE and encoded as image_format."""
     with default_storage.open(file_key) as file:
         image = Image.open(file)
-        image.thumbnail(MAX_IMAGE_SIZE)
+        # A reducing_gap of 1 lets the JPEG decoder halve a 1,600 px photo, with no resampling.
+        image.thumbnail(MAX_IMAGE_SIZE, reducing_gap=1)
         return BytesIO(encode_image(composite_on_white(image), image_format))

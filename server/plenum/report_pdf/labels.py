@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from io import BytesIO
 
 import segno
+from PIL import Image, ImageOps
 
 from plenum.dealer.models import Dealer, get_dealer
 from plenum.equipment.models import Equipment
@@ -55,9 +56,10 @@ def draw_label(
         pdf.draw_text(f"Helpline {dealer.helpline}", theme.BODY_STRONG, width=width)
 
 
-def render_qr_code(equipment: Equipment) -> BytesIO:
+def render_qr_code(equipment: Equipment) -> Image.Image:
     # Error correction level Q tolerates a quarter of the code being scratched or soiled.
     code = segno.make_qr(f"plenum://equipment/{equipment.id}", error="Q")
-    image = BytesIO()
-    code.save(image, kind="png", scale=10)
-    return image
+    file = BytesIO()
+    code.save(file, kind="png")
+    # segno's own `scale` option enlarges the image pixel by pixel in Python.
+    return ImageOps.scale(Image.open(file), 10, Image.Resampling.NEAREST)
