@@ -278,6 +278,7 @@ paths:
         description: A search term.
         schema:
           type: string
+          maxLength: 200
       tags:
       - customers
       security:
@@ -674,6 +675,7 @@ paths:
         description: A search term.
         schema:
           type: string
+          maxLength: 200
       - in: query
         name: status
         schema:
@@ -808,6 +810,7 @@ paths:
         description: A search term.
         schema:
           type: string
+          maxLength: 200
       - in: query
         name: status
         schema:
@@ -862,11 +865,13 @@ paths:
         schema:
           type: boolean
         description: Not decommissioned.
-      - in: query
-        name: search
+      - name: search
+        required: false
+        in: query
+        description: A search term.
         schema:
           type: string
-        description: Parts of a serial number, model or customer name.
+          maxLength: 200
       - in: query
         name: siteId
         schema:
@@ -1178,11 +1183,13 @@ paths:
         schema:
           type: boolean
         description: Not decommissioned.
-      - in: query
-        name: search
+      - name: search
+        required: false
+        in: query
+        description: A search term.
         schema:
           type: string
-        description: Parts of a serial number, model or customer name.
+          maxLength: 200
       - in: query
         name: siteId
         schema:
@@ -1260,12 +1267,14 @@ paths:
         schema:
           type: boolean
         description: Open, or closed in the last 30 days.
-      - in: query
-        name: search
-        schema:
-          type: string
+      - name: search
+        required: false
+        in: query
         description: A job number, or parts of a serial number, model or customer
           name.
+        schema:
+          type: string
+          maxLength: 200
       - in: query
         name: sourceQueryId
         schema:
@@ -1492,12 +1501,14 @@ paths:
         schema:
           type: boolean
         description: Open, or closed in the last 30 days.
-      - in: query
-        name: search
-        schema:
-          type: string
+      - name: search
+        required: false
+        in: query
         description: A job number, or parts of a serial number, model or customer
           name.
+        schema:
+          type: string
+          maxLength: 200
       - in: query
         name: sourceQueryId
         schema:
@@ -2134,13 +2145,13 @@ paths:
         description: The pagination cursor value.
         schema:
           type: string
-      - in: query
-        name: search
+      - name: search
+        required: false
+        in: query
+        description: A search term.
         schema:
           type: string
-          default: ''
           maxLength: 200
-        description: Parts of a serial number, model or customer name.
       tags:
       - planning
       security:
@@ -2207,13 +2218,13 @@ paths:
           type: boolean
           default: false
         description: Only equipment whose service date has passed.
-      - in: query
-        name: search
+      - name: search
+        required: false
+        in: query
+        description: A search term.
         schema:
           type: string
-          default: ''
           maxLength: 200
-        description: Parts of a serial number, model or customer name.
       tags:
       - planning
       security:
@@ -2242,13 +2253,13 @@ paths:
         description: The pagination cursor value.
         schema:
           type: string
-      - in: query
-        name: search
+      - name: search
+        required: false
+        in: query
+        description: A search term.
         schema:
           type: string
-          default: ''
           maxLength: 200
-        description: Parts of a serial number, model or customer name.
       tags:
       - planning
       security:
@@ -2461,6 +2472,7 @@ paths:
         description: A search term.
         schema:
           type: string
+          maxLength: 200
       - in: query
         name: status
         schema:
@@ -2647,6 +2659,7 @@ paths:
         description: A search term.
         schema:
           type: string
+          maxLength: 200
       - in: query
         name: status
         schema:
@@ -2689,11 +2702,13 @@ paths:
         schema:
           type: string
           format: uuid
-      - in: query
-        name: search
+      - name: search
+        required: false
+        in: query
+        description: A search term.
         schema:
           type: string
-        description: Parts of a serial number, model or customer name.
+          maxLength: 200
       - in: query
         name: weekStart
         schema:
@@ -2879,6 +2894,7 @@ paths:
         description: A search term.
         schema:
           type: string
+          maxLength: 200
       tags:
       - sites
       security:
@@ -3087,8 +3103,8 @@ components:
         previousReport:
           allOf:
           - $ref: '#/components/schemas/PreviousReport'
-          nullable: true
           readOnly: true
+          nullable: true
         complaint:
           allOf:
           - $ref: '#/components/schemas/Complaint'
@@ -5551,10 +5567,10 @@ components:
           readOnly: true
         photoUrl:
           type: string
+          readOnly: true
           nullable: true
           description: Path relative to the API address. It changes when the photo
             is replaced.
-          readOnly: true
         specLine:
           type: string
           readOnly: true
@@ -5610,10 +5626,10 @@ components:
           readOnly: true
         photoUrl:
           type: string
+          readOnly: true
           nullable: true
           description: Path relative to the API address. It changes when the photo
             is replaced.
-          readOnly: true
       required:
       - category
       - id

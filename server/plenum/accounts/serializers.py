@@ -2,6 +2,7 @@ from django.conf import settings
 from rest_framework import serializers
 
 from plenum.accounts.models import User
+from plenum.core.row_serializers import RowSerializer
 
 
 class SignInStartSerializer(serializers.Serializer):
@@ -24,7 +25,7 @@ class TokenSerializer(serializers.Serializer):
     token = serializers.CharField(source="key")
 
 
-class UserSerializer(serializers.ModelSerializer[User]):
+class UserSerializer(RowSerializer[User]):
     customer_id = serializers.UUIDField(read_only=True, allow_null=True)
     customer_name = serializers.CharField(
         source="customer.company_name", read_only=True, allow_null=True

@@ -1,8 +1,8 @@
 from typing import Any
 
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from plenum.core.row_serializers import JsonRowsSerializer, RowSerializer
 from plenum.customers.serializers import ContactSerializer
 from plenum.equipment.serializers import EquipmentSummarySerializer
 from plenum.jobs.models import Job
@@ -18,9 +18,14 @@ class PreviousReportSerializer(serializers.Serializer):
 
     id = serializers.UUIDField()
     submitted_at = serializers.DateTimeField()
-    parameters = ParameterReadingSerializer(many=True)
-    checklist = ChecklistEntrySerializer(many=True)
+    parameters = JsonRowsSerializer(child=ParameterReadingSerializer())
+    checklist = JsonRowsSerializer(child=ChecklistEntrySerializer())
     drifts = ParameterDriftSerializer(many=True)
+
+    def get_attribute(self, job: Any) -> Any:
+        if job.latest_report is None:
+            return None
+        return {**job.latest_report, "drifts": find_drifts(job.parameter_lists[::-1])}
 
 
 class ComplaintSerializer(serializers.Serializer):
@@ -32,14 +37,14 @@ class ComplaintSerializer(serializers.Serializer):
     messages = QueryMessageSerializer(many=True)
 
 
-class AssignmentSerializer(serializers.ModelSerializer[Job]):
+class AssignmentSerializer(RowSerializer[Job]):
     """An open job with everything that its engineer needs to file the report offline."""
 
-    equipment = EquipmentSummarySerializer()
-    contacts = ContactSerializer(source="equipment.customer.contacts", many=True)
+    equipment = EquipmentSummarySerializer(source="equipment_summary")
+    contacts = ContactSerializer(many=True)
     parameter_template = ParameterTemplateSerializer()
     checklist_template = ChecklistTemplateSerializer()
-    previous_report = serializers.SerializerMethodField()
+    previous_report = PreviousReportSerializer(allow_null=True, read_only=True)
     complaint = ComplaintSerializer(source="source_query", allow_null=True)
 
     class Meta:
@@ -59,10 +64,3 @@ class AssignmentSerializer(serializers.ModelSerializer[Job]):
             "complaint",
         ]
         read_only_fields = fields
-
-    @extend_schema_field(PreviousReportSerializer(allow_null=True))
-    def get_previous_report(self, job: Any) -> Any:
-        if not job.previous_reports:
-            return None
-        drifts = find_drifts([report["parameters"] for report in reversed(job.previous_reports)])
-        return PreviousReportSerializer({**job.previous_reports[0], "drifts": drifts}).data

@@ -1,9 +1,10 @@
 from rest_framework import serializers
 
 from plenum.attachments.models import Attachment, AttachmentKind, ParentType
+from plenum.core.row_serializers import RowSerializer
 
 
-class AttachmentSerializer(serializers.ModelSerializer[Attachment]):
+class AttachmentSerializer(RowSerializer[Attachment]):
     class Meta:
         model = Attachment
         fields = ["id", "kind", "file_key", "mime", "size_bytes", "caption"]

@@ -1,3 +1,4 @@
+import gc
 import warnings
 
 from channels.routing import ProtocolTypeRouter, URLRouter
@@ -19,3 +20,6 @@ websocket_application = URLRouter(
 )
 
 application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})
+
+# With the default of 700 allocations, one page of a list runs the collector a dozen times.
+gc.set_threshold(10_000)

@@ -3,6 +3,7 @@ from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models.functions import Upper
 
+from plenum.core.indexes import build_search_index
 from plenum.core.models import BaseModel, CoordinatesModel
 from plenum.customers import policies
 
@@ -17,7 +18,8 @@ class Customer(BaseModel):
         indexes = [
             GinIndex(
                 name="customer_name_trigrams", fields=["company_name"], opclasses=["gin_trgm_ops"]
-            )
+            ),
+            build_search_index("customer_search", "company_name", "tax_id"),
         ]
         constraints = policies.CUSTOMER_POLICIES
 
@@ -34,7 +36,10 @@ class CustomerContact(BaseModel):
 
     class Meta:
         ordering = ["created_at"]
-        indexes = [models.Index(Upper("email"), name="contact_email_upper")]
+        indexes = [
+            models.Index(Upper("email"), name="contact_email_upper"),
+            build_search_index("contact_search", "name", "mobile"),
+        ]
         constraints = policies.CONTACT_POLICIES
 
     def __str__(self) -> str:
@@ -47,6 +52,10 @@ class Site(BaseModel, CoordinatesModel):
     address = models.CharField(max_length=500)
 
     class Meta:
+        indexes = [
+            models.Index(fields=["label", "id"]),
+            build_search_index("site_search", "label", "address"),
+        ]
         constraints = policies.SITE_POLICIES
 
     def __str__(self) -> str:

@@ -1,23 +1,22 @@
-from rest_framework import serializers
-
+from plenum.core.row_serializers import RowSerializer
 from plenum.customers.models import Customer, CustomerContact, Site
 
 
-class CustomerNameSerializer(serializers.ModelSerializer[Customer]):
+class CustomerNameSerializer(RowSerializer[Customer]):
     class Meta:
         model = Customer
         fields = ["id", "company_name"]
         read_only_fields = fields
 
 
-class SiteSerializer(serializers.ModelSerializer[Site]):
+class SiteSerializer(RowSerializer[Site]):
     class Meta:
         model = Site
         fields = ["id", "customer_id", "label", "address", "lat", "lng"]
         read_only_fields = fields
 
 
-class ContactSerializer(serializers.ModelSerializer[CustomerContact]):
+class ContactSerializer(RowSerializer[CustomerContact]):
     class Meta:
         model = CustomerContact
         fields = ["id", "customer_id", "name", "mobile", "role", "email"]

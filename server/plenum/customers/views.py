@@ -2,7 +2,9 @@ from django_filters import rest_framework as filters
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 
 from plenum.core.roles import SERVICE_ROLES, Role
+from plenum.core.search import INDEXED_FILTER_BACKENDS
 from plenum.core.views import RowSecurityViewSet
+from plenum.customers.filters import EngineerCustomerFilter
 from plenum.customers.models import Customer, Site
 from plenum.customers.serializers import CustomerNameSerializer, SiteSerializer
 
@@ -23,6 +25,7 @@ class SiteFilter(filters.FilterSet):
 class SiteViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Site]):
     queryset = Site.objects.all()
     serializer_class = SiteSerializer
+    filter_backends = [EngineerCustomerFilter, *INDEXED_FILTER_BACKENDS]
     filterset_class = SiteFilter
     search_fields = ["label", "address", "customer__company_name"]
     ordering = ["label", "id"]

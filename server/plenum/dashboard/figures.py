@@ -8,8 +8,8 @@ from django.utils import timezone
 
 from plenum.equipment.conditions import build_due_soon_condition
 from plenum.equipment.models import Equipment
-from plenum.equipment.serializers import EQUIPMENT_SUMMARY_RELATIONS
-from plenum.equipment_api.views import NEXT_VISIT
+from plenum.equipment.serializers import EQUIPMENT_SUMMARY
+from plenum.equipment_api.views import LIST_ITEM_ANNOTATIONS
 from plenum.jobs.conditions import count_jobs_by_group
 from plenum.jobs.models import Job
 from plenum.queries.models import Query, QueryStatus
@@ -26,14 +26,12 @@ NEXT_DUE_EQUIPMENT_COUNT = 3
 
 def calculate_customer_figures() -> dict[str, Any]:
     due_equipment = Equipment.objects.filter(build_due_soon_condition())
-    next_due_equipment = (
-        due_equipment.select_related("customer", "product", "site")
-        .annotate(next_visit=NEXT_VISIT)
-        .order_by("next_service_date", "serial_no")
+    next_due_equipment = due_equipment.annotate(**LIST_ITEM_ANNOTATIONS).order_by(
+        "next_service_date", "serial_no"
     )
     latest_reports = (
         ServiceReport.objects.filter(status=ReportStatus.SUBMITTED)
-        .select_related(*EQUIPMENT_SUMMARY_RELATIONS)
+        .annotate(equipment_summary=EQUIPMENT_SUMMARY)
         .order_by("-submitted_at", "id")
     )
     return {

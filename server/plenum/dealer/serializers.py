@@ -3,10 +3,11 @@ from urllib.parse import quote
 
 from rest_framework import serializers
 
+from plenum.core.row_serializers import RowSerializer
 from plenum.dealer.models import Dealer
 
 
-class DealerSerializer(serializers.ModelSerializer[Dealer]):
+class DealerSerializer(RowSerializer[Dealer]):
     logo_url = serializers.SerializerMethodField()
 
     class Meta:

@@ -1,10 +1,11 @@
 import re
+from collections.abc import Sequence
 
-from django.db.models import Q, QuerySet, Subquery
+from django.db.models import Model, Q, QuerySet
 from django_filters import rest_framework as filters
+from rest_framework.request import Request
 
-from plenum.equipment.conditions import build_search_condition
-from plenum.equipment.models import Equipment
+from plenum.core.search import IndexedSearchFilter
 from plenum.jobs.conditions import CONDITION_BY_JOB_GROUP, JobGroup, build_recent_condition
 from plenum.jobs.models import Job, JobStatus
 
@@ -26,11 +27,6 @@ class JobFilter(filters.FilterSet):
     is_recent = filters.BooleanFilter(
         method="filter_recent", help_text="Open, or closed in the last 30 days."
     )
-    search = filters.CharFilter(
-        method="filter_search",
-        max_length=200,
-        help_text="A job number, or parts of a serial number, model or customer name.",
-    )
 
     def filter_group(self, jobs: QuerySet[Job], name: str, group: str) -> QuerySet[Job]:
         return jobs.filter(CONDITION_BY_JOB_GROUP[group])
@@ -39,14 +35,13 @@ class JobFilter(filters.FilterSet):
         condition = build_recent_condition()
         return jobs.filter(condition if is_recent else ~condition)
 
-    def filter_search(self, jobs: QuerySet[Job], name: str, text: str) -> QuerySet[Job]:
-        condition = build_search_condition(text)
-        equipment = Equipment.objects.filter(condition)
-        number_match = JOB_NUMBER_PATTERN.fullmatch(text)
-        if number_match is None:
-            return jobs.filter(equipment__in=equipment)
-        has_number = Q(number=int(number_match[1]))
-        # The final OR alone would scan every job, so candidates are selected by equipment first.
-        numbered_job_equipment_id = Subquery(Job.objects.filter(has_number).values("equipment"))
-        candidates = Equipment.objects.filter(condition | Q(id=numbered_job_equipment_id))
-        return jobs.filter(equipment__in=candidates).filter(has_number | Q(equipment__in=equipment))
+
+class JobSearchFilter(IndexedSearchFilter):
+    search_description = "A job number, or parts of a serial number, model or customer name."
+
+    def build_condition(
+        self, request: Request, model: type[Model], paths: Sequence[str], terms: list[str]
+    ) -> Q:
+        condition = super().build_condition(request, model, paths, terms)
+        number_match = JOB_NUMBER_PATTERN.fullmatch(" ".join(terms))
+        return condition | Q(number=int(number_match[1])) if number_match else condition

@@ -1,13 +1,14 @@
 from rest_framework import serializers
 
 from plenum.accounts.models import User
+from plenum.core.row_serializers import RowSerializer
 from plenum.equipment.serializers import EquipmentSummarySerializer
 from plenum.jobs.conditions import JobGroup
 from plenum.jobs.models import Job
 
 
-class JobListItemSerializer(serializers.ModelSerializer[Job]):
-    equipment = EquipmentSummarySerializer()
+class JobListItemSerializer(RowSerializer[Job]):
+    equipment = EquipmentSummarySerializer(source="equipment_summary")
     engineer_id = serializers.UUIDField(allow_null=True)
     source_query_id = serializers.UUIDField(allow_null=True)
     follow_up_report_id = serializers.UUIDField(allow_null=True)
@@ -50,7 +51,7 @@ class JobGroupCountSerializer(serializers.Serializer):
     count = serializers.IntegerField()
 
 
-class EngineerSerializer(serializers.ModelSerializer[User]):
+class EngineerSerializer(RowSerializer[User]):
     job_count = serializers.IntegerField()
 
     class Meta:

@@ -14,7 +14,7 @@ from plenum.core.roles import SERVICE_ROLES, Role
 from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet
 from plenum.dispatch import services
-from plenum.dispatch.filters import JobFilter
+from plenum.dispatch.filters import JobFilter, JobSearchFilter
 from plenum.dispatch.request_serializers import (
     EngineerParametersSerializer,
     JobAssignSerializer,
@@ -28,7 +28,9 @@ from plenum.dispatch.serializers import (
     JobListItemSerializer,
     JobSerializer,
 )
-from plenum.equipment.serializers import EQUIPMENT_SUMMARY_RELATIONS
+from plenum.equipment.conditions import RELATED_EQUIPMENT_SEARCH_FIELDS
+from plenum.equipment.models import Equipment
+from plenum.equipment.serializers import EQUIPMENT_SUMMARY
 from plenum.jobs.conditions import (
     OPEN_JOB_GROUPS,
     build_scheduled_day_condition,
@@ -48,8 +50,9 @@ DETAIL_ANNOTATIONS = {
 
 
 class JobViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Job]):
-    queryset = Job.objects.select_related(*EQUIPMENT_SUMMARY_RELATIONS)
-    filter_backends = [DjangoFilterBackend]
+    queryset = Job.objects.annotate(equipment_summary=EQUIPMENT_SUMMARY)
+    filter_backends = [DjangoFilterBackend, JobSearchFilter]
+    search_fields = RELATED_EQUIPMENT_SEARCH_FIELDS
     filterset_class = JobFilter
     roles_by_action = {
         "list": SERVICE_ROLES,
@@ -68,6 +71,9 @@ class JobViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Job]):
 
     def get_queryset(self) -> QuerySet[Job]:
         jobs = super().get_queryset()
+        if getattr(self.request.user, "role", None) == Role.SERVICE_ENGINEER:
+            # A cancelled job gives no access to its equipment, which the response requires.
+            jobs = jobs.filter(equipment__in=Equipment.objects.all())
         return jobs if self.action == "list" else jobs.annotate(**DETAIL_ANNOTATIONS)
 
     def get_serializer_class(self) -> type[JobListItemSerializer]:

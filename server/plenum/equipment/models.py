@@ -1,8 +1,8 @@
-from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
 from django.db.models.expressions import RawSQL
 from django.db.models.functions import Trim, Upper
 
+from plenum.core.indexes import build_search_index
 from plenum.core.models import BaseModel
 from plenum.customers.models import Customer, Site
 from plenum.equipment import policies
@@ -57,10 +57,9 @@ class Equipment(BaseModel):
         indexes = [
             models.Index(fields=["sort_key"]),
             models.Index(fields=["status", "sort_key"]),
-            # Serves serial_no__icontains.
-            GinIndex(
-                OpClass(Upper("serial_no"), name="gin_trgm_ops"), name="equipment_serial_no_trigram"
-            ),
+            build_search_index("equipment_serial_no_trigram", "serial_no"),
+            # Serves the counts by status, as a small index-only scan.
+            models.Index(fields=["status"]),
         ]
         constraints = [
             *policies.EQUIPMENT_POLICIES,

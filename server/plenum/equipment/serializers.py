@@ -4,12 +4,10 @@ from typing import Any
 
 from rest_framework import serializers
 
+from plenum.core.row_serializers import RowSerializer, select_json_row
 from plenum.customers.serializers import SiteSerializer
 from plenum.equipment.models import Equipment
 from plenum.products.serializers import ProductSummarySerializer
-
-# select_related() paths for a model that nests EquipmentSummarySerializer as `equipment`.
-EQUIPMENT_SUMMARY_RELATIONS = ["equipment__customer", "equipment__product", "equipment__site"]
 
 MIN_YEAR = 1950
 MAX_YEAR = 2100
@@ -28,7 +26,7 @@ class RunningHoursField(serializers.DecimalField):
         super().__init__(max_digits=8, decimal_places=2, min_value=Decimal(0), **kwargs)
 
 
-class EquipmentSummarySerializer(serializers.ModelSerializer[Equipment]):
+class EquipmentSummarySerializer(RowSerializer[Equipment]):
     customer_name = serializers.CharField(source="customer.company_name")
     product = ProductSummarySerializer()
     site = SiteSerializer()
@@ -47,3 +45,7 @@ class EquipmentSummarySerializer(serializers.ModelSerializer[Equipment]):
             "site",
         ]
         read_only_fields = fields
+
+
+# The source of an EquipmentSummarySerializer in a model that has an `equipment` foreign key.
+EQUIPMENT_SUMMARY = select_json_row(EquipmentSummarySerializer, "equipment")

@@ -3,7 +3,6 @@ from django_filters import rest_framework as filters
 
 from plenum.equipment.conditions import (
     build_due_soon_condition,
-    build_search_condition,
     build_serviceable_condition,
 )
 from plenum.equipment.models import Equipment, EquipmentStatus
@@ -19,11 +18,6 @@ class EquipmentFilter(filters.FilterSet):
     is_serviceable = filters.BooleanFilter(
         method="filter_serviceable", help_text="Not decommissioned."
     )
-    search = filters.CharFilter(
-        method="filter_search",
-        max_length=200,
-        help_text="Parts of a serial number, model or customer name.",
-    )
 
     def filter_due_soon(
         self, equipment: QuerySet[Equipment], name: str, is_due_soon: bool
@@ -36,8 +30,3 @@ class EquipmentFilter(filters.FilterSet):
     ) -> QuerySet[Equipment]:
         condition = build_serviceable_condition()
         return equipment.filter(condition if is_serviceable else ~condition)
-
-    def filter_search(
-        self, equipment: QuerySet[Equipment], name: str, text: str
-    ) -> QuerySet[Equipment]:
-        return equipment.filter(build_search_condition(text))

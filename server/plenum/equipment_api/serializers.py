@@ -1,9 +1,11 @@
 from rest_framework import serializers
 
+from plenum.core.row_serializers import RowSerializer
+from plenum.customers.serializers import SiteSerializer
 from plenum.equipment.models import EquipmentStatus, HoursReading
 from plenum.equipment.serializers import EquipmentSummarySerializer
 from plenum.jobs.models import JobType
-from plenum.products.serializers import ProductSerializer
+from plenum.products.serializers import ProductSerializer, ProductSummarySerializer
 
 
 class VisitSerializer(serializers.Serializer):
@@ -14,6 +16,9 @@ class VisitSerializer(serializers.Serializer):
 
 
 class EquipmentListItemSerializer(EquipmentSummarySerializer):
+    customer_name = serializers.CharField()
+    product = ProductSummarySerializer(source="product_summary")
+    site = SiteSerializer(source="site_row")
     next_visit = VisitSerializer(allow_null=True)
 
     class Meta(EquipmentSummarySerializer.Meta):
@@ -38,7 +43,7 @@ class EquipmentStatusCountSerializer(serializers.Serializer):
     count = serializers.IntegerField()
 
 
-class HoursCorrectionSerializer(serializers.ModelSerializer[HoursReading]):
+class HoursCorrectionSerializer(RowSerializer[HoursReading]):
     previous_hours = serializers.FloatField()
 
     class Meta:

@@ -2,7 +2,6 @@ from uuid import UUID
 
 from django.db.models import Count, OuterRef, Subquery
 from django.db.models.functions import JSONObject
-from django_filters.rest_framework import DjangoFilterBackend
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
@@ -11,8 +10,14 @@ from rest_framework.response import Response
 
 from plenum.accounts.authentication import get_request_user
 from plenum.core.roles import SERVICE_ROLES, Role
+from plenum.core.row_serializers import select_json_row
+from plenum.core.search import INDEXED_FILTER_BACKENDS
 from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet
+from plenum.customers.filters import EngineerCustomerFilter
+from plenum.customers.models import Customer
+from plenum.customers.serializers import SiteSerializer
+from plenum.equipment.conditions import EQUIPMENT_SEARCH_FIELDS
 from plenum.equipment.models import Equipment, ReadingSource
 from plenum.equipment_api import services
 from plenum.equipment_api.filters import EquipmentFilter
@@ -28,6 +33,7 @@ from plenum.equipment_api.serializers import (
     HoursCorrectionSerializer,
 )
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job
+from plenum.products.serializers import PRODUCT_SUMMARY
 
 NEXT_VISIT = Subquery(
     Job.objects.filter(equipment=OuterRef("pk"), status__in=OPEN_JOB_STATUSES)
@@ -38,13 +44,20 @@ NEXT_VISIT = Subquery(
         )
     )[:1]
 )
+LIST_ITEM_ANNOTATIONS = {
+    "customer_name": Subquery(
+        Customer.objects.filter(id=OuterRef("customer")).values("company_name")
+    ),
+    "product_summary": PRODUCT_SUMMARY,
+    "site_row": select_json_row(SiteSerializer, "site"),
+    "next_visit": NEXT_VISIT,
+}
 
 
 class EquipmentViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Equipment]):
-    queryset = Equipment.objects.select_related("customer", "product", "site").annotate(
-        next_visit=NEXT_VISIT
-    )
-    filter_backends = [DjangoFilterBackend]
+    queryset = Equipment.objects.annotate(**LIST_ITEM_ANNOTATIONS)
+    filter_backends = [EngineerCustomerFilter, *INDEXED_FILTER_BACKENDS]
+    search_fields = EQUIPMENT_SEARCH_FIELDS
     filterset_class = EquipmentFilter
     ordering = ["sort_key"]
     roles_by_action = {

@@ -23,6 +23,7 @@ class JobGroup(models.TextChoices):
 
 
 OPEN_JOB_GROUPS = [JobGroup.OPEN, JobGroup.UNASSIGNED, JobGroup.ASSIGNED, JobGroup.IN_PROGRESS]
+CLOSED_JOB_GROUPS = [JobGroup.SUBMITTED, JobGroup.CANCELLED]
 
 CONDITION_BY_JOB_GROUP: dict[str, Q] = {
     JobGroup.OPEN: Q(status__in=OPEN_JOB_STATUSES),
@@ -35,9 +36,13 @@ CONDITION_BY_JOB_GROUP: dict[str, Q] = {
 
 
 def build_recent_condition() -> Q:
-    """Match open jobs, and jobs closed in the last RECENT_DAYS calendar days including today."""
+    return CONDITION_BY_JOB_GROUP[JobGroup.OPEN] | build_recently_closed_condition()
+
+
+def build_recently_closed_condition() -> Q:
+    """Match jobs closed in the last RECENT_DAYS calendar days including today."""
     first_day = timezone.localdate() - timedelta(days=RECENT_DAYS - 1)
-    return Q(status__in=OPEN_JOB_STATUSES) | Q(closed_at__gte=get_day_start(first_day))
+    return Q(closed_at__gte=get_day_start(first_day))
 
 
 def build_scheduled_day_condition(day: date) -> Q:
@@ -49,12 +54,17 @@ def build_scheduled_day_condition(day: date) -> Q:
 
 def count_jobs_by_group(jobs: QuerySet[Job]) -> dict[str, int]:
     """Count the open and recently closed rows of jobs in each JobGroup."""
-    return jobs.filter(build_recent_condition()).aggregate(
-        **{
-            str(group): Count("id", filter=condition)
-            for group, condition in CONDITION_BY_JOB_GROUP.items()
+    # Separate statements, because an OR of the two conditions rules out an index-only scan.
+    counts: dict[str, int] = {}
+    for condition, groups in [
+        (CONDITION_BY_JOB_GROUP[JobGroup.OPEN], OPEN_JOB_GROUPS),
+        (build_recently_closed_condition(), CLOSED_JOB_GROUPS),
+    ]:
+        aggregates = {
+            str(group): Count("status", filter=CONDITION_BY_JOB_GROUP[group]) for group in groups
         }
-    )
+        counts |= jobs.filter(condition).aggregate(**aggregates)
+    return counts
 
 
 def get_day_start(day: date) -> datetime:

@@ -73,7 +73,10 @@ class Job(BaseModel):
                 condition=models.Q(status__in=OPEN_JOB_STATUSES),
                 name="job_open_schedule",
             ),
-            models.Index(fields=["closed_at"]),
+            # Serves the counts of recently closed jobs as an index-only scan.
+            models.Index(
+                fields=["closed_at"], include=["status", "engineer"], name="job_closed_at"
+            ),
             models.Index(fields=["status", "scheduled_at"]),
             models.Index(fields=["engineer", "status", "scheduled_at"]),
             models.Index(fields=["engineer", "equipment", "status"]),

@@ -1,11 +1,12 @@
 from rest_framework import serializers
 
+from plenum.core.row_serializers import RowSerializer
 from plenum.notifications.models import Notification
 
 MAX_UNREAD_COUNT = 100
 
 
-class NotificationSerializer(serializers.ModelSerializer[Notification]):
+class NotificationSerializer(RowSerializer[Notification]):
     class Meta:
         model = Notification
         fields = [

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import Prefetch, QuerySet
+from django.db.models import OuterRef, Prefetch, QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
@@ -12,6 +12,8 @@ from plenum.accounts.authentication import get_request_user
 from plenum.accounts.models import User
 from plenum.core.lookup import get_visible_object
 from plenum.core.roles import Role
+from plenum.core.row_serializers import select_json_rows
+from plenum.core.search import IndexedSearchFilter
 from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet
 from plenum.customers.models import Customer, Site
@@ -28,9 +30,11 @@ from plenum.onboarding.serializers import CustomerListItemSerializer, CustomerSe
 
 
 class CustomerViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Customer]):
-    queryset = Customer.objects.prefetch_related(
-        Prefetch("sites", Site.objects.order_by("created_at")), "contacts"
+    queryset = Customer.objects.annotate(
+        site_rows=select_json_rows(SiteSerializer, customer=OuterRef("pk")),
+        contact_rows=select_json_rows(ContactSerializer, customer=OuterRef("pk")),
     )
+    filter_backends = [IndexedSearchFilter]
     search_fields = ["company_name", "tax_id", "contacts__name", "contacts__mobile"]
     ordering = ["company_name", "id"]
     roles_by_action = {

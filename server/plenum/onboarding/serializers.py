@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from plenum.accounts.models import User
 from plenum.accounts.serializers import UserSerializer
+from plenum.core.row_serializers import JsonRowsSerializer, RowSerializer
 from plenum.customers.models import Customer
 from plenum.customers.serializers import ContactSerializer, CustomerNameSerializer, SiteSerializer
 
@@ -17,7 +18,7 @@ class ContactMatchSerializer(serializers.Serializer):
 
 class ApplicantSerializer(UserSerializer):
     contact = ContactSerializer(read_only=True, allow_null=True)
-    contact_matches = ContactMatchSerializer(many=True, read_only=True)
+    contact_matches = JsonRowsSerializer(child=ContactMatchSerializer(), read_only=True)
     similar_customers = CustomerNameSerializer(many=True, read_only=True)
 
     class Meta(UserSerializer.Meta):
@@ -35,16 +36,16 @@ class ApplicantCountsSerializer(serializers.Serializer):
     confirmation_count = serializers.IntegerField()
 
 
-class LinkedUserSerializer(serializers.ModelSerializer[User]):
+class LinkedUserSerializer(RowSerializer[User]):
     class Meta:
         model = User
         fields = ["id", "name", "auth_subject", "mobile", "is_link_confirmed"]
         read_only_fields = fields
 
 
-class CustomerListItemSerializer(serializers.ModelSerializer[Customer]):
-    sites = SiteSerializer(many=True, read_only=True)
-    contacts = ContactSerializer(many=True, read_only=True)
+class CustomerListItemSerializer(RowSerializer[Customer]):
+    sites = SiteSerializer(source="site_rows", many=True, read_only=True)
+    contacts = ContactSerializer(source="contact_rows", many=True, read_only=True)
 
     class Meta:
         model = Customer

@@ -13,12 +13,16 @@ GENERIC_WORDS = (
     r"\y(m/s|the|shree|shri|sri|pvt|private|ltd|limited|llp|inc|co|company|industries)\y"
 )
 
+# PostgreSQL evaluates a scalar subquery once per user, and a plain call once per customer too.
+SUBQUERY_TEMPLATE = "(SELECT %(function)s(%(expressions)s))"
+
 DISTINCTIVE_COMPANY_NAME = Func(
     OuterRef("company_name"),
     Value(GENERIC_WORDS),
     Value(""),
     Value("gi"),
     function="regexp_replace",
+    template=SUBQUERY_TEMPLATE,
     output_field=CharField(),
 )
 # Later words name a trade, such as "Textiles", and would match every customer in it.
@@ -26,6 +30,7 @@ FIRST_DISTINCTIVE_WORD = Func(
     DISTINCTIVE_COMPANY_NAME,
     Value(r"[^\s.,&()/-]+"),
     function="substring",
+    template=SUBQUERY_TEMPLATE,
     output_field=CharField(),
 )
 NAME_SIMILARITY = Func(

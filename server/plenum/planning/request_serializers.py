@@ -7,16 +7,7 @@ from plenum.equipment.serializers import validate_year
 MAX_BATCH_SIZE = 500
 
 
-class SearchParametersSerializer(serializers.Serializer):
-    search = serializers.CharField(
-        max_length=200,
-        allow_blank=True,
-        default="",
-        help_text="Parts of a serial number, model or customer name.",
-    )
-
-
-class DueSiteParametersSerializer(SearchParametersSerializer):
+class DueSiteParametersSerializer(serializers.Serializer):
     is_overdue = serializers.BooleanField(
         default=False, help_text="Only equipment whose service date has passed."
     )

@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from plenum.core.row_serializers import JsonRowsSerializer, RowSerializer
 from plenum.customers.models import Site
 from plenum.equipment.models import Equipment
 from plenum.equipment.serializers import EquipmentSummarySerializer
@@ -8,7 +9,7 @@ from plenum.reports.serializers import ChecklistEntrySerializer, ParameterReadin
 from plenum.trends.drift import DriftDirection
 
 
-class DueEquipmentSerializer(serializers.ModelSerializer[Equipment]):
+class DueEquipmentSerializer(RowSerializer[Equipment]):
     product = ProductSummarySerializer()
     next_service_date = serializers.DateField()
 
@@ -18,7 +19,7 @@ class DueEquipmentSerializer(serializers.ModelSerializer[Equipment]):
         read_only_fields = fields
 
 
-class DueSiteSerializer(serializers.ModelSerializer[Site]):
+class DueSiteSerializer(RowSerializer[Site]):
     customer_name = serializers.CharField()
     equipment = DueEquipmentSerializer(source="due_equipment", many=True)
 
@@ -41,12 +42,12 @@ class FlaggedReadingSerializer(ParameterReadingSerializer):
 
 class FindingsSerializer(serializers.Serializer):
     id = serializers.UUIDField(source="pk")
-    equipment = EquipmentSummarySerializer()
+    equipment = EquipmentSummarySerializer(source="equipment_summary")
     down_since = serializers.DateTimeField(allow_null=True)
     report_id = serializers.UUIDField(allow_null=True)
     reported_at = serializers.DateTimeField(allow_null=True)
-    failed_items = ChecklistEntrySerializer(many=True)
-    flagged_readings = FlaggedReadingSerializer(many=True)
+    failed_items = JsonRowsSerializer(child=ChecklistEntrySerializer())
+    flagged_readings = JsonRowsSerializer(child=FlaggedReadingSerializer())
 
 
 class DismissalSerializer(FindingsSerializer):

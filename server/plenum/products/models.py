@@ -1,9 +1,12 @@
 from typing import TypedDict
 
 from django.db import models
+from django.db.models.expressions import RawSQL
 
 from plenum.core.models import BaseModel
 from plenum.products import policies
+
+PHOTO_URL_SQL = "'/products/' || id::text || '/photo?version=' || left(md5(NULLIF(photo, '')), 8)"
 
 
 class ParameterItem(TypedDict):
@@ -56,6 +59,9 @@ class Product(BaseModel):
     # A list of [label, value] pairs, because jsonb does not keep the order of object keys.
     spec_rows = models.JSONField(default=list, blank=True)
     photo = models.ImageField(upload_to="products", blank=True)
+    photo_url = models.GeneratedField(
+        expression=RawSQL(PHOTO_URL_SQL, []), output_field=models.TextField(), db_persist=True
+    )
     parameter_template = models.ForeignKey(
         ParameterTemplate, models.PROTECT, related_name="products"
     )

@@ -1,8 +1,6 @@
-from pathlib import PurePath
-from urllib.parse import quote
-
 from rest_framework import serializers
 
+from plenum.core.row_serializers import JsonRowsSerializer, RowSerializer, select_json_row
 from plenum.products.models import ChecklistTemplate, ParameterTemplate, Product
 
 
@@ -21,16 +19,16 @@ class ParameterItemSerializer(MeasurementSerializer):
     required = serializers.BooleanField()  # type: ignore[assignment]
 
 
-class ParameterTemplateSerializer(serializers.ModelSerializer[ParameterTemplate]):
-    items = ParameterItemSerializer(many=True)
+class ParameterTemplateSerializer(RowSerializer[ParameterTemplate]):
+    items = JsonRowsSerializer(child=ParameterItemSerializer())
 
     class Meta:
         model = ParameterTemplate
         fields = ["id", "items"]
 
 
-class ChecklistTemplateSerializer(serializers.ModelSerializer[ChecklistTemplate]):
-    items = TemplateItemSerializer(many=True)
+class ChecklistTemplateSerializer(RowSerializer[ChecklistTemplate]):
+    items = JsonRowsSerializer(child=TemplateItemSerializer())
 
     class Meta:
         model = ChecklistTemplate
@@ -42,19 +40,17 @@ class ProductCategorySerializer(serializers.Serializer):
     count = serializers.IntegerField()
 
 
-class ProductSummarySerializer(serializers.ModelSerializer[Product]):
-    photo_url = serializers.SerializerMethodField()
+class ProductSummarySerializer(RowSerializer[Product]):
+    photo_url = serializers.CharField(
+        read_only=True,
+        allow_null=True,
+        help_text="Path relative to the API address. It changes when the photo is replaced.",
+    )
 
     class Meta:
         model = Product
         fields = ["id", "model", "category", "photo_url"]
         read_only_fields = fields
-
-    def get_photo_url(self, product: Product) -> str | None:
-        """Path relative to the API address. It changes when the photo is replaced."""
-        if not product.photo.name:
-            return None
-        return f"/products/{product.id}/photo?version={quote(PurePath(product.photo.name).stem)}"
 
 
 class ProductSerializer(ProductSummarySerializer):
@@ -73,3 +69,7 @@ class ProductSerializer(ProductSummarySerializer):
 
     def get_specs(self, product: Product) -> dict[str, str]:
         return dict(product.spec_rows)
+
+
+# The source of a ProductSummarySerializer in a model that has a `product` foreign key.
+PRODUCT_SUMMARY = select_json_row(ProductSummarySerializer, "product")

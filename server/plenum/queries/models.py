@@ -3,6 +3,7 @@ from django.db.models.expressions import RawSQL
 from django.utils import timezone
 
 from plenum.accounts.models import User
+from plenum.core.indexes import build_search_index
 from plenum.core.models import BaseModel
 from plenum.customers.models import Customer
 from plenum.equipment.models import Equipment
@@ -45,7 +46,13 @@ class Query(BaseModel):
 
     class Meta:
         verbose_name_plural = "queries"
-        indexes = [models.Index(fields=["priority"]), models.Index(fields=["status", "priority"])]
+        indexes = [
+            models.Index(fields=["priority"]),
+            models.Index(fields=["status", "priority"]),
+            # Serves the counts by status, as a small index-only scan.
+            models.Index(fields=["status"]),
+            build_search_index("query_search", "subject", "author_name", "company_name"),
+        ]
         constraints = policies.QUERY_POLICIES
 
     def __str__(self) -> str:

@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from plenum.core.row_serializers import RowSerializer
 from plenum.equipment.serializers import EquipmentSummarySerializer
 from plenum.products.serializers import ProductSummarySerializer
 from plenum.queries.models import Query, QueryStatus
@@ -17,12 +18,12 @@ class QueryMessageSerializer(MessagePreviewSerializer):
     created_at = serializers.DateTimeField()
 
 
-class QuerySummarySerializer(serializers.ModelSerializer[Query]):
+class QuerySummarySerializer(RowSerializer[Query]):
     customer_id = serializers.UUIDField(allow_null=True)
     product_id = serializers.UUIDField(allow_null=True)
-    product = ProductSummarySerializer(allow_null=True)
+    product = ProductSummarySerializer(source="product_summary", allow_null=True)
     equipment_id = serializers.UUIDField(allow_null=True)
-    equipment = EquipmentSummarySerializer(allow_null=True)
+    equipment = EquipmentSummarySerializer(source="equipment_summary", allow_null=True)
     last_message = MessagePreviewSerializer()
 
     class Meta:

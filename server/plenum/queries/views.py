@@ -12,9 +12,11 @@ from plenum.accounts.authentication import get_request_user
 from plenum.accounts.models import User
 from plenum.core.lookup import get_visible_object
 from plenum.core.roles import Role
+from plenum.core.search import INDEXED_FILTER_BACKENDS
 from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet
-from plenum.equipment.serializers import EQUIPMENT_SUMMARY_RELATIONS
+from plenum.equipment.serializers import EQUIPMENT_SUMMARY
+from plenum.products.serializers import PRODUCT_SUMMARY
 from plenum.queries import services
 from plenum.queries.filters import QueryFilter
 from plenum.queries.models import Query, QueryMessage
@@ -43,7 +45,8 @@ AUTHOR_MOBILE = Subquery(User.objects.filter(id=OuterRef("author_id")).values("m
 
 
 class QueryViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Query]):
-    queryset = Query.objects.select_related("product").annotate(last_message=LAST_MESSAGE)
+    queryset = Query.objects.annotate(product_summary=PRODUCT_SUMMARY, last_message=LAST_MESSAGE)
+    filter_backends = INDEXED_FILTER_BACKENDS
     filterset_class = QueryFilter
     roles_by_action = {
         "list": READER_ROLES,
@@ -73,7 +76,7 @@ class QueryViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Query]
         queries = super().get_queryset()
         # Visitors have no privilege on the equipment tables.
         if not self.has_role(Role.VISITOR):
-            queries = queries.select_related(*EQUIPMENT_SUMMARY_RELATIONS)
+            queries = queries.annotate(equipment_summary=EQUIPMENT_SUMMARY)
         if self.action == "list":
             return queries
         return queries.annotate(author_mobile=AUTHOR_MOBILE).prefetch_related(

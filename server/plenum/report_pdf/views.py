@@ -9,14 +9,13 @@ from plenum.core.errors import NotFoundError
 from plenum.core.file_responses import build_pdf_response
 from plenum.core.roles import SERVICE_ROLES
 from plenum.core.views import RowSecurityViewSet
-from plenum.equipment.serializers import EQUIPMENT_SUMMARY_RELATIONS
 from plenum.report_pdf.formatting import format_file_name
-from plenum.report_pdf.rendering import render_report_pdf
+from plenum.report_pdf.rendering import REPORT_PDF_RELATIONS, render_report_pdf
 from plenum.reports.models import ReportStatus, ServiceReport
 
 
 class ReportPdfViewSet(RowSecurityViewSet[ServiceReport]):
-    queryset = ServiceReport.objects.select_related(*EQUIPMENT_SUMMARY_RELATIONS)
+    queryset = ServiceReport.objects.select_related(*REPORT_PDF_RELATIONS)
     roles_by_action = {"get_pdf": SERVICE_ROLES}
 
     @extend_schema(responses={(200, "application/pdf"): bytes})

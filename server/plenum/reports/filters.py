@@ -3,8 +3,6 @@ from datetime import date
 from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 
-from plenum.equipment.conditions import build_search_condition
-from plenum.equipment.models import Equipment
 from plenum.equipment.serializers import validate_year
 from plenum.reports.conditions import build_submitted_week_condition
 from plenum.reports.models import ServiceReport
@@ -17,18 +15,8 @@ class ReportFilter(filters.FilterSet):
         validators=[validate_year],
         help_text="Submitted on this day or on the six days after it.",
     )
-    search = filters.CharFilter(
-        method="filter_search",
-        max_length=200,
-        help_text="Parts of a serial number, model or customer name.",
-    )
 
     def filter_week(
         self, reports: QuerySet[ServiceReport], name: str, week_start: date
     ) -> QuerySet[ServiceReport]:
         return reports.filter(build_submitted_week_condition(week_start))
-
-    def filter_search(
-        self, reports: QuerySet[ServiceReport], name: str, text: str
-    ) -> QuerySet[ServiceReport]:
-        return reports.filter(equipment__in=Equipment.objects.filter(build_search_condition(text)))

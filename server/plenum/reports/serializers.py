@@ -5,6 +5,7 @@ from rest_framework import serializers
 
 from plenum.attachments.models import AttachmentKind
 from plenum.attachments.serializers import AttachmentSerializer
+from plenum.core.row_serializers import RowSerializer
 from plenum.equipment.serializers import EquipmentSummarySerializer
 from plenum.products.serializers import MeasurementSerializer, TemplateItemSerializer
 from plenum.reports.models import ChecklistResult, ServiceReport
@@ -20,7 +21,7 @@ class ChecklistEntrySerializer(TemplateItemSerializer):
     comment = serializers.CharField()
 
 
-class ReportStateSerializer(serializers.ModelSerializer[ServiceReport]):
+class ReportStateSerializer(RowSerializer[ServiceReport]):
     class Meta:
         model = ServiceReport
         fields = [
@@ -36,8 +37,8 @@ class ReportStateSerializer(serializers.ModelSerializer[ServiceReport]):
         read_only_fields = fields
 
 
-class ReportSummarySerializer(serializers.ModelSerializer[ServiceReport]):
-    equipment = EquipmentSummarySerializer()
+class ReportSummarySerializer(RowSerializer[ServiceReport]):
+    equipment = EquipmentSummarySerializer(source="equipment_summary")
     submitted_at = serializers.DateTimeField()
     running_hours = serializers.FloatField()
     failed_count = serializers.SerializerMethodField()
@@ -76,7 +77,7 @@ class ReportSummarySerializer(serializers.ModelSerializer[ServiceReport]):
 
 
 class ServiceReportSerializer(ReportStateSerializer):
-    equipment = EquipmentSummarySerializer()
+    equipment = EquipmentSummarySerializer(source="equipment_summary")
     parameters = ParameterReadingSerializer(many=True)
     checklist = ChecklistEntrySerializer(many=True)
     attachments = serializers.SerializerMethodField()

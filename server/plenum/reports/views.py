@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from django.db.models import QuerySet
-from django_filters.rest_framework import DjangoFilterBackend
 from drf_spectacular.utils import extend_schema
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
@@ -10,9 +9,11 @@ from rest_framework.serializers import ModelSerializer
 
 from plenum.accounts.authentication import get_request_user
 from plenum.core.roles import SERVICE_ROLES, Role
+from plenum.core.search import INDEXED_FILTER_BACKENDS
 from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet
-from plenum.equipment.serializers import EQUIPMENT_SUMMARY_RELATIONS
+from plenum.equipment.conditions import RELATED_EQUIPMENT_SEARCH_FIELDS
+from plenum.equipment.serializers import EQUIPMENT_SUMMARY
 from plenum.reports.drafts import delete_draft, start_draft
 from plenum.reports.filters import ReportFilter
 from plenum.reports.models import ReportStatus, ServiceReport
@@ -25,8 +26,9 @@ from plenum.reports.serializers import (
 
 
 class ReportViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[ServiceReport]):
-    queryset = ServiceReport.objects.select_related(*EQUIPMENT_SUMMARY_RELATIONS)
-    filter_backends = [DjangoFilterBackend]
+    queryset = ServiceReport.objects.annotate(equipment_summary=EQUIPMENT_SUMMARY)
+    filter_backends = INDEXED_FILTER_BACKENDS
+    search_fields = RELATED_EQUIPMENT_SEARCH_FIELDS
     filterset_class = ReportFilter
     ordering = ["-submitted_at", "id"]
     roles_by_action = {

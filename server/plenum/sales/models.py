@@ -4,6 +4,7 @@ from django.db import models
 from django.utils import timezone
 
 from plenum.accounts.models import User
+from plenum.core.indexes import build_search_index
 from plenum.core.models import BaseModel, CoordinatesModel
 from plenum.customers.models import Customer
 from plenum.products.models import Product
@@ -39,6 +40,9 @@ class Meeting(BaseModel, CoordinatesModel):
         indexes = [
             models.Index(fields=["sales_engineer", "-at", "id"]),
             models.Index(fields=["-at", "id"]),
+            build_search_index(
+                "meeting_search", "company_name", "contact_name", "sales_engineer_name"
+            ),
         ]
         constraints = policies.MEETING_POLICIES
 
@@ -83,7 +87,11 @@ class Enquiry(BaseModel):
             models.Index(fields=["sales_engineer", "status", "-created_at", "id"]),
             models.Index(fields=["status", "-created_at", "id"]),
             models.Index(fields=["-created_at", "id"]),
-            models.Index(fields=["closed_at"]),
+            # These two serve the totals by status as index-only scans.
+            models.Index(fields=["status"], include=["budget"], name="enquiry_totals"),
+            models.Index(
+                fields=["closed_at"], include=["status", "budget"], name="enquiry_closed_totals"
+            ),
         ]
         constraints = (
             models.CheckConstraint(

@@ -1,10 +1,11 @@
 from rest_framework import serializers
 
+from plenum.core.row_serializers import RowSerializer
 from plenum.products.serializers import ProductSummarySerializer
 from plenum.sales.models import Enquiry, EnquiryStatus, EnquiryStatusChange, Meeting
 
 
-class MeetingSummarySerializer(serializers.ModelSerializer[Meeting]):
+class MeetingSummarySerializer(RowSerializer[Meeting]):
     customer_id = serializers.UUIDField(allow_null=True)
 
     class Meta:
@@ -25,7 +26,7 @@ class MeetingSummarySerializer(serializers.ModelSerializer[Meeting]):
         read_only_fields = fields
 
 
-class EnquirySummarySerializer(serializers.ModelSerializer[Enquiry]):
+class EnquirySummarySerializer(RowSerializer[Enquiry]):
     product_id = serializers.UUIDField(allow_null=True)
     product = ProductSummarySerializer(allow_null=True)
 
@@ -68,7 +69,7 @@ class EnquiryListItemSerializer(EnquirySummarySerializer):
         fields = [*EnquirySummarySerializer.Meta.fields, "meeting"]
 
 
-class EnquiryStatusChangeSerializer(serializers.ModelSerializer[EnquiryStatusChange]):
+class EnquiryStatusChangeSerializer(RowSerializer[EnquiryStatusChange]):
     class Meta:
         model = EnquiryStatusChange
         fields = ["id", "enquiry_id", "from_status", "to_status", "note", "by", "by_name", "at"]

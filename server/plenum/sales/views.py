@@ -10,6 +10,7 @@ from rest_framework.response import Response
 from plenum.accounts.authentication import get_request_user
 from plenum.core.lookup import get_visible_object
 from plenum.core.roles import Role
+from plenum.core.search import INDEXED_FILTER_BACKENDS
 from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet
 from plenum.sales import services
@@ -71,6 +72,7 @@ class MeetingViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Meet
 
 class EnquiryViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Enquiry]):
     queryset = Enquiry.objects.select_related("meeting", "product")
+    filter_backends = INDEXED_FILTER_BACKENDS
     filterset_class = EnquiryFilter
     search_fields = [
         "meeting__company_name",

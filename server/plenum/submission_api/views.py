@@ -11,7 +11,7 @@ from plenum.accounts.authentication import get_request_user
 from plenum.core.roles import Role
 from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet
-from plenum.equipment.serializers import EQUIPMENT_SUMMARY_RELATIONS
+from plenum.equipment.serializers import EQUIPMENT_SUMMARY
 from plenum.planning.findings import update_latest_findings
 from plenum.report_pdf.tasks import schedule_report_emails
 from plenum.reports.models import ServiceReport
@@ -21,7 +21,7 @@ from plenum.reports.submission import Submission, submit_report
 
 
 class ReportSubmissionViewSet(RowSecurityViewSet[ServiceReport]):
-    queryset = ServiceReport.objects.select_related(*EQUIPMENT_SUMMARY_RELATIONS)
+    queryset = ServiceReport.objects.annotate(equipment_summary=EQUIPMENT_SUMMARY)
     serializer_class = ServiceReportSerializer
     roles_by_action = {"submit_draft": [Role.SERVICE_ENGINEER]}
 

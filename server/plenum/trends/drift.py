@@ -48,17 +48,22 @@ def find_direction(readings: Sequence[ParameterReading]) -> DriftDirection | Non
     if len(readings) < DRIFT_READING_COUNT or len({reading["unit"] for reading in readings}) > 1:
         return None
 
-    values = [convert_to_fraction(reading["value"]) for reading in readings]
-    changes = [later - earlier for earlier, later in pairwise(values)]
-    mean_change = (values[-1] - values[0]) / len(changes)
-    projected_value = values[-1] + PROJECTED_VISIT_COUNT * mean_change
+    values = [reading["value"] for reading in readings]
+    is_rising = all(earlier < later for earlier, later in pairwise(values))
+    is_falling = all(earlier > later for earlier, later in pairwise(values))
 
     minimum, maximum = readings[-1]["min"], readings[-1]["max"]
-    if min(changes) > 0 and maximum is not None and projected_value > convert_to_fraction(maximum):
+    if is_rising and maximum is not None and project_value(values) > convert_to_fraction(maximum):
         return DriftDirection.RISING
-    if max(changes) < 0 and minimum is not None and projected_value < convert_to_fraction(minimum):
+    if is_falling and minimum is not None and project_value(values) < convert_to_fraction(minimum):
         return DriftDirection.FALLING
     return None
+
+
+def project_value(values: Sequence[float]) -> Fraction:
+    first_value, last_value = convert_to_fraction(values[0]), convert_to_fraction(values[-1])
+    mean_change = (last_value - first_value) / (len(values) - 1)
+    return last_value + PROJECTED_VISIT_COUNT * mean_change
 
 
 def convert_to_fraction(value: float) -> Fraction:

@@ -11,6 +11,15 @@ django_stubs_ext.monkeypatch()
 
 env = environ.Env()
 
+CONNECTION_SETTINGS = [
+    "role=app_anonymous",
+    # Policy subqueries inflate cost estimates, which would start JIT and workers on short queries.
+    "jit=off",
+    "max_parallel_workers_per_gather=0",
+    # The default, 4, assumes a rotating disk and prefers table scans to the search indexes.
+    "random_page_cost=1.1",
+]
+
 
 def build_database_settings(database_url: str) -> dict[str, Any]:
     """Return the DATABASES entry for database_url.
@@ -23,8 +32,7 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
     database["CONN_HEALTH_CHECKS"] = True
     if not env.bool("DATABASE_CONNECT_AS_OWNER", default=False):
         database.setdefault("OPTIONS", {}).update(
-            # Policy subqueries inflate cost estimates, which would trigger JIT on short queries.
-            options="-c role=app_anonymous -c jit=off",
+            options=" ".join(f"-c {setting}" for setting in CONNECTION_SETTINGS),
             pool={"min_size": 2, "max_size": env.int("DATABASE_POOL_SIZE", default=10)},
         )
     return database
@@ -172,7 +180,7 @@ SIGN_IN_CODES_PER_IP_PER_HOUR = 60
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["plenum.accounts.authentication.RowSecurityAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["plenum.core.renderers.CamelCaseRenderer"],
     "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "plenum.core.negotiation.JsonContentNegotiation",
     "DEFAULT_FILTER_BACKENDS": [
