@@ -10,7 +10,7 @@ from operator import attrgetter
 from typing import Any
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, Subquery
+from django.db.models import Model, OuterRef, Subquery
 from django.db.models.functions import JSONObject
 from django.utils import timezone
 from rest_framework.serializers import DateTimeField, ListSerializer, ModelSerializer
@@ -39,9 +39,13 @@ class JsonRowsSerializer(ListSerializer):
         return list(data)
 
 
+def get_model(serializer_class: type[RowSerializer]) -> type[Model]:
+    return serializer_class.Meta.model
+
+
 @cache
 def build_field_accessors(serializer_class: type[RowSerializer]) -> list[FieldAccessors]:
-    columns = {field.attname for field in serializer_class.Meta.model._meta.concrete_fields}
+    columns = {field.attname for field in get_model(serializer_class)._meta.concrete_fields}
     accessors: list[FieldAccessors] = []
     for name, field in serializer_class().fields.items():
         if isinstance(field, DateTimeField):
@@ -58,13 +62,13 @@ def select_json_row(serializer_class: type[RowSerializer], foreign_key: str) -> 
 
     Unlike a join, it runs only for the rows that are left after the list's sort and limit.
     """
-    rows = serializer_class.Meta.model._default_manager.filter(pk=OuterRef(foreign_key))
+    rows = get_model(serializer_class)._default_manager.filter(pk=OuterRef(foreign_key))
     return Subquery(rows.values(row=build_json_object(serializer_class())))
 
 
 def select_json_rows(serializer_class: type[RowSerializer], **lookups: OuterRef) -> ArraySubquery:
     """Select the rows that match lookups, oldest first. Unlike a prefetch, it adds no statement."""
-    rows = serializer_class.Meta.model._default_manager.filter(**lookups).order_by("created_at")
+    rows = get_model(serializer_class)._default_manager.filter(**lookups).order_by("created_at")
     return ArraySubquery(rows.values(row=build_json_object(serializer_class())))
 
 

@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.db.models import Exists, F, OuterRef, Prefetch, QuerySet
+from django.db.models import Exists, F, OuterRef, Prefetch
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.mixins import ListModelMixin
@@ -9,7 +9,6 @@ from rest_framework.response import Response
 from rest_framework.serializers import Serializer
 
 from plenum.accounts.authentication import get_request_user
-from plenum.core.lookup import ModelT
 from plenum.core.pagination import ForwardCursorPagination
 from plenum.core.roles import Role
 from plenum.core.search import IndexedSearchFilter
@@ -55,10 +54,12 @@ class DueSiteViewSet(ListModelMixin, RowSecurityViewSet[Site]):
     ordering = ["customer_name", "customer_id", "label", "id"]
     roles_by_action = {"list": [Role.COORDINATOR]}
 
-    def filter_queryset(self, queryset: QuerySet[ModelT]) -> QuerySet[ModelT]:
+    def filter_queryset(self, queryset: Any) -> Any:
         """Apply the filters to equipment, and keep the sites that have any of it."""
         parameters = parse_parameters(DueSiteParametersSerializer, self.request)
-        equipment = super().filter_queryset(get_unscheduled_due_equipment())
+        equipment = IndexedSearchFilter().filter_queryset(
+            self.request, get_unscheduled_due_equipment(), self
+        )
         if parameters["is_overdue"]:
             equipment = equipment.filter(next_service_date__lt=timezone.localdate())
         nested_equipment = equipment.select_related("product").order_by(
