@@ -24,6 +24,14 @@ const layerZones = LAYERS.flatMap((layer, index) =>
   })),
 );
 
+// Screens and components reach the server, the database and the queue only through hooks.
+const viewZone = {
+  target: ['./App.tsx', './src/navigation', './src/screens', './src/components'],
+  from: ['./src/services', './src/storage', './src/sync'],
+};
+
+const devZone = { target: ['./src', './App.tsx', './index.tsx'], from: './dev' };
+
 module.exports = defineConfig([
   globalIgnores([
     'server',
@@ -58,7 +66,7 @@ module.exports = defineConfig([
       'import/no-restricted-paths': [
         'error',
         {
-          zones: [...layerZones, { target: ['./src', './App.tsx', './index.tsx'], from: './dev' }],
+          zones: [...layerZones, viewZone, devZone],
         },
       ],
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator'],

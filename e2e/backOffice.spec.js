@@ -33,7 +33,7 @@ test('checklist rows are saved as added, removed and moved', async ({ page }) =>
   await expect(items.last()).toHaveValue('Air filter');
 });
 
-test('an oversized photo is refused before the form is sent', async ({ page }) => {
+test('an oversized photo is rejected before the form is sent', async ({ page }) => {
   await page.goto('/admin/products/product/add/');
   const photo = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.alloc(16 * 1024 ** 2) };
 

@@ -23,7 +23,7 @@ async function queueReportOffline(page, job, options) {
   await expect(getText(page, 'Queued')).toBeVisible();
 }
 
-test('check 7: a report queued offline survives a restart and reaches the customer', async ({
+test('acceptance check 7: a report queued offline survives a restart and reaches the customer', async ({
   page,
 }) => {
   const job = await createJob('VS11-30877');

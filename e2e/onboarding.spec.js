@@ -28,7 +28,7 @@ async function fetchUser(person) {
   return (await createApiClient(person.signInEmail)).user;
 }
 
-test("a new user with a contact's number is linked and sees the Equipment tab", async ({
+test("acceptance check 1: a new user with a contact's number is linked and sees the Equipment tab", async ({
   page,
 }) => {
   const person = buildPerson({ mobile: '+919800000001' });
@@ -42,7 +42,7 @@ test("a new user with a contact's number is linked and sees the Equipment tab", 
   await expect(page.getByRole('tab')).toHaveText(CUSTOMER_TABS);
 });
 
-test('a new user with an unmatched number is a visitor in the Onboarding list', async ({
+test('acceptance check 2: a new user with an unmatched number is a visitor in the Onboarding list', async ({
   page,
 }) => {
   const person = buildPerson();
@@ -55,7 +55,7 @@ test('a new user with an unmatched number is a visitor in the Onboarding list', 
   await expect(getText(page, person.companyName)).toBeVisible();
 });
 
-test("approval against a new customer switches the visitor's tabs on refresh", async ({
+test("acceptance check 3: approval against a new customer switches the visitor's tabs on refresh", async ({
   page,
   browser,
 }) => {

@@ -38,7 +38,7 @@ async function waitForStoredPhotos(page, photoIds) {
     await expect.poll(() => page.evaluate(readPaths)).toContain(photoId);
 }
 
-test('check 4: a product query is refused with 8 characters and saved as open with 20', async ({
+test('acceptance check 4: a product query is rejected with 8 characters and saved as open with 20', async ({
   page,
 }) => {
   const subject = buildUniqueSubject('Price');

@@ -19,7 +19,9 @@ async function submitReport(page, job, options) {
   return { engineer, report: await engineer.getJson(`/reports/${results[0].id}`) };
 }
 
-test('check 5: Submit scrolls to a failed item that has no comment', async ({ page }) => {
+test('acceptance check 5: Submit scrolls to a failed item that has no comment', async ({
+  page,
+}) => {
   const job = await createJob('VS22-10702');
   await launchApp(page, ACCOUNTS.engineer);
   await openJob(page, job);
@@ -35,7 +37,7 @@ test('check 5: Submit scrolls to a failed item that has no comment', async ({ pa
   ).toBeInViewport();
 });
 
-test('check 6: an out-of-range reading is submitted and stored as out of range', async ({
+test('acceptance check 6: an out-of-range reading is submitted and stored as out of range', async ({
   page,
 }) => {
   const { report } = await submitReport(page, await createJob('VS22-10851'), {
@@ -49,7 +51,7 @@ test('check 6: an out-of-range reading is submitted and stored as out of range',
   });
 });
 
-test('checks 8 and 9: a preventive report updates the hours and the next service date', async ({
+test('acceptance checks 8 and 9: a preventive report updates the hours and the next service date', async ({
   page,
 }) => {
   const job = await createJob('VS22-10918');
@@ -82,7 +84,7 @@ test('a large photo arrives as a JPEG with a long edge of 1,600 px', async ({ pa
   expect(report.attachments[0].mime).toBe('image/jpeg');
 });
 
-test("check 11: a customer gets 403 for another customer's report", async () => {
+test("acceptance check 11: a customer gets 403 for another customer's report", async () => {
   const owner = await createApiClient(ACCOUNTS.customer);
   const otherCustomer = await createApiClient(ACCOUNTS.otherCustomer);
   const { results } = await owner.getJson('/reports');

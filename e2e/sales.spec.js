@@ -34,7 +34,9 @@ async function openNewEnquiry(page) {
   return { client, meeting };
 }
 
-test('check 10: the history shows a status change with its user and time', async ({ page }) => {
+test('acceptance check 10: the history shows a status change with its user and time', async ({
+  page,
+}) => {
   const { client, meeting } = await openNewEnquiry(page);
 
   await fillStatusChange(page, 'quoted', 'Sent the offer for two units.');
@@ -47,7 +49,9 @@ test('check 10: the history shows a status change with its user and time', async
   await expect(entry).toContainText(`Vikram Rao · ${formatDateTime(statusChanges[0].at)}`);
 });
 
-test('check 12: with location denied, a meeting is saved without coordinates', async ({ page }) => {
+test('acceptance check 12: with location denied, a meeting is saved without coordinates', async ({
+  page,
+}) => {
   const companyName = generateCompanyName('Tapi Gears');
   const client = await launchApp(page, ACCOUNTS.salesEngineer);
   await setCondition(page, 'locationDenied', true);

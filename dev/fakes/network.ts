@@ -22,7 +22,7 @@ export const fakeNetwork: NetworkMonitor = {
 
 const BrowserWebSocket = window.WebSocket;
 
-/** The app replaces its socket on each network change, so only new sockets need to be refused. */
+/** The app replaces its socket on each network change, so only new sockets need to be rejected. */
 class AirplaneModeWebSocket extends BrowserWebSocket {
   constructor(url: string | URL, protocols?: string | string[]) {
     super(url, protocols);

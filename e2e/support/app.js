@@ -4,7 +4,7 @@ import { API_URL } from './addresses';
 import { createApiClient } from './api';
 import { blockLiveSockets, interceptLiveSockets, unblockLiveSockets } from './liveSocket';
 
-// Chromium logs every refused or aborted request as a console error.
+// Chromium logs every rejected or aborted request as a console error.
 const NETWORK_ERROR = /Failed to load resource|WebSocket connection/;
 
 /** Fails a test if the app throws or logs an error. */

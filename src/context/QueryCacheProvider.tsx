@@ -26,7 +26,7 @@ function isCurrentScope(scope: string): boolean {
 
 function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({
-    // A refused write also refreshes the screens, because it often means that they are outdated.
+    // A rejected write also refreshes the screens, because it often means that they are outdated.
     mutationCache: new MutationCache({ onSettled: () => void queryClient.invalidateQueries() }),
     defaultOptions: {
       queries: {

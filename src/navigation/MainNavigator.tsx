@@ -7,13 +7,13 @@ import { customerRoutes } from './routes/customer';
 import { dashboardRoutes } from './routes/dashboard';
 import { equipmentRoutes } from './routes/equipment';
 import { jobRoutes } from './routes/job';
+import { labelRoutes } from './routes/label';
 import { notificationRoutes } from './routes/notification';
 import { planningRoutes } from './routes/planning';
 import { productRoutes } from './routes/product';
 import { queryRoutes } from './routes/query';
 import { reportRoutes } from './routes/report';
 import { salesRoutes } from './routes/sales';
-import { scanRoutes } from './routes/scan';
 import { useSubjectListeners } from './useSubjectListeners';
 import { useCurrentUser } from '../context/UserContext';
 import { useSessionStore } from '../context/sessionStore';
@@ -61,7 +61,7 @@ export function MainNavigator(): ReactNode {
       {notificationRoutes}
       {planningRoutes}
       {dashboardRoutes}
-      {scanRoutes}
+      {labelRoutes}
       {reportRoutes}
     </MainStack.Navigator>
   );

@@ -80,7 +80,7 @@ async function readUploadPart(
   return file;
 }
 
-/** A refused deletion is complete: the record stays on the server, and the phone has no copy. */
+/** A rejected deletion is complete: the record stays on the server, and the phone has no copy. */
 function ignoreRejection(error: unknown): void {
   if (!hasErrorKind(error, 'rejected')) throw error;
 }

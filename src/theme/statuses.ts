@@ -50,3 +50,8 @@ export const jobTypes = {
   installation: { label: 'Installation', title: 'Installation', icon: 'hammer', tone: 'accent' },
   audit: { label: 'Audit', title: 'Audit', icon: 'clipboard', tone: 'neutral' },
 } as const satisfies Record<string, StatusAppearance & { title: string }>;
+
+export const drifts = {
+  rising: { label: 'Rising', icon: 'trending-up', tone: 'warning' },
+  falling: { label: 'Falling', icon: 'trending-down', tone: 'warning' },
+} as const satisfies Record<string, StatusAppearance>;

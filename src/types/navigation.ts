@@ -6,13 +6,13 @@ import type { CustomerRoutes } from './routes/customer';
 import type { DashboardRoutes } from './routes/dashboard';
 import type { EquipmentRoutes } from './routes/equipment';
 import type { JobRoutes } from './routes/job';
+import type { LabelRoutes } from './routes/label';
 import type { NotificationRoutes } from './routes/notification';
 import type { PlanningRoutes } from './routes/planning';
 import type { ProductRoutes } from './routes/product';
 import type { QueryRoutes } from './routes/query';
 import type { ReportRoutes } from './routes/report';
 import type { SalesRoutes } from './routes/sales';
-import type { ScanRoutes } from './routes/scan';
 
 export type AuthStackParams = {
   SignIn: undefined;
@@ -42,7 +42,7 @@ export type MainStackParams = AccountRoutes &
   NotificationRoutes &
   PlanningRoutes &
   DashboardRoutes &
-  ScanRoutes &
+  LabelRoutes &
   ReportRoutes & { Tabs: NavigatorScreenParams<TabParams> | undefined };
 
 export type AuthScreenProps<Name extends keyof AuthStackParams> = NativeStackScreenProps<

@@ -1,3 +1,5 @@
+import { sumBy } from './counts';
+
 export type ChartSegment = { label: string; value: number; color: string };
 
 /** `start` and `length` are fractions of the whole chart. */
@@ -5,10 +7,6 @@ export type PositionedSegment = ChartSegment & { start: number; length: number }
 
 // Keeps a segment visible however small its share of the total is.
 const MIN_SHARE = 0.025;
-
-export function sumBy<Row>(rows: Row[], getValue: (row: Row) => number): number {
-  return rows.reduce((total, row) => total + getValue(row), 0);
-}
 
 /** Positions the non-zero segments end to end. */
 export function positionSegments(segments: ChartSegment[]): PositionedSegment[] {

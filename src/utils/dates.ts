@@ -99,6 +99,11 @@ export function formatShortDate(value: DateValue): string {
   return isCurrentYear ? formatPattern(value, 'D MMM') : formatDate(value);
 }
 
+/** `28 Dec to 3 Jan 2027` */
+export function formatWeek(weekStart: string): string {
+  return `${formatPattern(weekStart, 'D MMM')} to ${formatDate(addDays(weekStart, 6))}`;
+}
+
 export function getRelativeDayName(value: DateValue): string | undefined {
   return ['Yesterday', 'Today', 'Tomorrow'][getDaysFromToday(value) + 1];
 }

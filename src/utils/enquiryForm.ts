@@ -3,7 +3,6 @@ import * as yup from 'yup';
 import { parseMoneyInput } from './money';
 import { parseDecimalInput } from './numbers';
 import type { EnquiryInputRequest, EnquiryStatus, ProductSummary } from '../types/api';
-import type { SelectOption } from '../types/list';
 
 const MAX_QUANTITY = 999;
 const BUDGET_LIMIT = 10_000_000_000;
@@ -50,10 +49,6 @@ export const enquirySchema = yup.object({
       (text) => (parseBudget(text) || 0) < BUDGET_LIMIT,
     ),
 });
-
-export function toProductOption({ id, model, category }: ProductSummary): SelectOption {
-  return { id, label: model, description: category };
-}
 
 /** `values` must have passed enquirySchema. */
 export function buildEnquiryRequest(id: string, values: EnquiryValues): EnquiryInputRequest {

@@ -1,6 +1,7 @@
 import { mixed, number, object, string } from 'yup';
 
 import { parseDecimalInput } from './numbers';
+import { toProductOption, toSiteOption } from './selectOptions';
 import type {
   Equipment,
   EquipmentCreateRequest,
@@ -54,8 +55,8 @@ export function toEquipmentFormValues(equipment: Equipment): EquipmentFormValues
   const { site, product, status } = equipment;
   return {
     customerId: { id: equipment.customerId, label: equipment.customerName },
-    siteId: { id: site.id, label: site.label, description: site.address },
-    productId: { id: product.id, label: product.model, description: product.category },
+    siteId: toSiteOption(site),
+    productId: toProductOption(product),
     serialNo: equipment.serialNo,
     runningHours: String(equipment.runningHours),
     // The form hides the status of decommissioned equipment, so that value is never sent.

@@ -1,6 +1,6 @@
 import { formatDate } from './dates';
-import { toEquipmentOption } from './equipment';
 import { formatQuantity } from './numbers';
+import { toEquipmentOption } from './selectOptions';
 import type { Findings, FlaggedReading } from '../types/api';
 import type { JobRoutes } from '../types/routes/job';
 

@@ -8,22 +8,22 @@ const LAST_VISIT_HOUR = 18;
 /** A day (`YYYY-MM-DD`) and time (`HH:mm`) in the dealer's time zone. */
 export type Schedule = { day: string; time: string };
 
-export function isClosed(state: JobGroup): boolean {
-  return state === 'submitted' || state === 'cancelled';
+export function isClosedGroup(group: JobGroup): boolean {
+  return group === 'submitted' || group === 'cancelled';
 }
 
-export function isOverdue({ status, scheduledAt }: JobListItem): boolean {
-  return !isClosed(status) && getDaysFromToday(scheduledAt) < 0;
+export function isJobOverdue({ status, scheduledAt }: JobListItem): boolean {
+  return !isClosedGroup(status) && getDaysFromToday(scheduledAt) < 0;
 }
 
 /** An open job without an engineer is shown as unassigned. */
-export function getDisplayStatus({ status, engineerId }: JobListItem): JobGroup {
+export function getJobDisplayStatus({ status, engineerId }: JobListItem): JobGroup {
   return status === 'assigned' && engineerId === null ? 'unassigned' : status;
 }
 
 /** Says what cancelling or reassigning `job` discards; null if no draft can exist. */
 export function getDraftWarning(job: JobListItem): string | null {
-  const status = getDisplayStatus(job);
+  const status = getJobDisplayStatus(job);
   if (status === 'in_progress')
     return `${job.engineerName} has started the report. That draft will be discarded.`;
   if (status === 'assigned')

@@ -29,6 +29,6 @@ export function toMeeting({ body, product }: LocalMeeting, user: User): Meeting 
   };
 }
 
-export function isDeletable({ deletableUntil }: Meeting): boolean {
+export function isMeetingDeletable({ deletableUntil }: Meeting): boolean {
   return Date.now() < Date.parse(deletableUntil);
 }

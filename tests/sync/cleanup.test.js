@@ -10,7 +10,7 @@ import { ACCEPTING_REPORT_ROUTES, queueReport } from '../support/reports';
 test.each([
   ['DELETE /reports/*', discardReport],
   ['DELETE /meetings/*', discardMeeting],
-])('a refused %s leaves no queue row', async (route, discardRecord) => {
+])('a rejected %s leaves no queue row', async (route, discardRecord) => {
   installFakeNetwork({ [route]: buildErrorResponse(409, 'Too late.') });
   const storage = await openUserStorage(createFakeDevice(), 'user-1');
   await discardRecord(storage, 'record-1');

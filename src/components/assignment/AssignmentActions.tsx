@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { WithdrawnBanner } from './WithdrawnBanner';
-import { useExternalLinks } from '../../hooks/device/useExternalLinks';
 import { useReportDiscard } from '../../hooks/report/useReportDiscard';
 import { colors } from '../../theme';
 import type { AgendaItem } from '../../utils/agenda';
 import { calculateProgress } from '../../utils/reportContent';
 import { Button } from '../controls/Button';
-import { IconButton } from '../controls/IconButton';
+import { CallButton } from '../controls/CallButton';
+import { DirectionsButton } from '../controls/DirectionsButton';
 import { AppText } from '../display/AppText';
 import { StatusBadge } from '../display/Badge';
 import { Divider } from '../display/Card';
@@ -20,7 +20,6 @@ export function AssignmentActions({
   item: { assignment, draft, upload, isWithdrawn },
   onOpen,
 }: Props): ReactNode {
-  const { callNumber, openDirections } = useExternalLinks();
   const discardReport = useReportDiscard();
 
   if (upload) {
@@ -71,20 +70,8 @@ export function AssignmentActions({
           isFlexible
           onPress={onOpen}
         />
-        {contact && (
-          <IconButton
-            isTinted
-            icon="call"
-            label={`Call ${contact.name}`}
-            onPress={() => callNumber(contact.mobile)}
-          />
-        )}
-        <IconButton
-          isTinted
-          icon="navigate"
-          label="Directions"
-          onPress={() => openDirections(assignment.equipment.site)}
-        />
+        {contact && <CallButton name={contact.name} mobile={contact.mobile} />}
+        <DirectionsButton site={assignment.equipment.site} />
       </Row>
     </>
   );

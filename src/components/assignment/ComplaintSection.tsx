@@ -37,7 +37,7 @@ function ComplaintMessage({ message }: { message: QueryMessage }): ReactNode {
         {`${message.authorName} · ${formatDateTime(message.createdAt)}`}
       </AppText>
       <AppText selectable>{message.body}</AppText>
-      {photos.length > 0 && <PhotoGrid pictures={photos} />}
+      {photos.length > 0 && <PhotoGrid images={photos} />}
     </Column>
   );
 }

@@ -3,13 +3,13 @@ import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
 import { ComplaintSection } from './ComplaintSection';
-import { useExternalLinks } from '../../hooks/device/useExternalLinks';
 import type { Assignment } from '../../types/api';
 import { formatDateTime } from '../../utils/dates';
 import { formatEquipmentName } from '../../utils/equipment';
 import { formatMobile } from '../../utils/mobile';
 import { Button } from '../controls/Button';
-import { IconButton } from '../controls/IconButton';
+import { CallButton } from '../controls/CallButton';
+import { DirectionsButton } from '../controls/DirectionsButton';
 import { AppText } from '../display/AppText';
 import { Divider } from '../display/Card';
 import { IconText } from '../display/IconText';
@@ -31,7 +31,6 @@ export function JobDetailsSheet({
   onDeleteDraft,
 }: Props): ReactNode {
   const navigation = useNavigation();
-  const { callNumber, openDirections } = useExternalLinks();
   const { equipment, contacts, description, complaint } = assignment;
   // A job created from a query starts with the opening message as its description.
   const isDescriptionRepeated = description === complaint?.messages[0]?.body;
@@ -71,28 +70,14 @@ export function JobDetailsSheet({
         <ListRow
           title={`${equipment.customerName} · ${equipment.site.label}`}
           subtitle={equipment.site.address}
-          trailing={
-            <IconButton
-              isTinted
-              icon="navigate"
-              label="Directions"
-              onPress={() => openDirections(equipment.site)}
-            />
-          }
+          trailing={<DirectionsButton site={equipment.site} />}
         />
         {contacts.map(({ id, name, role, mobile }) => (
           <ListRow
             key={id}
             title={name}
             subtitle={[role, formatMobile(mobile)].filter(Boolean).join('\n')}
-            trailing={
-              <IconButton
-                isTinted
-                icon="call"
-                label={`Call ${name}`}
-                onPress={() => callNumber(mobile)}
-              />
-            }
+            trailing={<CallButton name={name} mobile={mobile} />}
           />
         ))}
         <Divider />

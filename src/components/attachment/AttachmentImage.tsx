@@ -10,20 +10,20 @@ import {
 import { colors } from '../../theme';
 import { Icon } from '../display/Icon';
 
-/** A picture on the server or, if `path` is set, on this phone. */
-export type Picture = { id: string; path?: string; caption?: string };
+/** An image on the server or, if `path` is set, on this phone. */
+export type ImageReference = { id: string; path?: string; caption?: string };
 
 type Props = {
-  picture: Picture;
+  image: ImageReference;
   label: string;
   isThumbnail?: boolean;
   style: StyleProp<ViewStyle>;
 };
 
-export function AttachmentImage({ picture, label, isThumbnail, style }: Props): ReactNode {
-  const localUri = useLocalUri(picture.path);
+export function AttachmentImage({ image, label, isThumbnail, style }: Props): ReactNode {
+  const localUri = useLocalUri(image.path);
   const remoteSource = useRemoteSource(
-    picture.path ? null : `/attachments/${picture.id}${isThumbnail ? '/thumbnail' : ''}`,
+    image.path ? null : `/attachments/${image.id}${isThumbnail ? '/thumbnail' : ''}`,
   );
   const { hasFailed, onError } = useImageFailure();
   return (

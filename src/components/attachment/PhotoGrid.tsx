@@ -1,35 +1,35 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AttachmentImage, type Picture } from './AttachmentImage';
+import { AttachmentImage, type ImageReference } from './AttachmentImage';
 import { PhotoViewer } from './PhotoViewer';
 import { colors, radius, spacing, tones } from '../../theme';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 
-export function PhotoGrid({ pictures }: { pictures: Picture[] }): ReactNode {
+export function PhotoGrid({ images }: { images: ImageReference[] }): ReactNode {
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   return (
     <View style={styles.grid}>
-      {pictures.map((picture, index) => {
-        const label = picture.caption || `Photo ${index + 1}`;
+      {images.map((image, index) => {
+        const label = image.caption || `Photo ${index + 1}`;
         return (
           <Touchable
-            key={picture.id}
+            key={image.id}
             aria-label={`View ${label}`}
             onPress={() => setViewerIndex(index)}
             style={styles.cell}
           >
-            <AttachmentImage picture={picture} label={label} isThumbnail style={styles.thumbnail} />
-            {!!picture.caption && (
+            <AttachmentImage image={image} label={label} isThumbnail style={styles.thumbnail} />
+            {!!image.caption && (
               <AppText variant="caption" color={colors.textSecondary} numberOfLines={2}>
-                {picture.caption}
+                {image.caption}
               </AppText>
             )}
           </Touchable>
         );
       })}
-      <PhotoViewer pictures={pictures} index={viewerIndex} onChangeIndex={setViewerIndex} />
+      <PhotoViewer images={images} index={viewerIndex} onChangeIndex={setViewerIndex} />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AttachmentImage, type Picture } from './AttachmentImage';
+import { AttachmentImage, type ImageReference } from './AttachmentImage';
 import { ZoomableView } from './ZoomableView';
 import { colors, spacing } from '../../theme';
 import { IconButton } from '../controls/IconButton';
@@ -12,29 +12,29 @@ import { Row, SplitRow } from '../layout/Stack';
 import { Overlay } from '../overlay/Overlay';
 
 type Props = {
-  pictures: Picture[];
+  images: ImageReference[];
   /** Null closes the viewer. */
   index: number | null;
   onChangeIndex(index: number | null): void;
 };
 
-export function PhotoViewer({ pictures, index, onChangeIndex }: Props): ReactNode {
+export function PhotoViewer({ images, index, onChangeIndex }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const picture = index === null ? undefined : pictures[index];
-  const showAdjacentPicture = (direction: 1 | -1): void =>
-    onChangeIndex(((index ?? 0) + direction + pictures.length) % pictures.length);
+  const image = index === null ? undefined : images[index];
+  const showAdjacentImage = (direction: 1 | -1): void =>
+    onChangeIndex(((index ?? 0) + direction + images.length) % images.length);
   return (
     <Overlay
       label="Photo viewer"
       placement="fullScreen"
-      isVisible={picture !== undefined}
+      isVisible={image !== undefined}
       onClose={() => onChangeIndex(null)}
     >
       <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <StatusBar style="light" />
         <SplitRow style={styles.header}>
           <AppText variant="bodyStrong" color={colors.textInverse}>
-            {index !== null && `${index + 1} of ${pictures.length}`}
+            {index !== null && `${index + 1} of ${images.length}`}
           </AppText>
           <IconButton
             icon="close"
@@ -43,33 +43,33 @@ export function PhotoViewer({ pictures, index, onChangeIndex }: Props): ReactNod
             onPress={() => onChangeIndex(null)}
           />
         </SplitRow>
-        {picture && (
+        {image && (
           <>
-            <ZoomableView key={picture.id} onSwipe={showAdjacentPicture}>
+            <ZoomableView key={image.id} onSwipe={showAdjacentImage}>
               <AttachmentImage
-                picture={picture}
-                label={picture.caption || 'Photo'}
+                image={image}
+                label={image.caption || 'Photo'}
                 style={styles.image}
               />
             </ZoomableView>
             <Row style={styles.footer}>
-              {pictures.length > 1 && (
+              {images.length > 1 && (
                 <IconButton
                   icon="chevron-back"
                   label="Previous photo"
                   color={colors.textInverse}
-                  onPress={() => showAdjacentPicture(-1)}
+                  onPress={() => showAdjacentImage(-1)}
                 />
               )}
               <AppText color={colors.textInverse} style={styles.caption}>
-                {picture.caption}
+                {image.caption}
               </AppText>
-              {pictures.length > 1 && (
+              {images.length > 1 && (
                 <IconButton
                   icon="chevron-forward"
                   label="Next photo"
                   color={colors.textInverse}
-                  onPress={() => showAdjacentPicture(1)}
+                  onPress={() => showAdjacentImage(1)}
                 />
               )}
             </Row>

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CallButton } from './CallButton';
 import { colors, spacing } from '../../theme';
 import type { Customer } from '../../types/api';
 import { formatMobile } from '../../utils/mobile';
 import { Button } from '../controls/Button';
+import { CallButton } from '../controls/CallButton';
 import { AppText } from '../display/AppText';
 import { Avatar } from '../display/Avatar';
 import { RowCard } from '../display/Card';

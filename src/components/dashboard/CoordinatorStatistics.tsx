@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StatisticCard, StatisticRow } from './StatisticCard';
 import { statuses } from '../../theme';
 import type { CoordinatorFigures } from '../../types/api';
-import { getJobCount } from '../../utils/dashboard';
+import { getJobCount } from '../../utils/counts';
 import { formatNumber } from '../../utils/numbers';
 
 export function CoordinatorStatistics({ figures }: { figures?: CoordinatorFigures }): ReactNode {
@@ -23,7 +23,7 @@ export function CoordinatorStatistics({ figures }: { figures?: CoordinatorFigure
         value={figures && formatNumber(unassignedCount)}
         icon={statuses.unassigned.icon}
         tone={unassignedCount > 0 ? 'danger' : 'neutral'}
-        onPress={() => navigation.navigate('JobList', { filter: 'unassigned' })}
+        onPress={() => navigation.navigate('JobList', { group: 'unassigned' })}
       />
     </StatisticRow>
   );

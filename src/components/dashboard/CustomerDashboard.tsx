@@ -8,12 +8,13 @@ import { LatestReportsCard } from './LatestReportsCard';
 import { StatisticCard, StatisticRow } from './StatisticCard';
 import { statuses } from '../../theme';
 import type { CustomerFigures } from '../../types/api';
+import { getStatusCount } from '../../utils/counts';
 import { formatNumber } from '../../utils/numbers';
 
 export function CustomerDashboard({ figures }: { figures: CustomerFigures }): ReactNode {
   const navigation = useNavigation();
   const { equipmentByStatus, dueSoonCount, nextDueEquipment, latestReports } = figures;
-  const downCount = equipmentByStatus.find(({ status }) => status === 'down')?.count ?? 0;
+  const downCount = getStatusCount(equipmentByStatus, 'down');
   return (
     <>
       {equipmentByStatus.length === 0 ? (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { DashboardCard } from './DashboardCard';
 import type { EquipmentStatus, EquipmentStatusCount } from '../../types/api';
-import { sumBy } from '../../utils/chartSegments';
+import { getStatusCount, sumCounts } from '../../utils/counts';
 import { formatCount, formatNumber } from '../../utils/numbers';
 import { ChartLegend, type LegendItem } from '../chart/ChartLegend';
 import { DonutChart } from '../chart/DonutChart';
@@ -13,9 +13,9 @@ const STATUS_ORDER: EquipmentStatus[] = ['running', 'under_service', 'down', 'de
 
 export function EquipmentStatusCard({ counts }: { counts: EquipmentStatusCount[] }): ReactNode {
   const navigation = useNavigation();
-  const totalCount = sumBy(counts, ({ count }) => count);
+  const totalCount = sumCounts(counts);
   const items = STATUS_ORDER.map((status): LegendItem => {
-    const count = counts.find((row) => row.status === status)?.count ?? 0;
+    const count = getStatusCount(counts, status);
     return {
       ...buildStatusSegment(status, count),
       valueText: formatCount(count, 'unit'),

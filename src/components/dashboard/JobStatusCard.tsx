@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { DashboardCard } from './DashboardCard';
 import type { JobGroup, JobGroupCount } from '../../types/api';
-import { getJobCount } from '../../utils/dashboard';
+import { getJobCount } from '../../utils/counts';
 import { formatCount } from '../../utils/numbers';
 import { ChartLegend, type LegendItem } from '../chart/ChartLegend';
 import { SegmentedBar } from '../chart/SegmentedBar';
@@ -18,7 +18,7 @@ export function JobStatusCard({ counts }: { counts: JobGroupCount[] }): ReactNod
     return {
       ...buildStatusSegment(group, count),
       valueText: formatCount(count, 'job'),
-      onPress: () => navigation.navigate('JobList', { filter: group }),
+      onPress: () => navigation.navigate('JobList', { group: group }),
     };
   });
   return (

@@ -6,7 +6,7 @@ import { GuidanceCard } from './GuidanceCard';
 import { StatisticCard, StatisticRow } from './StatisticCard';
 import { WonLostCard } from './WonLostCard';
 import type { CoordinatorFigures, SalesFigures } from '../../types/api';
-import { sumBy } from '../../utils/chartSegments';
+import { sumBy } from '../../utils/counts';
 import { isFinalStatus } from '../../utils/enquiries';
 import { formatCompactMoney } from '../../utils/money';
 

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { DashboardCard } from './DashboardCard';
 import { colors, sizes, spacing } from '../../theme';
 import type { EnquiryStatusCount } from '../../types/api';
-import { getEnquiryTotals } from '../../utils/dashboard';
+import { getEnquiryTotals } from '../../utils/counts';
 import { formatCompactMoney } from '../../utils/money';
 import { formatNumber } from '../../utils/numbers';
 import { ChartLegend, type LegendItem } from '../chart/ChartLegend';

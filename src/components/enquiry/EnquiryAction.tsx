@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { confirmAction } from '../../context/dialogStore';
 import { showToast } from '../../context/toastStore';
 import { useAction } from '../../hooks/data/useAction';
-import { useEnquiryReopening } from '../../hooks/enquiry/useEnquiries';
+import { useReopenEnquiry } from '../../hooks/enquiry/useEnquiries';
 import type { Enquiry } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
 import { isFinalStatus } from '../../utils/enquiries';
@@ -13,7 +13,7 @@ import { Button } from '../controls/Button';
 /** The owner's pinned button: Update status while the enquiry is open, and Reopen afterwards. */
 export function EnquiryAction({ enquiry }: { enquiry: Enquiry }): ReactNode {
   const navigation = useNavigation<ScreenProps<'EnquiryDetail'>['navigation']>();
-  const reopenEnquiry = useEnquiryReopening();
+  const reopenEnquiry = useReopenEnquiry();
   const { id, status, meeting } = enquiry;
 
   const [reopenAfterConfirmation, isReopening] = useAction(async () => {

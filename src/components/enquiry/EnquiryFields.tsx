@@ -5,9 +5,10 @@ import { useCachedProducts } from '../../hooks/meeting/useSalesCatalog';
 import { statuses } from '../../theme';
 import type { ProductSummary } from '../../types/api';
 import { ENQUIRY_STATUSES, isFinalStatus } from '../../utils/enquiries';
-import { type EnquiryValues, toProductOption } from '../../utils/enquiryForm';
+import { type EnquiryValues } from '../../utils/enquiryForm';
 import { formatCompactMoney, parseMoneyInput } from '../../utils/money';
 import { isNumber } from '../../utils/numbers';
+import { toProductOption } from '../../utils/selectOptions';
 import { SelectField } from '../fields/SelectField';
 import { FormDateField, FormPickerField, FormTextField, useFieldBinding } from '../form/FormFields';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { colors, spacing } from '../../theme';
 import type { EnquiryStatusCount } from '../../types/api';
-import { sumBy } from '../../utils/chartSegments';
+import { sumBy, sumCounts } from '../../utils/counts';
 import { formatCompactMoney } from '../../utils/money';
 import { formatCount } from '../../utils/numbers';
 import { LegendDot } from '../chart/ChartLegend';
@@ -17,7 +17,7 @@ type Props = { title: string; counts: EnquiryStatusCount[] };
 /** The total budget of `counts`, with each status's share if there are several. */
 export function PipelineCard({ title, counts }: Props): ReactNode {
   const totalValue = sumBy(counts, ({ value }) => value);
-  const totalCount = sumBy(counts, ({ count }) => count);
+  const totalCount = sumCounts(counts);
   const segments = counts
     .filter(({ value }) => value > 0)
     .map(({ status, value }) => buildStatusSegment(status, value));

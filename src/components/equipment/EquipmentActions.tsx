@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useDecommissioning, useRecommissioning } from '../../hooks/equipment/useEquipmentChanges';
 import type { Equipment } from '../../types/api';
-import { toEquipmentOption } from '../../utils/equipment';
+import { toEquipmentOption } from '../../utils/selectOptions';
 import { Button } from '../controls/Button';
 import { Divider } from '../display/Card';
 import { IconTile } from '../display/IconTile';

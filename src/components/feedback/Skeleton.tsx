@@ -5,7 +5,7 @@ import { radius, spacing, tones } from '../../theme';
 import { Card } from '../display/Card';
 import { Column, Row } from '../layout/Stack';
 
-/** `media`: cards with a leading picture. `text`: cards with lines only. */
+/** `media`: cards with a leading image. `text`: cards with lines only. */
 export type SkeletonShape = 'media' | 'text';
 
 const CARD_OPACITIES = [1, 0.8, 0.55, 0.3];
@@ -17,7 +17,7 @@ export function Skeleton({ shape = 'text' }: { shape?: SkeletonShape }): ReactNo
       {CARD_OPACITIES.map((opacity) => (
         <Card key={opacity} style={{ opacity }}>
           <Row gap={spacing.md} style={styles.content}>
-            {shape === 'media' && <View style={[styles.block, styles.picture]} />}
+            {shape === 'media' && <View style={[styles.block, styles.image]} />}
             <Column isFlexible>
               {LINE_WIDTHS.map((width, index) => (
                 <View key={index} style={[styles.block, { width }]} />
@@ -33,5 +33,5 @@ export function Skeleton({ shape = 'text' }: { shape?: SkeletonShape }): ReactNo
 const styles = StyleSheet.create({
   content: { paddingVertical: spacing.sm },
   block: { height: 14, borderRadius: radius.control, backgroundColor: tones.neutral.tint },
-  picture: { width: 64, height: 64 },
+  image: { width: 64, height: 64 },
 });

@@ -5,7 +5,7 @@ import { getEngineerOptions } from '../../hooks/job/useEngineers';
 import { useJobAssignment, useJobCancellation } from '../../hooks/job/useJobTransitions';
 import type { Job } from '../../types/api';
 import { getDay } from '../../utils/dates';
-import { toEquipmentOption } from '../../utils/equipment';
+import { toEquipmentOption } from '../../utils/selectOptions';
 import { Button } from '../controls/Button';
 import { SelectSheet } from '../overlay/SelectSheet';
 

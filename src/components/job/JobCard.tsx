@@ -5,7 +5,7 @@ import { colors, jobTypes, spacing } from '../../theme';
 import type { JobListItem } from '../../types/api';
 import { formatDateTime, formatTime } from '../../utils/dates';
 import { formatEquipmentName } from '../../utils/equipment';
-import { getDisplayStatus, isOverdue } from '../../utils/jobs';
+import { getJobDisplayStatus, isJobOverdue } from '../../utils/jobs';
 import { AppText } from '../display/AppText';
 import { Avatar } from '../display/Avatar';
 import { Badge, StatusBadge } from '../display/Badge';
@@ -24,7 +24,7 @@ export function JobCard({ job }: { job: JobListItem }): ReactNode {
       <Column gap={spacing.xs}>
         <SplitRow>
           <AppText variant="label">
-            {isOverdue(job) ? formatDateTime(scheduledAt) : formatTime(scheduledAt)}
+            {isJobOverdue(job) ? formatDateTime(scheduledAt) : formatTime(scheduledAt)}
           </AppText>
           <Badge {...jobTypes[type]} />
         </SplitRow>
@@ -49,7 +49,7 @@ export function JobCard({ job }: { job: JobListItem }): ReactNode {
             {engineerName || 'No engineer'}
           </AppText>
         </Column>
-        <StatusBadge status={getDisplayStatus(job)} />
+        <StatusBadge status={getJobDisplayStatus(job)} />
       </Row>
     </Card>
   );

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useExternalLinks } from '../../hooks/device/useExternalLinks';
 import type { Job } from '../../types/api';
 import { formatDateTime } from '../../utils/dates';
-import { isOverdue } from '../../utils/jobs';
-import { IconButton } from '../controls/IconButton';
+import { isJobOverdue } from '../../utils/jobs';
+import { CallButton } from '../controls/CallButton';
 import { AppText } from '../display/AppText';
 import { Avatar } from '../display/Avatar';
 import { Card, RowCard } from '../display/Card';
@@ -20,9 +19,9 @@ export function JobOverview({ job }: { job: Job }): ReactNode {
     <>
       <RowCard>
         <ListRow
-          leading={<IconTile icon="calendar" tone={isOverdue(job) ? 'danger' : 'info'} />}
+          leading={<IconTile icon="calendar" tone={isJobOverdue(job) ? 'danger' : 'info'} />}
           title={formatDateTime(job.scheduledAt)}
-          subtitle={isOverdue(job) ? 'Overdue' : 'Scheduled visit'}
+          subtitle={isJobOverdue(job) ? 'Overdue' : 'Scheduled visit'}
         />
         <EngineerRow job={job} />
       </RowCard>
@@ -49,7 +48,6 @@ export function JobOverview({ job }: { job: Job }): ReactNode {
 }
 
 function EngineerRow({ job: { engineerName, engineerMobile } }: { job: Job }): ReactNode {
-  const { callNumber } = useExternalLinks();
   if (!engineerName)
     return (
       <ListRow
@@ -62,16 +60,7 @@ function EngineerRow({ job: { engineerName, engineerMobile } }: { job: Job }): R
       leading={<Avatar name={engineerName} size={44} />}
       title={engineerName}
       subtitle="Service engineer"
-      trailing={
-        !!engineerMobile && (
-          <IconButton
-            isTinted
-            icon="call"
-            label={`Call ${engineerName}`}
-            onPress={() => callNumber(engineerMobile)}
-          />
-        )
-      }
+      trailing={!!engineerMobile && <CallButton name={engineerName} mobile={engineerMobile} />}
     />
   );
 }

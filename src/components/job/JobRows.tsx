@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { jobTypes, statuses } from '../../theme';
 import type { JobListItem } from '../../types/api';
 import { formatDateTime } from '../../utils/dates';
-import { getDisplayStatus } from '../../utils/jobs';
+import { getJobDisplayStatus } from '../../utils/jobs';
 import { RowCard } from '../display/Card';
 import { IconTile } from '../display/IconTile';
 import { ListRow } from '../display/ListRow';
@@ -29,7 +29,7 @@ export function JobRows({ title, jobs }: Props): ReactNode {
 function JobRow({ job }: { job: JobListItem }): ReactNode {
   const navigation = useNavigation();
   const { label, icon, tone } = jobTypes[job.type];
-  const status = getDisplayStatus(job);
+  const status = getJobDisplayStatus(job);
   const state = status === 'assigned' ? job.engineerName : statuses[status].label;
   return (
     <ListRow

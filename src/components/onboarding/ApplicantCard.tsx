@@ -9,7 +9,7 @@ import { formatDateTime } from '../../utils/dates';
 import { formatMobile } from '../../utils/mobile';
 import { getLinkStatus, getNumberToCall, getSuggestedCustomers } from '../../utils/onboarding';
 import { Button } from '../controls/Button';
-import { CallButton } from '../customer/CallButton';
+import { CallButton } from '../controls/CallButton';
 import { AppText } from '../display/AppText';
 import { Avatar } from '../display/Avatar';
 import { Card } from '../display/Card';

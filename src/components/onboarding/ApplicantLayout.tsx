@@ -6,7 +6,7 @@ import type { Applicant } from '../../types/api';
 import { formatDateTime } from '../../utils/dates';
 import { formatMobile } from '../../utils/mobile';
 import { getLinkStatus, getNumberToCall, isAwaitingReview } from '../../utils/onboarding';
-import { CallButton } from '../customer/CallButton';
+import { CallButton } from '../controls/CallButton';
 import { Avatar } from '../display/Avatar';
 import { RowCard } from '../display/Card';
 import { DetailRow } from '../display/DetailRow';

@@ -3,7 +3,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
-import { colors, sizes, spacing, type StatusAppearance, statuses, tones } from '../../theme';
+import {
+  colors,
+  drifts,
+  sizes,
+  spacing,
+  type StatusAppearance,
+  statuses,
+  tones,
+} from '../../theme';
 import type { Findings } from '../../types/api';
 import { formatDate } from '../../utils/dates';
 import { formatEquipmentName } from '../../utils/equipment';
@@ -22,8 +30,7 @@ const APPEARANCE_BY_KIND: Record<Reason['kind'], Omit<StatusAppearance, 'label'>
   down: { icon: 'power', tone: 'danger' },
   failed: statuses.failed,
   out_of_range: statuses.out_of_range,
-  rising: { icon: 'trending-up', tone: 'warning' },
-  falling: { icon: 'trending-down', tone: 'warning' },
+  ...drifts,
 };
 
 type Props = { findings: Findings; children: ReactNode };

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useServiceRequest } from '../../hooks/query/useServiceRequest';
 import type { Equipment } from '../../types/api';
-import { toEquipmentOption } from '../../utils/equipment';
+import { toEquipmentOption } from '../../utils/selectOptions';
 import { Button } from '../controls/Button';
 
 /** A customer's pinned buttons on the equipment screen. */

@@ -26,7 +26,7 @@ export function MessageBubble({ message }: { message: QueryMessage }): ReactNode
         <AppText selectable color={isOwn ? colors.textInverse : colors.textPrimary}>
           {body}
         </AppText>
-        {hasPhotos && <PhotoGrid pictures={photoIds.map((id) => ({ id }))} />}
+        {hasPhotos && <PhotoGrid images={photoIds.map((id) => ({ id }))} />}
       </Column>
       <AppText variant="caption" color={colors.textSecondary}>
         {`${isOwn ? 'You' : authorName} · ${formatTime(createdAt)}`}

@@ -29,12 +29,7 @@ export function PhotoPicker({ photos, isSending }: Props): ReactNode {
           return (
             <Column key={photo.id} isFlexible>
               <Touchable aria-label={`View ${label}`} onPress={() => setViewerIndex(index)}>
-                <AttachmentImage
-                  picture={photo}
-                  label={label}
-                  isThumbnail
-                  style={styles.thumbnail}
-                />
+                <AttachmentImage image={photo} label={label} isThumbnail style={styles.thumbnail} />
               </Touchable>
               <PhotoControl
                 label={label}
@@ -66,7 +61,7 @@ export function PhotoPicker({ photos, isSending }: Props): ReactNode {
       {photos.isCameraDenied && !isSending && (
         <CameraDeniedCard onPickFiles={() => addPhotos('files')} />
       )}
-      <PhotoViewer pictures={items} index={viewerIndex} onChangeIndex={setViewerIndex} />
+      <PhotoViewer images={items} index={viewerIndex} onChangeIndex={setViewerIndex} />
     </Column>
   );
 }

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useCurrentUser } from '../../context/UserContext';
-import { useExternalLinks } from '../../hooks/device/useExternalLinks';
 import type { Query } from '../../types/api';
-import { IconButton } from '../controls/IconButton';
+import { CallButton } from '../controls/CallButton';
 import { Avatar } from '../display/Avatar';
 import { RowCard } from '../display/Card';
 import { ListRow } from '../display/ListRow';
@@ -14,7 +13,6 @@ import { ProductPhoto } from '../product/ProductPhoto';
 /** Shows who raised the query, and its equipment or product. */
 export function QueryContextCard({ query }: { query: Query }): ReactNode {
   const navigation = useNavigation();
-  const { callNumber } = useExternalLinks();
   const { authorName, authorMobile, companyName, customerId, equipment, product } = query;
   const isOwnQuery = query.authorId === useCurrentUser().id;
   if (isOwnQuery && !equipment && !product) return null;
@@ -25,16 +23,7 @@ export function QueryContextCard({ query }: { query: Query }): ReactNode {
           leading={<Avatar name={authorName} size={48} />}
           title={authorName}
           subtitle={[companyName, !customerId && 'Visitor'].filter(Boolean).join(' · ')}
-          trailing={
-            !!authorMobile && (
-              <IconButton
-                isTinted
-                icon="call"
-                label={`Call ${authorName}`}
-                onPress={() => callNumber(authorMobile)}
-              />
-            )
-          }
+          trailing={!!authorMobile && <CallButton name={authorName} mobile={authorMobile} />}
         />
       )}
       {equipment && <EquipmentRow equipment={equipment} />}

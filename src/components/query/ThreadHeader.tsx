@@ -6,7 +6,7 @@ import { useIsKeyboardVisible } from '../../hooks/layout/useIsKeyboardVisible';
 import { useQueryClosure } from '../../hooks/query/useQueryActions';
 import type { Job, Query } from '../../types/api';
 import { formatShortDate, getRelativeDayName } from '../../utils/dates';
-import { toEquipmentOption } from '../../utils/equipment';
+import { toEquipmentOption } from '../../utils/selectOptions';
 import { Button } from '../controls/Button';
 import { StatusBadge } from '../display/Badge';
 import { PlainHeader } from '../header/PlainHeader';

@@ -13,13 +13,13 @@ import { Section } from '../layout/Section';
 
 export function ReportAttachments({ attachments }: { attachments: Attachment[] }): ReactNode {
   if (attachments.length === 0) return null;
-  const pictures = attachments.filter(({ mime }) => mime !== PDF_MIME);
+  const images = attachments.filter(({ mime }) => mime !== PDF_MIME);
   const documents = attachments.filter(({ mime }) => mime === PDF_MIME);
   return (
     <Section title="Photos and documents">
-      {pictures.length > 0 && (
+      {images.length > 0 && (
         <Card>
-          <PhotoGrid pictures={pictures} />
+          <PhotoGrid images={images} />
         </Card>
       )}
       {documents.length > 0 && (

@@ -17,7 +17,7 @@ export function ReportSignOff({ report }: { report: ServiceReport }): ReactNode 
       <Card>
         {!!signatureFileId && (
           <AttachmentImage
-            picture={{ id: signatureFileId }}
+            image={{ id: signatureFileId }}
             label="Customer's signature"
             style={styles.signature}
           />

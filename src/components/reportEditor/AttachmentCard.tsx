@@ -54,7 +54,7 @@ export function AttachmentCard({ attachmentId }: { attachmentId: string }): Reac
         ) : (
           <Touchable aria-label={`View ${label}`} onPress={() => setViewerIndex(0)}>
             <AttachmentImage
-              picture={attachment}
+              image={attachment}
               label={label}
               isThumbnail
               style={styles.thumbnail}
@@ -79,7 +79,7 @@ export function AttachmentCard({ attachmentId }: { attachmentId: string }): Reac
           onPress={removeAttachment}
         />
       </Row>
-      <PhotoViewer pictures={[attachment]} index={viewerIndex} onChangeIndex={setViewerIndex} />
+      <PhotoViewer images={[attachment]} index={viewerIndex} onChangeIndex={setViewerIndex} />
     </Card>
   );
 }

@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, sizes, spacing, type StatusAppearance, statuses } from '../../theme';
-import { drifts } from '../../theme/drifts';
+import { colors, drifts, sizes, spacing, type StatusAppearance, statuses } from '../../theme';
 import type { PreviousReport } from '../../types/api';
 import { formatDate } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';

@@ -24,11 +24,7 @@ export function SignatureField({ assignment }: { assignment: Assignment }): Reac
     >
       {signature ? (
         <>
-          <AttachmentImage
-            picture={signature}
-            label="Customer's signature"
-            style={styles.preview}
-          />
+          <AttachmentImage image={signature} label="Customer's signature" style={styles.preview} />
           <Button label="Sign again" variant="text" onPress={openPad} />
         </>
       ) : (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { drifts } from '../../theme/drifts';
+import { drifts } from '../../theme';
 import type { Trend } from '../../types/api';
 import { isLatestOutOfRange } from '../../utils/trends';
 import { Badge, StatusBadge } from '../display/Badge';

@@ -5,7 +5,7 @@ import { mapPage } from '../../services/pagination';
 import { fetchProductPage } from '../../services/products';
 import { fetchSitePage } from '../../services/sites';
 import type { OptionSource } from '../../types/list';
-import { toEquipmentOption } from '../../utils/equipment';
+import { toEquipmentOption, toProductOption, toSiteOption } from '../../utils/selectOptions';
 
 export const customerOptions: OptionSource = {
   queryKey: ['customers'],
@@ -22,12 +22,7 @@ export const productOptions: OptionSource = {
   queryKey: ['products'],
   searchPlaceholder: 'Model or category',
   emptyMessage: 'The catalogue has no products yet.',
-  fetchPage: async (params) =>
-    mapPage(await fetchProductPage(params), ({ id, model, category }) => ({
-      id,
-      label: model,
-      description: category,
-    })),
+  fetchPage: async (params) => mapPage(await fetchProductPage(params), toProductOption),
 };
 
 export function getSiteOptions(customerId?: string): OptionSource {
@@ -36,11 +31,7 @@ export function getSiteOptions(customerId?: string): OptionSource {
     searchPlaceholder: 'Site or address',
     emptyMessage: 'Sites appear here once they are added.',
     fetchPage: async (params) =>
-      mapPage(await fetchSitePage({ customerId, ...params }), ({ id, label, address }) => ({
-        id,
-        label,
-        description: address,
-      })),
+      mapPage(await fetchSitePage({ customerId, ...params }), toSiteOption),
   };
 }
 

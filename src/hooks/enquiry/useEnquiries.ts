@@ -1,5 +1,3 @@
-import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
-
 import {
   changeEnquiryStatus,
   createEnquiry,
@@ -11,8 +9,9 @@ import {
 } from '../../services/enquiries';
 import type { Enquiry, EnquiryListItem, EnquiryStatusCount } from '../../types/api';
 import type { ListQuery } from '../../types/list';
-import { useApiMutation } from '../data/useApiMutation';
+import { useCountQuery } from '../data/useCountQuery';
 import { usePagedQuery } from '../data/usePagedQuery';
+import { useRecordMutation } from '../data/useRecordMutation';
 import { type RecordQuery, useRecordQuery } from '../data/useRecordQuery';
 
 export function useEnquiryList(filters: EnquiryFilters): ListQuery<EnquiryListItem> {
@@ -22,37 +21,23 @@ export function useEnquiryList(filters: EnquiryFilters): ListQuery<EnquiryListIt
 }
 
 export function useEnquiryStatusCounts(filters: EnquiryFilters): EnquiryStatusCount[] | undefined {
-  return useQuery({
-    queryKey: ['sales', 'enquiries', 'statusCounts', filters],
-    queryFn: () => fetchEnquiryStatusCounts(filters),
-    placeholderData: keepPreviousData,
-  }).data;
+  return useCountQuery(['sales', 'enquiries', 'statusCounts', filters], () =>
+    fetchEnquiryStatusCounts(filters),
+  );
 }
 
 export function useEnquiry(enquiryId: string): RecordQuery<Enquiry> {
   return useRecordQuery(['sales', 'enquiries', enquiryId], () => fetchEnquiry(enquiryId));
 }
 
-/** Binds a write and caches the enquiry that it returns, so that its screen is current at once. */
-function useEnquiryMutation<Args extends unknown[]>(
-  sendRequest: (...args: Args) => Promise<Enquiry>,
-): (...args: Args) => Promise<Enquiry> {
-  const queryClient = useQueryClient();
-  return useApiMutation(async (...args: Args) => {
-    const enquiry = await sendRequest(...args);
-    queryClient.setQueryData(['sales', 'enquiries', enquiry.id], enquiry);
-    return enquiry;
-  });
+export function useCreateEnquiry(): typeof createEnquiry {
+  return useRecordMutation(['sales', 'enquiries'], createEnquiry);
 }
 
-export function useEnquiryCreation(): typeof createEnquiry {
-  return useEnquiryMutation(createEnquiry);
+export function useChangeEnquiryStatus(): typeof changeEnquiryStatus {
+  return useRecordMutation(['sales', 'enquiries'], changeEnquiryStatus);
 }
 
-export function useEnquiryStatusChange(): typeof changeEnquiryStatus {
-  return useEnquiryMutation(changeEnquiryStatus);
-}
-
-export function useEnquiryReopening(): typeof reopenEnquiry {
-  return useEnquiryMutation(reopenEnquiry);
+export function useReopenEnquiry(): typeof reopenEnquiry {
+  return useRecordMutation(['sales', 'enquiries'], reopenEnquiry);
 }

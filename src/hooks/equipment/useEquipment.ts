@@ -1,10 +1,4 @@
-import {
-  type InfiniteData,
-  keepPreviousData,
-  type QueryClient,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { type InfiniteData, type QueryClient, useQueryClient } from '@tanstack/react-query';
 
 import {
   type EquipmentFilters,
@@ -14,6 +8,7 @@ import {
 } from '../../services/equipment';
 import type { Equipment, EquipmentListItem, EquipmentStatusCount } from '../../types/api';
 import type { ListQuery, Page } from '../../types/list';
+import { useCountQuery } from '../data/useCountQuery';
 import { usePagedQuery } from '../data/usePagedQuery';
 import { type RecordQuery, useRecordQuery } from '../data/useRecordQuery';
 
@@ -36,11 +31,9 @@ export function useEquipmentList(filters: EquipmentFilters): ListQuery<Equipment
 export function useEquipmentStatusCounts(
   filters: EquipmentFilters,
 ): EquipmentStatusCount[] | undefined {
-  return useQuery({
-    queryKey: ['equipment', 'statusCounts', filters],
-    queryFn: () => fetchEquipmentStatusCounts(filters),
-    placeholderData: keepPreviousData,
-  }).data;
+  return useCountQuery(['equipment', 'statusCounts', filters], () =>
+    fetchEquipmentStatusCounts(filters),
+  );
 }
 
 /** A row of a cached list stands in until the record arrives, so listed equipment opens offline. */

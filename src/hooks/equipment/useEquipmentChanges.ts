@@ -14,19 +14,19 @@ import { type Action, useAction } from '../data/useAction';
 import { useRecordMutation } from '../data/useRecordMutation';
 
 export function useCreateEquipment(): typeof createEquipment {
-  return useRecordMutation('equipment', createEquipment);
+  return useRecordMutation(['equipment'], createEquipment);
 }
 
 export function useUpdateEquipment(): typeof updateEquipment {
-  return useRecordMutation('equipment', updateEquipment);
+  return useRecordMutation(['equipment'], updateEquipment);
 }
 
 export function useCorrectHours(): typeof correctHours {
-  return useRecordMutation('equipment', correctHours);
+  return useRecordMutation(['equipment'], correctHours);
 }
 
 export function useDecommissioning({ id, serialNo }: Equipment): Action {
-  const sendRequest = useRecordMutation('equipment', decommissionEquipment);
+  const sendRequest = useRecordMutation(['equipment'], decommissionEquipment);
   return useAction(async () => {
     const counts = await fetchJobGroupCounts({ equipmentId: id });
     const openJobCount = counts.find((row) => row.jobGroup === 'open')?.count;
@@ -46,7 +46,7 @@ export function useDecommissioning({ id, serialNo }: Equipment): Action {
 }
 
 export function useRecommissioning({ id, serialNo }: Equipment): Action {
-  const sendRequest = useRecordMutation('equipment', recommissionEquipment);
+  const sendRequest = useRecordMutation(['equipment'], recommissionEquipment);
   return useAction(async () => {
     const isConfirmed = await confirmAction({
       title: `Return ${serialNo} to service?`,

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { fetchHoursCorrections } from '../../services/equipment';
 import type { HoursCorrection, ReportSummary } from '../../types/api';
 import type { ListQuery } from '../../types/list';
-import { useReports } from '../report/useReports';
+import { useReportList } from '../report/useReports';
 
 type HistoryEntry = ReportSummary | HoursCorrection;
 
@@ -13,7 +13,7 @@ function getTimestamp(entry: HistoryEntry): number {
 
 /** Returns submitted reports and hours corrections, newest first. */
 export function useEquipmentHistory(equipmentId: string): ListQuery<HistoryEntry> {
-  const reports = useReports({ equipmentId });
+  const reports = useReportList({ equipmentId });
   const corrections = useQuery({
     queryKey: ['equipment', equipmentId, 'hoursCorrections'],
     queryFn: () => fetchHoursCorrections(equipmentId),

@@ -18,7 +18,7 @@ type JobAssignment = {
 };
 
 export function useJobAssignment(job: Job): JobAssignment {
-  const sendAssignment = useRecordMutation('jobs', assignJob);
+  const sendAssignment = useRecordMutation(['jobs'], assignJob);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   // The sheet covers the job, so a version that arrives while it is open has not been seen.
   const [version, setVersion] = useState(job.version);
@@ -47,7 +47,7 @@ export function useJobAssignment(job: Job): JobAssignment {
 }
 
 export function useJobCancellation(job: Job): Action {
-  const sendCancellation = useRecordMutation('jobs', cancelJob);
+  const sendCancellation = useRecordMutation(['jobs'], cancelJob);
   return useAction(async () => {
     const isConfirmed = await confirmAction({
       title: `Cancel job ${job.number}?`,

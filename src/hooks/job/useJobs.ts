@@ -1,5 +1,3 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-
 import {
   createJob,
   fetchJob,
@@ -10,6 +8,7 @@ import {
 } from '../../services/jobs';
 import type { Job, JobGroupCount, JobListItem } from '../../types/api';
 import type { ListQuery } from '../../types/list';
+import { useCountQuery } from '../data/useCountQuery';
 import { usePagedQuery } from '../data/usePagedQuery';
 import { useRecordMutation } from '../data/useRecordMutation';
 import { type RecordQuery, useRecordQuery } from '../data/useRecordQuery';
@@ -19,11 +18,7 @@ export function useJobList(filters: JobFilters): ListQuery<JobListItem> {
 }
 
 export function useJobGroupCounts(filters: JobFilters): JobGroupCount[] | undefined {
-  return useQuery({
-    queryKey: ['jobs', 'groupCounts', filters],
-    queryFn: () => fetchJobGroupCounts(filters),
-    placeholderData: keepPreviousData,
-  }).data;
+  return useCountQuery(['jobs', 'groupCounts', filters], () => fetchJobGroupCounts(filters));
 }
 
 export function useJob(jobId: string): RecordQuery<Job> {
@@ -31,9 +26,9 @@ export function useJob(jobId: string): RecordQuery<Job> {
 }
 
 export function useCreateJob(): typeof createJob {
-  return useRecordMutation('jobs', createJob);
+  return useRecordMutation(['jobs'], createJob);
 }
 
 export function useRescheduleJob(): typeof rescheduleJob {
-  return useRecordMutation('jobs', rescheduleJob);
+  return useRecordMutation(['jobs'], rescheduleJob);
 }

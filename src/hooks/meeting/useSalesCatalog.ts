@@ -7,7 +7,7 @@ import { fetchAllPages } from '../../services/pagination';
 import { fetchProductPage } from '../../services/products';
 import type { CustomerName, ProductSummary } from '../../types/api';
 import type { OptionSource } from '../../types/list';
-import { toProductOption } from '../../utils/enquiryForm';
+import { toProductOption } from '../../utils/selectOptions';
 import { matchesSearch } from '../../utils/textSearch';
 import { productOptions } from '../data/optionSources';
 

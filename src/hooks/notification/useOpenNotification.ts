@@ -12,7 +12,7 @@ export function useOpenNotification(): (notification: Notification) => void {
 
   const openJobList = (): void => {
     if (isEngineer) navigation.navigate('Tabs', { screen: 'MyJobsTab' }, { pop: true });
-    else navigation.navigate('JobList', { filter: 'unassigned' });
+    else navigation.navigate('JobList', { group: 'unassigned' });
   };
 
   const openSubject = ({ kind, subjectType, subjectId }: Notification): void => {

@@ -1,5 +1,3 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-
 import {
   type ApplicantFilters,
   fetchApplicant,
@@ -8,6 +6,7 @@ import {
 } from '../../services/onboarding';
 import type { Applicant, ApplicantCounts } from '../../types/api';
 import type { ListQuery } from '../../types/list';
+import { useCountQuery } from '../data/useCountQuery';
 import { usePagedQuery } from '../data/usePagedQuery';
 import { type RecordQuery, useRecordQuery } from '../data/useRecordQuery';
 
@@ -18,11 +17,7 @@ export function useApplicantList(filters: ApplicantFilters): ListQuery<Applicant
 }
 
 export function useApplicantCounts(search: string | undefined): ApplicantCounts | undefined {
-  return useQuery({
-    queryKey: ['onboarding', 'counts', search],
-    queryFn: () => fetchApplicantCounts({ search }),
-    placeholderData: keepPreviousData,
-  }).data;
+  return useCountQuery(['onboarding', 'counts', search], () => fetchApplicantCounts({ search }));
 }
 
 export function useApplicant(userId: string): RecordQuery<Applicant> {

@@ -3,8 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { type MessagePhotos, useMessagePhotos } from './useMessagePhotos';
-import { replyToQuery } from '../../services/queries';
-import type { Query } from '../../types/api';
+import { raiseQuery, replyToQuery } from '../../services/queries';
+import type { Query, QueryCreateRequest } from '../../types/api';
 import { useApiMutation } from '../data/useApiMutation';
 
 type TextRequest = (messageId: string) => Promise<Query>;
@@ -13,10 +13,11 @@ type MessageSender = {
   photos: MessagePhotos;
   /** The server has the text, and the photos are still uploading or have failed. */
   isTextSent: boolean;
-  /** Sends `text` with `postText`, then the photos. A call after a failure resumes that message. */
-  sendMessage(text: string, postText: TextRequest): Promise<Query>;
+  sendQuery(fields: Omit<QueryCreateRequest, 'id'>): Promise<Query>;
+  sendReply(queryId: string, body: string): Promise<Query>;
 };
 
+/** Sends a message's text, then its photos. A call after a failure resumes that message. */
 export function useMessageSender(): MessageSender {
   const queryClient = useQueryClient();
   const photos = useMessagePhotos();
@@ -46,5 +47,10 @@ export function useMessageSender(): MessageSender {
     return query;
   });
 
-  return { photos, isTextSent, sendMessage };
+  return {
+    photos,
+    isTextSent,
+    sendQuery: (fields) => sendMessage(fields.message, (id) => raiseQuery({ id, ...fields })),
+    sendReply: (queryId, body) => sendMessage(body, (id) => replyToQuery(queryId, { id, body })),
+  };
 }

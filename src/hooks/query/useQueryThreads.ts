@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import {
   fetchQuery,
@@ -9,6 +9,7 @@ import {
 } from '../../services/queries';
 import type { Job, Query, QueryStatusCount, QuerySummary } from '../../types/api';
 import type { ListQuery } from '../../types/list';
+import { useCountQuery } from '../data/useCountQuery';
 import { usePagedQuery } from '../data/usePagedQuery';
 import { type RecordQuery, useRecordQuery } from '../data/useRecordQuery';
 
@@ -19,11 +20,7 @@ export function useQueryList(filters: QueryFilters): ListQuery<QuerySummary> {
 }
 
 export function useQueryStatusCounts(filters: QueryFilters): QueryStatusCount[] | undefined {
-  return useQuery({
-    queryKey: ['queries', 'statusCounts', filters],
-    queryFn: () => fetchQueryStatusCounts(filters),
-    placeholderData: keepPreviousData,
-  }).data;
+  return useCountQuery(['queries', 'statusCounts', filters], () => fetchQueryStatusCounts(filters));
 }
 
 export function useQueryThread(queryId: string): RecordQuery<Query> {

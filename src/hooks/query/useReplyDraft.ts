@@ -4,7 +4,6 @@ import { useState } from 'react';
 import type { MessagePhotos } from './useMessagePhotos';
 import { useMessageSender } from './useMessageSender';
 import { confirmAction } from '../../context/dialogStore';
-import { replyToQuery } from '../../services/queries';
 import { ApiError, getErrorMessage } from '../../utils/apiError';
 import { countCharacters, MAX_MESSAGE_LENGTH, MESSAGE_TOO_LONG_ERROR } from '../../utils/queries';
 import { useAction } from '../data/useAction';
@@ -21,7 +20,8 @@ type ReplyDraft = {
 
 export function useReplyDraft(queryId: string, onSent: () => void): ReplyDraft {
   const navigation = useNavigation();
-  const { photos, isTextSent, sendMessage } = useMessageSender();
+  const sender = useMessageSender();
+  const { photos, isTextSent } = sender;
   const [text, setText] = useState('');
   const [failureReason, setFailureReason] = useState<string>();
   const body = text.trim();
@@ -43,7 +43,7 @@ export function useReplyDraft(queryId: string, onSent: () => void): ReplyDraft {
     if (countCharacters(body) > MAX_MESSAGE_LENGTH) return setFailureReason(MESSAGE_TOO_LONG_ERROR);
     setFailureReason(undefined);
     try {
-      await sendMessage(body, (id) => replyToQuery(queryId, { id, body }));
+      await sender.sendReply(queryId, body);
       setText('');
       onSent();
     } catch (error) {

@@ -6,7 +6,7 @@ import type { ListQuery } from '../../types/list';
 import { prefetchFirstPage, usePagedQuery } from '../data/usePagedQuery';
 import { type RecordQuery, useRecordQuery } from '../data/useRecordQuery';
 
-export function useReports(filters: ReportFilters): ListQuery<ReportSummary> {
+export function useReportList(filters: ReportFilters): ListQuery<ReportSummary> {
   return usePagedQuery(['reports', 'list', filters], (cursor) =>
     fetchReportPage({ ...filters, cursor }),
   );

@@ -17,6 +17,7 @@ import { useCustomer } from '../../hooks/customer/useCustomers';
 import { useEquipmentList, useEquipmentStatusCounts } from '../../hooks/equipment/useEquipment';
 import { colors } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
+import { sumCounts } from '../../utils/counts';
 import { formatDate } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
 
@@ -27,10 +28,7 @@ export function CustomerDetailScreen({
   const { customerId } = route.params;
   const query = useCustomer(customerId);
   const equipmentQuery = useEquipmentList({ customerId });
-  const equipmentCount = useEquipmentStatusCounts({ customerId })?.reduce(
-    (total, { count }) => total + count,
-    0,
-  );
+  const equipmentCounts = useEquipmentStatusCounts({ customerId });
   const customer = query.data;
   if (!customer) return <PendingScreen header={<DetailHeader title="Customer" />} query={query} />;
 
@@ -56,7 +54,7 @@ export function CustomerDetailScreen({
           figures={[
             {
               label: 'Units',
-              value: equipmentCount === undefined ? '–' : formatNumber(equipmentCount),
+              value: equipmentCounts ? formatNumber(sumCounts(equipmentCounts)) : '–',
             },
             { label: 'Sites', value: formatNumber(customer.sites.length) },
             { label: 'Added', value: formatDate(customer.createdAt) },

@@ -84,7 +84,7 @@ export function DueSoonScreen({ navigation, route }: ScreenProps<'DueSoon'>): Re
           message: 'A unit appears here 30 days before its service, until it has a preventive job.',
           action: {
             label: 'See open jobs',
-            onPress: () => navigation.navigate('JobList', { filter: 'open' }),
+            onPress: () => navigation.navigate('JobList', { group: 'open' }),
           },
         }}
       />

@@ -14,7 +14,7 @@ import { useCurrentUser } from '../../context/UserContext';
 import { useJob } from '../../hooks/job/useJobs';
 import { jobTypes } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
-import { getDisplayStatus, isClosed } from '../../utils/jobs';
+import { getJobDisplayStatus, isClosedGroup } from '../../utils/jobs';
 
 /** Read-only for every role except the coordinator. */
 export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactNode {
@@ -31,7 +31,7 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactNode 
         <DetailHeader
           title={jobTypes[job.type].title}
           subtitle={`Job ${job.number} · ${job.equipment.customerName}`}
-          badge={<StatusBadge status={getDisplayStatus(job)} />}
+          badge={<StatusBadge status={getJobDisplayStatus(job)} />}
         />
       }
       footer={canDispatch && <JobActions job={job} />}
@@ -47,7 +47,7 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactNode 
         )}
         {job.reportId !== null && <JobOutcome reportId={job.reportId} />}
         <JobOverview job={job} />
-        {canDispatch && !isClosed(job.status) && <CancelJobButton job={job} />}
+        {canDispatch && !isClosedGroup(job.status) && <CancelJobButton job={job} />}
       </ScrollContent>
     </Screen>
   );

@@ -21,7 +21,7 @@ import type { JobGroup, JobListItem } from '../../types/api';
 import type { SelectOption } from '../../types/list';
 import type { MainStackParams, TabParams } from '../../types/navigation';
 import { formatDayHeading } from '../../utils/dates';
-import { isClosed, isOverdue } from '../../utils/jobs';
+import { isClosedGroup, isJobOverdue } from '../../utils/jobs';
 import { formatCount } from '../../utils/numbers';
 
 const GROUP_ORDER: JobGroup[] = [
@@ -52,7 +52,7 @@ const TEXT_BY_GROUP: Record<JobGroup, { title: string; emptyMessage: string }> =
 };
 
 function getDayGroup(job: JobListItem): { title: string; color?: string } {
-  return isOverdue(job)
+  return isJobOverdue(job)
     ? { title: 'Overdue', color: colors.danger }
     : { title: formatDayHeading(job.scheduledAt) };
 }
@@ -65,9 +65,9 @@ export function JobListScreen(): ReactNode {
   const [selectedGroup, setSelectedGroup] = useState<JobGroup>('open');
   const [engineer, setEngineer] = useState<SelectOption | null>(null);
   const [includesOlder, setIncludesOlder] = useState(false);
-  const group = params?.filter ?? selectedGroup;
+  const group = params?.group ?? selectedGroup;
   const scope = { search: search.term, engineerId: engineer?.id };
-  const isRecent = isClosed(group) && !includesOlder ? true : undefined;
+  const isRecent = isClosedGroup(group) && !includesOlder ? true : undefined;
   const query = useJobList({ ...scope, group, isRecent });
   const counts = useJobGroupCounts(scope);
   const { title, emptyMessage } = TEXT_BY_GROUP[group];
@@ -91,7 +91,7 @@ export function JobListScreen(): ReactNode {
           key={option}
           label={statuses[option].label}
           count={
-            includesOlder && isClosed(option)
+            includesOlder && isClosedGroup(option)
               ? undefined
               : counts?.find((row) => row.jobGroup === option)?.count
           }
@@ -104,7 +104,7 @@ export function JobListScreen(): ReactNode {
 
   // The chips of the closed groups can be scrolled out of view during a search.
   const closedMatchLinks = counts
-    ?.filter(({ jobGroup, count }) => isClosed(jobGroup) && count > 0)
+    ?.filter(({ jobGroup, count }) => isClosedGroup(jobGroup) && count > 0)
     .map(({ jobGroup, count }) => (
       <Banner
         key={jobGroup}
@@ -143,7 +143,7 @@ export function JobListScreen(): ReactNode {
       <ListLayout
         query={query}
         filters={filters}
-        header={isClosed(group) ? periodToggle : !params && !!search.term && closedMatchLinks}
+        header={isClosedGroup(group) ? periodToggle : !params && !!search.term && closedMatchLinks}
         hasFloatingButton
         getGroup={getDayGroup}
         renderItem={(job) => <JobCard job={job} />}

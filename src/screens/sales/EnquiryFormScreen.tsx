@@ -6,7 +6,7 @@ import { Card } from '../../components/display/Card';
 import { EnquiryFields } from '../../components/enquiry/EnquiryFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { showToast } from '../../context/toastStore';
-import { useEnquiryCreation } from '../../hooks/enquiry/useEnquiries';
+import { useCreateEnquiry } from '../../hooks/enquiry/useEnquiries';
 import type { ScreenProps } from '../../types/navigation';
 import { buildEnquiryRequest, EMPTY_ENQUIRY_VALUES, enquirySchema } from '../../utils/enquiryForm';
 
@@ -15,7 +15,7 @@ const schema = yup.object({ enquiry: enquirySchema });
 export function EnquiryFormScreen({ navigation, route }: ScreenProps<'EnquiryForm'>): ReactNode {
   const { meetingId, companyName } = route.params;
   const [enquiryId] = useState(() => randomUUID());
-  const createEnquiry = useEnquiryCreation();
+  const createEnquiry = useCreateEnquiry();
   return (
     <FormScreen
       title="New enquiry"

@@ -1,8 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import { Chip, ChipRow } from '../../components/controls/Chip';
+import { ChipRow } from '../../components/controls/Chip';
 import { SearchBar } from '../../components/controls/SearchBar';
+import { StatusChips } from '../../components/controls/StatusChips';
 import { EnquiryCard } from '../../components/enquiry/EnquiryCard';
 import { PipelineCard } from '../../components/enquiry/PipelineCard';
 import { ListHeader } from '../../components/header/ListHeader';
@@ -12,8 +13,9 @@ import { useCurrentUser } from '../../context/UserContext';
 import { useSearch } from '../../hooks/data/useSearch';
 import { useEnquiryList, useEnquiryStatusCounts } from '../../hooks/enquiry/useEnquiries';
 import { statuses } from '../../theme';
-import type { EnquiryStatus, EnquiryStatusCount } from '../../types/api';
+import type { EnquiryStatus } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
+import { getEnquiryTotals } from '../../utils/counts';
 import {
   ENQUIRY_STATUSES,
   FINAL_ENQUIRY_STATUSES,
@@ -44,8 +46,6 @@ export function EnquiryListScreen(): ReactNode {
   const query = useEnquiryList({ ...scope, status });
   const counts = useEnquiryStatusCounts(scope);
 
-  const getCount = (option: EnquiryStatus): EnquiryStatusCount =>
-    counts?.find((row) => row.status === option) ?? { status: option, count: 0, value: 0 };
   const total = describeTotal(status, isRecentlyClosed);
   const hasItems = !!query.items?.length;
   const isFiltered = Boolean(search.term || status);
@@ -56,21 +56,12 @@ export function EnquiryListScreen(): ReactNode {
 
   const chips = (
     <ChipRow>
-      <Chip
-        label="All"
-        count={counts?.reduce((sum, { count }) => sum + count, 0)}
-        isSelected={!status}
-        onPress={() => setStatus(undefined)}
+      <StatusChips
+        options={isRecentlyClosed ? FINAL_ENQUIRY_STATUSES : ENQUIRY_STATUSES}
+        counts={counts}
+        value={status}
+        onChange={setStatus}
       />
-      {(isRecentlyClosed ? FINAL_ENQUIRY_STATUSES : ENQUIRY_STATUSES).map((option) => (
-        <Chip
-          key={option}
-          label={statuses[option].label}
-          count={counts && getCount(option).count}
-          isSelected={option === status}
-          onPress={() => setStatus(option)}
-        />
-      ))}
     </ChipRow>
   );
 
@@ -95,7 +86,12 @@ export function EnquiryListScreen(): ReactNode {
         filters={(isFiltered || hasItems) && chips}
         header={
           hasItems &&
-          counts && <PipelineCard title={total.title} counts={total.statuses.map(getCount)} />
+          counts && (
+            <PipelineCard
+              title={total.title}
+              counts={total.statuses.map((option) => getEnquiryTotals(counts, option))}
+            />
+          )
         }
         renderItem={(enquiry) => (
           <EnquiryCard

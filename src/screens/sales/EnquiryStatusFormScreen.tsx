@@ -7,7 +7,7 @@ import { FormPickerField, FormTextField } from '../../components/form/FormFields
 import { FormScreen } from '../../components/form/FormScreen';
 import { confirmAction } from '../../context/dialogStore';
 import { showToast } from '../../context/toastStore';
-import { useEnquiryStatusChange } from '../../hooks/enquiry/useEnquiries';
+import { useChangeEnquiryStatus } from '../../hooks/enquiry/useEnquiries';
 import { statuses } from '../../theme';
 import type { EnquiryStatus } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
@@ -34,7 +34,7 @@ export function EnquiryStatusFormScreen({
   route,
 }: ScreenProps<'EnquiryStatusForm'>): ReactNode {
   const { enquiryId, companyName, currentStatus } = route.params;
-  const changeStatus = useEnquiryStatusChange();
+  const changeStatus = useChangeEnquiryStatus();
   const nextStatus = ENQUIRY_STATUSES[ENQUIRY_STATUSES.indexOf(currentStatus) + 1] ?? 'new';
   const options = ENQUIRY_STATUSES.filter((status) => status !== currentStatus);
 

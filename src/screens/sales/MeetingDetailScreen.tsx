@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/controls/Button';
-import { IconButton } from '../../components/controls/IconButton';
+import { CallButton } from '../../components/controls/CallButton';
 import { AppText } from '../../components/display/AppText';
 import { Avatar } from '../../components/display/Avatar';
 import { Card, Divider, RowCard } from '../../components/display/Card';
@@ -19,13 +19,12 @@ import { MeetingLocation } from '../../components/meeting/MeetingLocation';
 import { OutcomeBadge } from '../../components/meeting/OutcomeBadge';
 import { SyncBanner } from '../../components/upload/SyncBanner';
 import { useCurrentUser } from '../../context/UserContext';
-import { useExternalLinks } from '../../hooks/device/useExternalLinks';
 import { useMeetingDeletion } from '../../hooks/meeting/useMeetingActions';
 import { type MeetingItem, useMeeting } from '../../hooks/meeting/useMeetings';
 import { colors } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import { formatDateTime, formatTime, formatWeekday } from '../../utils/dates';
-import { isDeletable } from '../../utils/meetings';
+import { isMeetingDeletable } from '../../utils/meetings';
 import { formatMobile } from '../../utils/mobile';
 
 export function MeetingDetailScreen({
@@ -33,7 +32,6 @@ export function MeetingDetailScreen({
   route,
 }: ScreenProps<'MeetingDetail'>): ReactNode {
   const user = useCurrentUser();
-  const { callNumber } = useExternalLinks();
   const query = useMeeting(route.params.meetingId);
   const meeting = query.data;
   if (!meeting) return <PendingScreen header={<DetailHeader title="Meeting" />} query={query} />;
@@ -65,14 +63,7 @@ export function MeetingDetailScreen({
             leading={<Avatar name={contactName} />}
             title={contactName}
             subtitle={formatMobile(contactMobile)}
-            trailing={
-              <IconButton
-                icon="call"
-                label={`Call ${contactName}`}
-                isTinted
-                onPress={() => callNumber(contactMobile)}
-              />
-            }
+            trailing={<CallButton name={contactName} mobile={contactMobile} />}
           />
           {!isOwn && <DetailRow label="Sales engineer" value={meeting.salesEngineerName} />}
         </RowCard>
@@ -86,7 +77,7 @@ export function MeetingDetailScreen({
           </Card>
         </Section>
         <MeetingEnquiries meeting={meeting} isOwn={isOwn} />
-        {isOwn && (!!upload || isDeletable(meeting)) && (
+        {isOwn && (!!upload || isMeetingDeletable(meeting)) && (
           <DeleteAction meeting={meeting} onDeleted={returnToTabs} />
         )}
       </ScrollContent>

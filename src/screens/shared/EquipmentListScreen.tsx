@@ -1,10 +1,11 @@
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import { Chip, ChipRow } from '../../components/controls/Chip';
+import { ChipRow } from '../../components/controls/Chip';
 import { FilterChip } from '../../components/controls/FilterChip';
 import { FloatingButton } from '../../components/controls/FloatingButton';
 import { SearchBar } from '../../components/controls/SearchBar';
+import { StatusChips } from '../../components/controls/StatusChips';
 import { EquipmentCard } from '../../components/equipment/EquipmentCard';
 import type { EmptyStateProps } from '../../components/feedback/EmptyState';
 import { ListHeader } from '../../components/header/ListHeader';
@@ -20,6 +21,7 @@ import { statuses } from '../../theme';
 import type { EquipmentStatus } from '../../types/api';
 import type { SelectOption } from '../../types/list';
 import type { MainStackParams, TabParams } from '../../types/navigation';
+import { getStatusCount } from '../../utils/counts';
 
 const STATUS_ORDER: EquipmentStatus[] = ['down', 'under_service', 'running', 'decommissioned'];
 
@@ -63,6 +65,9 @@ export function EquipmentListScreen(): ReactNode {
     };
   };
 
+  const statusOptions = STATUS_ORDER.filter(
+    (option) => option === status || getStatusCount(counts ?? [], option) > 0,
+  );
   const filters = (
     <ChipRow>
       <FilterChip
@@ -72,26 +77,7 @@ export function EquipmentListScreen(): ReactNode {
         value={site}
         onChange={setSite}
       />
-      <Chip
-        label="All"
-        count={counts?.reduce((total, { count }) => total + count, 0)}
-        isSelected={!status}
-        onPress={() => setStatus(undefined)}
-      />
-      {STATUS_ORDER.map((option) => {
-        const count = counts?.find((row) => row.status === option)?.count ?? 0;
-        return (
-          (count > 0 || option === status) && (
-            <Chip
-              key={option}
-              label={statuses[option].label}
-              count={count}
-              isSelected={option === status}
-              onPress={() => setStatus(option)}
-            />
-          )
-        );
-      })}
+      <StatusChips options={statusOptions} counts={counts} value={status} onChange={setStatus} />
     </ChipRow>
   );
 

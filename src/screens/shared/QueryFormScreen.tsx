@@ -12,7 +12,6 @@ import { useCurrentUser } from '../../context/UserContext';
 import { showToast } from '../../context/toastStore';
 import { getEquipmentOptions, productOptions } from '../../hooks/data/optionSources';
 import { useMessageSender } from '../../hooks/query/useMessageSender';
-import { raiseQuery } from '../../services/queries';
 import type { SelectOption } from '../../types/list';
 import type { ScreenProps } from '../../types/navigation';
 import {
@@ -49,21 +48,17 @@ const validationSchema = object({
 export function QueryFormScreen({ navigation, route }: ScreenProps<'QueryForm'>): ReactNode {
   const { product = null, equipment = null } = route.params;
   const { role } = useCurrentUser();
-  const { photos, isTextSent, sendMessage } = useMessageSender();
+  const { photos, isTextSent, sendQuery } = useMessageSender();
 
   const handleSubmit = async (values: Values): Promise<void> => {
     if (photos.isAdding)
       return showToast('Your photos are still being added. Try again in a moment.', 'error');
-    const message = values.message.trim();
-    const query = await sendMessage(message, (id) =>
-      raiseQuery({
-        id,
-        subject: values.subject.trim(),
-        message,
-        productId: values.productId?.id,
-        equipmentId: values.equipmentId?.id,
-      }),
-    );
+    const query = await sendQuery({
+      subject: values.subject.trim(),
+      message: values.message.trim(),
+      productId: values.productId?.id,
+      equipmentId: values.equipmentId?.id,
+    });
     showToast('Query sent');
     // The user can leave the form while its photos upload.
     if (navigation.isFocused()) navigation.replace('QueryThread', { queryId: query.id });

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import { Chip, ChipRow } from '../../components/controls/Chip';
+import { ChipRow } from '../../components/controls/Chip';
 import { FloatingButton } from '../../components/controls/FloatingButton';
 import { SearchBar } from '../../components/controls/SearchBar';
+import { StatusChips } from '../../components/controls/StatusChips';
 import { Banner } from '../../components/feedback/Banner';
 import type { EmptyStateProps } from '../../components/feedback/EmptyState';
 import { ListHeader } from '../../components/header/ListHeader';
@@ -13,7 +14,6 @@ import { QueryCard } from '../../components/query/QueryCard';
 import { useCurrentUser } from '../../context/UserContext';
 import { useSearch } from '../../hooks/data/useSearch';
 import { useQueryList, useQueryStatusCounts } from '../../hooks/query/useQueryThreads';
-import { statuses } from '../../theme';
 import type { QueryStatus } from '../../types/api';
 import type { QueryRoutes } from '../../types/routes/query';
 import { canRaiseQuery } from '../../utils/queries';
@@ -40,16 +40,7 @@ export function QueryListScreen({ route }: Props): ReactNode {
 
   const statusChips = (
     <ChipRow>
-      <Chip label="All" isSelected={!status} onPress={() => setStatus(undefined)} />
-      {STATUS_ORDER.map((option) => (
-        <Chip
-          key={option}
-          label={statuses[option].label}
-          count={counts?.find((row) => row.status === option)?.count}
-          isSelected={option === status}
-          onPress={() => setStatus(option)}
-        />
-      ))}
+      <StatusChips options={STATUS_ORDER} counts={counts} value={status} onChange={setStatus} />
     </ChipRow>
   );
 

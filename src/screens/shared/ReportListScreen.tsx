@@ -9,10 +9,9 @@ import { Screen } from '../../components/layout/Screen';
 import { ReportRow } from '../../components/report/ReportRow';
 import { useCurrentUser } from '../../context/UserContext';
 import { useSearch } from '../../hooks/data/useSearch';
-import { useReports } from '../../hooks/report/useReports';
+import { useReportList } from '../../hooks/report/useReports';
 import type { ScreenProps } from '../../types/navigation';
-import { formatWeek } from '../../utils/dashboard';
-import { formatDayHeading, formatPattern } from '../../utils/dates';
+import { formatDayHeading, formatPattern, formatWeek } from '../../utils/dates';
 
 const NO_REPORTS: EmptyStateProps = {
   icon: 'document-text-outline',
@@ -24,7 +23,7 @@ export function ReportListScreen({ navigation, route }: ScreenProps<'ReportList'
   const { weekStart } = route.params;
   const isCustomer = useCurrentUser().role === 'customer';
   const search = useSearch();
-  const query = useReports({ weekStart, search: search.term });
+  const query = useReportList({ weekStart, search: search.term });
 
   const emptyWeek: EmptyStateProps = {
     ...NO_REPORTS,

@@ -15,6 +15,7 @@ import { useCurrentUser } from '../../context/UserContext';
 import { useProduct } from '../../hooks/product/useProducts';
 import type { ScreenProps } from '../../types/navigation';
 import { canRaiseQuery } from '../../utils/queries';
+import { toProductOption } from '../../utils/selectOptions';
 
 export function ProductDetailScreen({
   navigation,
@@ -22,11 +23,12 @@ export function ProductDetailScreen({
 }: ScreenProps<'ProductDetail'>): ReactNode {
   const user = useCurrentUser();
   const query = useProduct(route.params.productId);
-  if (!query.data) return <PendingScreen header={<DetailHeader title="Product" />} query={query} />;
+  const product = query.data;
+  if (!product) return <PendingScreen header={<DetailHeader title="Product" />} query={query} />;
 
-  const { id, model, category, specLine, specs, photoUrl, active } = query.data;
+  const { model, category, specLine, specs, photoUrl, active } = product;
   const openQueryForm = (): void =>
-    navigation.navigate('QueryForm', { product: { id, label: model, description: category } });
+    navigation.navigate('QueryForm', { product: toProductOption(product) });
   return (
     <Screen
       header={<DetailHeader title={model} subtitle={specLine} />}

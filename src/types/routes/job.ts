@@ -2,11 +2,10 @@ import type { JobGroup, JobType } from '../api';
 import type { SelectOption } from '../list';
 
 export type JobRoutes = {
-  JobList: { filter: JobGroup };
+  JobList: { group: JobGroup };
   JobDetail: { jobId: string };
   JobForm: {
     equipment?: SelectOption;
-
     type?: JobType;
     description?: string;
     sourceQueryId?: string;

@@ -38,7 +38,7 @@ test('the link notice leads to the Equipment tab', async () => {
   expect(screen.getByRole('heading', { name: 'Equipment' })).toBeOnTheScreen();
 });
 
-test('an incomplete number is refused before any request', async () => {
+test('an incomplete number is rejected before any request', async () => {
   const { network } = await submitProfile({ mobile: '98000' });
 
   expect(screen.getByText('Enter one valid mobile number.')).toBeOnTheScreen();

@@ -39,7 +39,7 @@ test('a pasted code is submitted without its surrounding text', async () => {
 });
 
 test.each(["That code isn't right.", 'This code has expired.'])(
-  'shows the refusal "%s"',
+  'shows the rejection "%s"',
   async (message) => {
     await requestCode({ 'POST /auth/verify': buildErrorResponse(400, message, { field: 'code' }) });
 

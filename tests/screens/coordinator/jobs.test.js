@@ -82,10 +82,10 @@ describe('list', () => {
   test.each([
     ['unassigned', { group: 'unassigned' }],
     ['submitted', { group: 'submitted', isRecent: true }],
-  ])('the JobList route lists %s jobs', async (filter, expectedParams) => {
+  ])('the JobList route lists %s jobs', async (group, expectedParams) => {
     const { network } = await renderJobs();
 
-    await openRoute('JobList', { filter });
+    await openRoute('JobList', { group });
 
     expect(network.getRequests('GET /jobs').at(-1).params).toEqual(expectedParams);
   });

@@ -92,7 +92,7 @@ test('a retried dismissal repeats its id', async () => {
   expect(secondRequest.body).toEqual(firstRequest.body);
 });
 
-test('a refusal stays visible after the row has left the list', async () => {
+test('a rejection stays visible after the row has left the list', async () => {
   const { network } = await renderNeedsAttention({
     [DISMISS_ROUTE]: buildErrorResponse(409, 'This unit was already dismissed.'),
   });

@@ -26,7 +26,7 @@ test('the first edit starts the job once, with the location fix', async () => {
   ]);
 });
 
-test('check 6: a reading above the range is flagged', async () => {
+test('acceptance check 6: a reading above the range is flagged', async () => {
   await openEditor();
 
   await typeText('Discharge pressure', '12');

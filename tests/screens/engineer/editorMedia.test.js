@@ -45,7 +45,7 @@ test('a PDF of 15 MB is attached with its name as the caption', async () => {
   expect(screen.getByLabelText('Caption for Document 1')).toHaveDisplayValue('Warranty card');
 });
 
-test('a PDF above 15 MB is refused by name', async () => {
+test('a PDF above 15 MB is rejected by name', async () => {
   const { device } = await openMediaSection();
   device.camera.pickFiles.mockResolvedValue([buildPdf(15 * MEGABYTE + 1)]);
 
@@ -56,7 +56,7 @@ test('a PDF above 15 MB is refused by name', async () => {
   ).toBeOnTheScreen();
 });
 
-test('the 31st attachment is refused', async () => {
+test('the 31st attachment is rejected', async () => {
   const { device } = await openMediaSection();
   device.camera.pickFiles.mockResolvedValue(Array(31).fill(buildPdf(1)));
 

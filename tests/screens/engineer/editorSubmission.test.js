@@ -8,7 +8,7 @@ function getSubmissions(network) {
   return network.getRequests('POST /reports/*/submit').map(({ body }) => body);
 }
 
-test('check 5: Submit jumps to a failed item without a comment', async () => {
+test('acceptance check 5: Submit jumps to a failed item without a comment', async () => {
   await openEditor();
   await fillReport({ result: 'Failed' });
 
@@ -19,7 +19,7 @@ test('check 5: Submit jumps to a failed item without a comment', async () => {
   );
 });
 
-test('check 8: hours below the current value block submission', async () => {
+test('acceptance check 8: hours below the current value block submission', async () => {
   await openEditor();
   await fillReport({ runningHours: '4,900' });
 

@@ -58,7 +58,7 @@ test('scanning continues after a foreign code', async () => {
   expect(screen.getByText('Maintenance history')).toBeOnTheScreen();
 });
 
-test("another customer's label shows a refusal", async () => {
+test("another customer's label shows a rejection", async () => {
   await renderLabelApp({ routes: { [EQUIPMENT_ROUTE]: buildErrorResponse(404, 'Not found.') } });
 
   await scanLabel();

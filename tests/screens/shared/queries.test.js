@@ -27,7 +27,7 @@ test('search and status are sent to the server', async () => {
   await pressTab('Queries');
 
   await typeText('Subject or model', 'trip');
-  await pressRadio('Answered');
+  await pressRadio(/Answered/);
 
   expect(network.getRequests('GET /queries').at(-1).params).toEqual({
     search: 'trip',

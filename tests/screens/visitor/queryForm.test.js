@@ -90,7 +90,7 @@ test('only three of four picked photos are attached', async () => {
   expect(screen.getByText(/The rest weren't attached/)).toBeOnTheScreen();
 });
 
-test('a denied camera offers files, of which a PDF is refused', async () => {
+test('a denied camera offers files, of which a PDF is rejected', async () => {
   const { device } = await fillQueryForm();
   device.camera.takePhoto.mockResolvedValue('denied');
   device.camera.pickFiles.mockResolvedValue([{ uri: 'file:///a.pdf', mime: 'application/pdf' }]);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { IconButton } from './IconButton';
 import { useExternalLinks } from '../../hooks/device/useExternalLinks';
-import { IconButton } from '../controls/IconButton';
 
 export function CallButton({ name, mobile }: { name: string; mobile: string }): ReactNode {
   const { callNumber } = useExternalLinks();

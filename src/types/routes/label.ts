@@ -1,4 +1,4 @@
-export type ScanRoutes = {
+export type LabelRoutes = {
   LabelScanner: undefined;
   LabelLookup: { equipmentId: string };
 };
