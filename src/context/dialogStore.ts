@@ -41,7 +41,12 @@ export function showDialog<Value>(options: DialogOptions<Value>): Promise<Value 
   });
 }
 
-type ConfirmationOptions = {
+/** Removes the open dialog, if any, as if the user had cancelled it. */
+export function cancelDialog(): void {
+  useDialogStore.getState().dialog?.onHidden(null);
+}
+
+export type ConfirmationOptions = {
   title: string;
   message: string;
   confirmLabel: string;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { MainStack } from './MainStack';
 import { RoleTabs } from './RoleTabs';
@@ -16,6 +16,7 @@ import { reportRoutes } from './routes/report';
 import { salesRoutes } from './routes/sales';
 import { useSubjectListeners } from './useSubjectListeners';
 import { useCurrentUser } from '../context/UserContext';
+import { cancelDialog } from '../context/dialogStore';
 import { useSessionStore } from '../context/sessionStore';
 import { useUserRefresh } from '../hooks/session/useUserRefresh';
 import { useLiveUpdates } from '../hooks/sync/useLiveUpdates';
@@ -30,6 +31,8 @@ export function MainNavigator(): ReactNode {
   useUserRefresh();
   useSyncTriggers();
   useLiveUpdates();
+  // A dialog must not outlive the session or access scope whose records it names.
+  useEffect(() => cancelDialog, []);
   const subjectListeners = useSubjectListeners();
   const user = useCurrentUser();
   const isLinkNoticeVisible = useSessionStore((state) => state.isLinkNoticeVisible);

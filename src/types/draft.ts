@@ -29,7 +29,7 @@ export type DraftContent = {
 };
 
 /** `correcting` is editing after a rejection, which keeps the signature. */
-export type DraftState = 'editing' | 'correcting' | 'submitted';
+type DraftState = 'editing' | 'correcting' | 'submitted';
 
 export type Draft = {
   reportId: string;

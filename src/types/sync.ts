@@ -22,7 +22,7 @@ export type SyncOperation =
   | { type: 'deleteMeeting' };
 
 /** `failed`: an upload used up its retries. `rejected`: a retry alone cannot succeed. */
-export type QueueStatus = 'queued' | 'uploading' | 'failed' | 'rejected';
+type QueueStatus = 'queued' | 'uploading' | 'failed' | 'rejected';
 
 export type QueueRow = {
   id: number;

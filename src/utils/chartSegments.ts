@@ -3,7 +3,7 @@ import { sumBy } from './counts';
 export type ChartSegment = { label: string; value: number; color: string };
 
 /** `start` and `length` are fractions of the whole chart. */
-export type PositionedSegment = ChartSegment & { start: number; length: number };
+type PositionedSegment = ChartSegment & { start: number; length: number };
 
 // Keeps a segment visible however small its share of the total is.
 const MIN_SHARE = 0.025;

@@ -1,4 +1,4 @@
-export type Emitter<Event> = {
+type Emitter<Event> = {
   /** Returns a function that removes the listener. */
   addListener(listener: (event: Event) => void): () => void;
   emit(event: Event): void;

@@ -6,8 +6,8 @@ import type { ChecklistAnswer, DraftContent } from '../types/draft';
 export const REPORT_SECTIONS = ['Parameters', 'Checklist', 'Media', 'Summary'] as const;
 export type ReportSection = (typeof REPORT_SECTIONS)[number];
 
-export type Violation = { code: string; message: string };
-export type ReportError = Violation & { section: ReportSection; field: string };
+type Violation = { code: string; message: string };
+type ReportError = Violation & { section: ReportSection; field: string };
 
 const MAX_RUNNING_HOURS = 999_999;
 const HOURS_TOLERANCE = 500;

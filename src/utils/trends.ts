@@ -7,7 +7,7 @@ import type { ChecklistEntry, Trend, TrendReading } from '../types/api';
 const OPEN_END_MARGIN = 0.25;
 const NO_BREAK_SPACE = '\u00A0';
 
-export type ValueAxis = { bottom: number; top: number };
+type ValueAxis = { bottom: number; top: number };
 
 /** Returns a non-empty axis that includes all `values` and the limits of the range. */
 export function calculateValueAxis(

@@ -61,8 +61,3 @@ export async function openDashboard(figures, { userOverrides, routes } = {}) {
   await pressTab('Dashboard');
   return app;
 }
-
-/** Returns the query parameters of the latest request to `path`. */
-export function getLastParams(network, path) {
-  return network.getRequests(`GET ${path}`).at(-1).params;
-}

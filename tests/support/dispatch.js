@@ -1,15 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
-
 import { buildEquipment, buildProduct, buildSite, buildUser } from './builders';
 import { buildPage } from './fakeNetwork';
-import { advanceTime, pressTab, renderApp } from './renderApp';
-import { RoleTabs } from '../../src/navigation/RoleTabs';
-
-/** Opens a route with `params`, as a link from another feature does. */
-export async function openRoute(name, params) {
-  act(() => screen.UNSAFE_getByType(RoleTabs).props.navigation.navigate(name, params));
-  await advanceTime();
-}
+import { pressTab, renderApp } from './renderApp';
 
 export function buildJob(overrides) {
   return {

@@ -88,3 +88,18 @@ function waitForTimeout(config) {
       );
   });
 }
+
+/** Lets the next request to `route` take effect, but replaces its response with a 504. */
+export function loseNextResponse(network, route) {
+  const handleRequest = network.routes[route];
+  network.routes[route] = (request) => {
+    network.routes[route] = handleRequest;
+    handleRequest(request);
+    return buildResponse(504, '');
+  };
+}
+
+/** Returns the query parameters of the latest request to `path`. */
+export function getLastParams(network, path) {
+  return network.getRequests(`GET ${path}`).at(-1).params;
+}

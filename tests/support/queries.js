@@ -88,13 +88,3 @@ export async function openThread({ query = buildQuery(), ...options } = {}) {
   await pressButton(new RegExp(query.subject));
   return app;
 }
-
-/** Lets the next request to `route` take effect, but replaces its response with a 504. */
-export function loseNextResponse(network, route) {
-  const handleRequest = network.routes[route];
-  network.routes[route] = (request) => {
-    network.routes[route] = handleRequest;
-    handleRequest(request);
-    return buildResponse(504, '');
-  };
-}

@@ -5,6 +5,7 @@ import { buildUser } from './builders';
 import { createFakeDevice } from './fakeDevice';
 import { installFakeNetwork } from './fakeNetwork';
 import { App } from '../../App';
+import { RoleTabs } from '../../src/navigation/RoleTabs';
 
 const SCREEN_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -74,5 +75,11 @@ export function pressTab(name) {
 
 export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+/** Opens a route with `params`, as a link from another feature does. */
+export async function openRoute(name, params) {
+  act(() => screen.UNSAFE_getByType(RoleTabs).props.navigation.navigate(name, params));
   await advanceTime();
 }

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAssignment, buildSignedDraft } from './builders';
+import { createFakeDevice } from './fakeDevice';
 import { buildResponse } from './fakeNetwork';
-import { pressButton, pressRadio, renderApp, typeText } from './renderApp';
+import { pressButton, pressRadio, pressTab, renderApp, typeText } from './renderApp';
 import { openUserStorage } from '../../src/storage/userStorage';
 import { enqueueReport, saveDraft } from '../../src/sync/reportQueue';
 
@@ -66,4 +67,12 @@ export async function signReport() {
   await pressButton('Add signature');
   await pressButton(/Draw stroke/i);
   await pressButton('Save signature');
+}
+
+export async function openProfileWithQueuedReport(options) {
+  const device = createFakeDevice();
+  await queueReport(device);
+  const app = await renderMyJobs({ device, ...options });
+  await pressTab('Profile');
+  return app;
 }

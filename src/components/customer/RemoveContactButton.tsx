@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 
@@ -9,9 +8,9 @@ import { useAction } from '../../hooks/data/useAction';
 import type { Contact } from '../../types/api';
 import { Button } from '../controls/Button';
 
-/** Removes `contact` and leaves the enclosing FormScreen. */
-export function RemoveContactButton({ contact }: { contact: Contact }): ReactNode {
-  const navigation = useNavigation();
+type Props = { contact: Contact; onRemoved(): void };
+
+export function RemoveContactButton({ contact, onRemoved }: Props): ReactNode {
   const { setSubmitting } = useFormikContext();
   const { deleteContact } = useCustomerMutations();
 
@@ -26,11 +25,11 @@ export function RemoveContactButton({ contact }: { contact: Contact }): ReactNod
     if (!isConfirmed) return;
     await deleteContact(contact);
     showToast('Contact removed');
-    navigation.goBack();
+    onRemoved();
   };
 
   const [removeContact, isRemoving] = useAction(() => {
-    // A submitting form blocks Save and leaves without the discard warning.
+    // A submitting form disables Save.
     setSubmitting(true);
     return confirmAndRemove().finally(() => setSubmitting(false));
   });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type AccessibilityState, StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -13,10 +13,18 @@ type Props = {
   leading?: ReactNode;
   /** Defaults to a chevron on a pressable row. */
   trailing?: ReactNode;
+  accessibilityState?: AccessibilityState;
   onPress?(): void;
 };
 
-export function ListRow({ title, subtitle, leading, trailing, onPress }: Props): ReactNode {
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  accessibilityState,
+  onPress,
+}: Props): ReactNode {
   const content = (
     <>
       {leading}
@@ -33,7 +41,7 @@ export function ListRow({ title, subtitle, leading, trailing, onPress }: Props):
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable accessibilityState={accessibilityState} onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   );

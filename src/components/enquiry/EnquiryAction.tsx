@@ -5,6 +5,7 @@ import { confirmAction } from '../../context/dialogStore';
 import { showToast } from '../../context/toastStore';
 import { useAction } from '../../hooks/data/useAction';
 import { useReopenEnquiry } from '../../hooks/enquiry/useEnquiries';
+import { useScreenExit } from '../../hooks/navigation/useScreenExit';
 import type { Enquiry } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
 import { isFinalStatus } from '../../utils/enquiries';
@@ -13,6 +14,7 @@ import { Button } from '../controls/Button';
 /** The owner's pinned button: Update status while the enquiry is open, and Reopen afterwards. */
 export function EnquiryAction({ enquiry }: { enquiry: Enquiry }): ReactNode {
   const navigation = useNavigation<ScreenProps<'EnquiryDetail'>['navigation']>();
+  const exitScreen = useScreenExit();
   const reopenEnquiry = useReopenEnquiry();
   const { id, status, meeting } = enquiry;
 
@@ -25,7 +27,7 @@ export function EnquiryAction({ enquiry }: { enquiry: Enquiry }): ReactNode {
     if (!isConfirmed) return;
     const newEnquiry = await reopenEnquiry(id);
     showToast('New enquiry created');
-    if (navigation.isFocused()) navigation.replace('EnquiryDetail', { enquiryId: newEnquiry.id });
+    exitScreen(() => navigation.replace('EnquiryDetail', { enquiryId: newEnquiry.id }));
   });
 
   const openStatusForm = (): void =>

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { object, string } from 'yup';
 
 import { NotesField } from './EquipmentFields';
 import { showToast } from '../../context/toastStore';
 import { useUpdateEquipment } from '../../hooks/equipment/useEquipmentChanges';
+import type { ExitScreen } from '../../hooks/navigation/useScreenExit';
 import type { Equipment } from '../../types/api';
 import { formatEquipmentName } from '../../utils/equipment';
 import { pickChangedFields } from '../../utils/equipmentForm';
@@ -15,14 +15,16 @@ import { FormScreen } from '../form/FormScreen';
 const validationSchema = object({ siteLabel: string().trim().required('Enter a site label.') });
 
 export function CustomerEquipmentForm({ equipment }: { equipment: Equipment }): ReactNode {
-  const navigation = useNavigation();
   const updateEquipment = useUpdateEquipment();
   const [initialValues] = useState({ siteLabel: equipment.site.label, notes: equipment.notes });
 
-  const handleSubmit = async (values: typeof initialValues): Promise<void> => {
+  const handleSubmit = async (
+    values: typeof initialValues,
+    exitForm: ExitScreen,
+  ): Promise<void> => {
     await updateEquipment(equipment.id, pickChangedFields(initialValues, values));
     showToast('Changes saved');
-    navigation.goBack();
+    exitForm();
   };
 
   return (

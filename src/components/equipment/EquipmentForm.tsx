@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { EquipmentFields } from './EquipmentFields';
 import { showToast } from '../../context/toastStore';
 import { useCreateEquipment, useUpdateEquipment } from '../../hooks/equipment/useEquipmentChanges';
+import type { ExitScreen } from '../../hooks/navigation/useScreenExit';
 import type { Equipment } from '../../types/api';
 import type { SelectOption } from '../../types/list';
 import {
@@ -32,7 +33,7 @@ export function EquipmentForm({ equipment, customer }: Props): ReactNode {
       : { ...EMPTY_EQUIPMENT_VALUES, customerId: customer ?? null },
   );
 
-  const handleSubmit = async (values: EquipmentFormValues): Promise<void> => {
+  const handleSubmit = async (values: EquipmentFormValues, exitForm: ExitScreen): Promise<void> => {
     if (equipment) {
       const changes = pickChangedFields(
         buildUpdateRequest(initialValues),
@@ -40,11 +41,13 @@ export function EquipmentForm({ equipment, customer }: Props): ReactNode {
       );
       await updateEquipment(equipment.id, changes);
       showToast('Changes saved');
-      navigation.goBack();
+      exitForm();
     } else {
       const { id } = await createEquipment({ ...buildCreateRequest(values), id: newEquipmentId });
       showToast('Unit added');
-      navigation.dispatch(StackActions.replace('EquipmentDetail', { equipmentId: id }));
+      exitForm(() =>
+        navigation.dispatch(StackActions.replace('EquipmentDetail', { equipmentId: id })),
+      );
     }
   };
 

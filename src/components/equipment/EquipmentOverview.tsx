@@ -21,6 +21,7 @@ export function EquipmentOverview({ equipment }: { equipment: Equipment }): Reac
       <RowCard>
         <ListRow
           title="Specifications"
+          accessibilityState={{ expanded: areSpecsVisible }}
           subtitle={product.specLine || product.category}
           trailing={<Icon name={areSpecsVisible ? 'chevron-up' : 'chevron-down'} size={18} />}
           onPress={() => setAreSpecsVisible(!areSpecsVisible)}

@@ -4,14 +4,14 @@ import {
   type FormikHelpers,
   type FormikProps,
   type FormikValues,
-  getIn,
   setIn,
 } from 'formik';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { AnySchema } from 'yup';
 
 import { FocusChainProvider } from './FocusChain';
+import { MountedFieldsContext } from './MountedFieldsContext';
 import { useDevice } from '../../context/DeviceContext';
 import { ApiError, getErrorMessage } from '../../utils/apiError';
 
@@ -30,6 +30,7 @@ export function Form<Values extends FormikValues>({
   ...formikProps
 }: FormProps<Values>): ReactNode {
   const { crashReporter } = useDevice();
+  const [mountedFields] = useState(() => new Set<string>());
 
   const handleSubmit = async (values: Values, form: FormikHelpers<Values>): Promise<void> => {
     Keyboard.dismiss();
@@ -38,7 +39,7 @@ export function Form<Values extends FormikValues>({
       await onSubmit(values);
     } catch (error) {
       if (!(error instanceof ApiError)) crashReporter.captureException(error);
-      const fieldErrors = getFieldErrors(error, values);
+      const fieldErrors = getFieldErrors<Values>(error, mountedFields);
       if (fieldErrors) form.setErrors(fieldErrors);
       else form.setStatus({ errorMessage: getErrorMessage(error) } satisfies FormStatus);
     }
@@ -46,19 +47,23 @@ export function Form<Values extends FormikValues>({
 
   return (
     <FocusChainProvider>
-      {/* Validation on blur would erase the server's field errors. */}
-      <Formik {...formikProps} validateOnBlur={false} onSubmit={handleSubmit} />
+      <MountedFieldsContext value={mountedFields}>
+        {/* Validation on blur would erase the server's field errors. */}
+        <Formik {...formikProps} validateOnBlur={false} onSubmit={handleSubmit} />
+      </MountedFieldsContext>
     </FocusChainProvider>
   );
 }
 
-/** Returns null unless every detail of `error` names a field of `values`. */
-function getFieldErrors<Values>(error: unknown, values: Values): FormikErrors<Values> | null {
+/** Returns null unless every detail of `error` names one of `fieldNames`. */
+function getFieldErrors<Values>(
+  error: unknown,
+  fieldNames: Set<string>,
+): FormikErrors<Values> | null {
   if (!(error instanceof ApiError) || error.details.length === 0) return null;
   let fieldErrors: FormikErrors<Values> = {};
   for (const { field, message } of error.details) {
-    if (!field || getIn(values, field) === undefined || Array.isArray(getIn(values, field)))
-      return null;
+    if (!field || !fieldNames.has(field)) return null;
     fieldErrors = setIn(fieldErrors, field, message);
   }
   return fieldErrors;

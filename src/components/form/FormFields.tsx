@@ -1,8 +1,9 @@
 /** Fields bound to the enclosing Form. Name a field as the API does, so that its errors reach it. */
 import { useField, useFormikContext } from 'formik';
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext, useEffect } from 'react';
 
 import { useChainedInput } from './FocusChain';
+import { MountedFieldsContext } from './MountedFieldsContext';
 import type { SelectOption } from '../../types/list';
 import { DateField, type DateFieldProps } from '../fields/DateField';
 import { NumberField } from '../fields/NumberField';
@@ -18,6 +19,13 @@ type Binding<Value> = { value: Value; onChange(value: Value): void; error: strin
 export function useFieldBinding<Value>(name: string): Binding<Value> {
   const { submitCount } = useFormikContext();
   const [{ value }, { error }, { setValue }] = useField<Value>(name);
+  const mountedFields = useContext(MountedFieldsContext);
+
+  useEffect(() => {
+    mountedFields.add(name);
+    return () => void mountedFields.delete(name);
+  }, [mountedFields, name]);
+
   return {
     value,
     onChange: (nextValue) => void setValue(nextValue),

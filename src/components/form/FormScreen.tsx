@@ -1,29 +1,68 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type FormikValues, useFormikContext } from 'formik';
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type FormikProps, type FormikValues, useFormikContext } from 'formik';
+import { type ReactNode, useRef } from 'react';
 
 import { Form, type FormProps } from './Form';
 import { SubmitButton } from './SubmitButton';
-import { confirmAction } from '../../context/dialogStore';
+import { cancelDialog } from '../../context/dialogStore';
+import { useLeaveGuard } from '../../hooks/navigation/useLeaveGuard';
+import { type ExitScreen, useScreenExit } from '../../hooks/navigation/useScreenExit';
 import { PlainHeader } from '../header/PlainHeader';
 import { Screen } from '../layout/Screen';
 import { ScrollContent } from '../layout/ScrollContent';
 
 type LayoutProps = { title: string; subtitle?: string; submitLabel: string };
 
-/** A full-screen form. Navigate away inside `onSubmit`, which skips the discard warning. */
+type Props<Values> = LayoutProps &
+  Pick<FormProps<Values>, 'initialValues' | 'validationSchema'> & {
+    onSubmit(values: Values, exitForm: ExitScreen): Promise<unknown>;
+    children: ReactNode | ((form: FormikProps<Values>, exitForm: ExitScreen) => ReactNode);
+  };
+
+const UNSAVED_WARNING = {
+  title: 'Discard changes?',
+  message: "What you entered hasn't been saved.",
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+
+const SAVING_WARNING = {
+  title: 'Leave while saving?',
+  message: 'If saving fails after you leave, what you entered is lost.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay',
+};
+
+/** A full-screen form. After saving, leave it with `exitForm`, which skips the warnings. */
 export function FormScreen<Values extends FormikValues>({
   title,
   subtitle,
   submitLabel,
   children,
+  onSubmit,
   ...formProps
-}: FormProps<Values> & LayoutProps): ReactNode {
+}: Props<Values>): ReactNode {
+  const exitScreen = useScreenExit();
+  const navigation = useNavigation();
+  const isSavedRef = useRef(false);
+
+  const exitForm: ExitScreen = (navigate) => {
+    isSavedRef.current = true;
+    // SAVING_WARNING may be open.
+    if (navigation.isFocused()) cancelDialog();
+    exitScreen(navigate);
+  };
+
   return (
-    <Form {...formProps}>
+    <Form {...formProps} onSubmit={(values) => onSubmit(values, exitForm)}>
       {(form) => (
-        <FormLayout title={title} subtitle={subtitle} submitLabel={submitLabel}>
-          {typeof children === 'function' ? children(form) : children}
+        <FormLayout
+          title={title}
+          subtitle={subtitle}
+          submitLabel={submitLabel}
+          isSaved={() => isSavedRef.current}
+        >
+          {typeof children === 'function' ? children(form, exitForm) : children}
         </FormLayout>
       )}
     </Form>
@@ -34,21 +73,11 @@ function FormLayout({
   title,
   subtitle,
   submitLabel,
+  isSaved,
   children,
-}: LayoutProps & { children: ReactNode }): ReactNode {
-  const navigation = useNavigation();
+}: LayoutProps & { isSaved(): boolean; children: ReactNode }): ReactNode {
   const { dirty, isSubmitting, submitCount } = useFormikContext();
-
-  usePreventRemove(dirty && !isSubmitting, async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: 'Discard changes?',
-      message: "What you entered hasn't been saved.",
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(dirty || isSubmitting, isSubmitting ? SAVING_WARNING : UNSAVED_WARNING, isSaved);
 
   return (
     <Screen

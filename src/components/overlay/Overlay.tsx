@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useId } from 'react';
 import { KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 
+import { addSheet, removeSheet, useSheetStore } from '../../context/sheetStore';
 import { colors, spacing } from '../../theme';
 
 const ANIMATION_MS = 200;
@@ -26,23 +27,31 @@ export function Overlay({
   label,
   placement,
 }: Props): ReactNode {
-  const isSliding = placement !== 'center';
-  const handleHidden = (): void => onHidden?.();
+  const id = useId();
+  const isSheet = placement !== 'center';
+  const isWaitingForSheet = useSheetStore(({ sheetIds }) => !isSheet && sheetIds.length > 0);
+  useEffect(() => () => removeSheet(id), [id]);
+
+  const handleHidden = (): void => {
+    removeSheet(id);
+    onHidden?.();
+  };
   // onModalHide precedes the native dismissal, during which iOS refuses to present another modal.
   const hiddenEventProps =
     Platform.OS === 'ios' ? { onDismiss: handleHidden } : { onModalHide: handleHidden };
   return (
     <Modal
       aria-label={label}
-      isVisible={isVisible}
+      isVisible={isVisible && !isWaitingForSheet}
+      onShow={isSheet ? () => addSheet(id) : undefined}
       onBackButtonPress={onClose}
       {...hiddenEventProps}
       customBackdrop={
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       }
       backdropOpacity={0.55}
-      animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
-      animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
+      animationIn={isSheet ? 'slideInUp' : 'fadeIn'}
+      animationOut={isSheet ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={ANIMATION_MS}
       animationOutTiming={ANIMATION_MS}
       backdropTransitionInTiming={ANIMATION_MS}

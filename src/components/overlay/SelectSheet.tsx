@@ -43,6 +43,7 @@ function OptionList({ source, selectedId, noneLabel, onSelect, onClose }: ListPr
     <View>
       <ListRow
         title={label}
+        accessibilityState={{ selected: option?.id === selectedId }}
         subtitle={option?.description}
         trailing={
           option?.id === selectedId && (

@@ -12,6 +12,7 @@ import { Card } from '../display/Card';
 import { IconText } from '../display/IconText';
 import { NumberField } from '../fields/NumberField';
 import { TextField, type TextFieldProps } from '../fields/TextField';
+import { useChainedInput } from '../form/FocusChain';
 import { SplitRow } from '../layout/Stack';
 
 export function SummarySection({ assignment }: { assignment: Assignment }): ReactNode {
@@ -41,6 +42,7 @@ export function SummarySection({ assignment }: { assignment: Assignment }): Reac
           placeholder="Who is signing?"
           autoCapitalize="words"
           autoComplete="off"
+          autoCorrect={false}
           enterKeyHint="done"
           maxLength={120}
         />
@@ -58,8 +60,10 @@ type DraftTextFieldProps = TextFieldProps & {
 function DraftTextField({ name, ...fieldProps }: DraftTextFieldProps): ReactNode {
   const value = useReportEditor(({ draft }) => draft.content[name]);
   const editContent = useReportEditor((state) => state.editContent);
+  const chainProps = useChainedInput(fieldProps.multiline);
   return (
     <TextField
+      {...chainProps}
       {...fieldProps}
       value={value}
       onChangeText={(text) => editContent(() => ({ [name]: text }))}
@@ -71,8 +75,10 @@ function RunningHoursField({ equipment }: Pick<Assignment, 'equipment'>): ReactN
   const text = useReportEditor(({ draft }) => draft.content.runningHours);
   const isValidated = useReportEditor((state) => state.failedValidationCount > 0);
   const editContent = useReportEditor((state) => state.editContent);
+  const chainProps = useChainedInput();
   return (
     <NumberField
+      {...chainProps}
       label="Running hours"
       suffix="h"
       hint={`Last reading ${formatQuantity(equipment.runningHours, 'h')} on ${formatDate(equipment.hoursRecordedAt)}`}

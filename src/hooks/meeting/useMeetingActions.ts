@@ -22,8 +22,7 @@ import { useApiMutation } from '../data/useApiMutation';
 /** Queues a new meeting, or the correction of `rejectedUpload`, which keeps its id and location. */
 export function useMeetingSave(
   rejectedUpload: MeetingUpload | undefined,
-  onSaved: () => void,
-): Action<[MeetingValues]> {
+): Action<[values: MeetingValues, onSaved: () => void]> {
   const { location, crashReporter } = useDevice();
   const { user, storage, syncWorker } = useActiveSession();
   // A local save finishes between two taps, while the closing form still receives touches.
@@ -34,7 +33,7 @@ export function useMeetingSave(
     await syncWorker.processQueue();
   };
 
-  return useAction(async (values: MeetingValues) => {
+  return useAction(async (values: MeetingValues, onSaved: () => void) => {
     if (isSavedRef.current) return;
     const ids = { meetingId: rejectedUpload?.id ?? randomUUID(), enquiryId: randomUUID() };
     const meeting = buildLocalMeeting(ids, values, user.phoneRegion);

@@ -11,7 +11,7 @@ import type { LocalAttachment } from '../../types/draft';
 import { MAX_PHOTOS_PER_MESSAGE } from '../../utils/queries';
 import { useAction } from '../data/useAction';
 
-export type PhotoSource = 'camera' | 'gallery' | 'files';
+type PhotoSource = 'camera' | 'gallery' | 'files';
 
 type MessagePhoto = LocalAttachment & { isUploaded: boolean };
 

@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { confirmAction } from '../../context/dialogStore';
 import { showToast } from '../../context/toastStore';
 import { closeQuery, deleteQuery } from '../../services/queries';
 import { type Action, useAction } from '../data/useAction';
 import { useApiMutation } from '../data/useApiMutation';
+import { useScreenExit } from '../navigation/useScreenExit';
 
 export function useQueryClosure(queryId: string): Action {
   const sendRequest = useApiMutation(closeQuery);
@@ -21,7 +20,7 @@ export function useQueryClosure(queryId: string): Action {
 }
 
 export function useQueryDeletion(queryId: string): Action {
-  const navigation = useNavigation();
+  const exitScreen = useScreenExit();
   const sendRequest = useApiMutation(deleteQuery);
   return useAction(async () => {
     const isConfirmed = await confirmAction({
@@ -32,7 +31,7 @@ export function useQueryDeletion(queryId: string): Action {
     });
     if (!isConfirmed) return;
     await sendRequest(queryId);
-    navigation.goBack();
+    exitScreen();
     showToast('Query deleted');
   });
 }

@@ -1,12 +1,11 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { MessagePhotos } from './useMessagePhotos';
 import { useMessageSender } from './useMessageSender';
-import { confirmAction } from '../../context/dialogStore';
 import { ApiError, getErrorMessage } from '../../utils/apiError';
 import { countCharacters, MAX_MESSAGE_LENGTH, MESSAGE_TOO_LONG_ERROR } from '../../utils/queries';
 import { useAction } from '../data/useAction';
+import { useLeaveGuard } from '../navigation/useLeaveGuard';
 
 type ReplyDraft = {
   text: string;
@@ -19,7 +18,6 @@ type ReplyDraft = {
 };
 
 export function useReplyDraft(queryId: string, onSent: () => void): ReplyDraft {
-  const navigation = useNavigation();
   const sender = useMessageSender();
   const { photos, isTextSent } = sender;
   const [text, setText] = useState('');
@@ -27,15 +25,11 @@ export function useReplyDraft(queryId: string, onSent: () => void): ReplyDraft {
   const body = text.trim();
   const isEmpty = body === '' && photos.items.length === 0;
 
-  usePreventRemove(!isEmpty, async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: isTextSent ? 'Discard the unsent photos?' : 'Discard your reply?',
-      message: isTextSent ? 'Your text was sent without them.' : "It hasn't been sent.",
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep writing',
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+  useLeaveGuard(!isEmpty, {
+    title: isTextSent ? 'Discard the unsent photos?' : 'Discard your reply?',
+    message: isTextSent ? 'Your text was sent without them.' : "It hasn't been sent.",
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep writing',
   });
 
   const [sendReply, isSending] = useAction(async () => {

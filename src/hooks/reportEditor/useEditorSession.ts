@@ -13,13 +13,16 @@ import { EMPTY_DRAFT_CONTENT } from '../../utils/reportContent';
 /** Reads a job's stored draft once. Returns undefined while reading and null if there is none. */
 export function useStoredDraft(jobId: string): Draft | null | undefined {
   const { database } = useActiveSession().storage;
-  const [draft, setDraft] = useState<Draft | null>();
+  const [result, setResult] = useState<{ drafts?: Draft[]; error?: unknown }>({});
   useEffect(() => {
-    void database
-      .runTask(selectDrafts)
-      .then((drafts) => setDraft(drafts.find(({ assignment }) => assignment.id === jobId) ?? null));
-  }, [database, jobId]);
-  return draft;
+    database.runTask(selectDrafts).then(
+      (drafts) => setResult({ drafts }),
+      (error: unknown) => setResult({ error }),
+    );
+  }, [database]);
+
+  if (result.error) throw result.error;
+  return result.drafts && (result.drafts.find(({ assignment }) => assignment.id === jobId) ?? null);
 }
 
 /** Creates the editor's store from the stored draft, or from an empty one with a location fix. */

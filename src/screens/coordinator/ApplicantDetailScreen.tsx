@@ -9,14 +9,13 @@ import { ApplicantLayout } from '../../components/onboarding/ApplicantLayout';
 import { LinkReview } from '../../components/onboarding/LinkReview';
 import { RejectionSheet } from '../../components/onboarding/RejectionSheet';
 import { RequestReview } from '../../components/onboarding/RequestReview';
+import { useScreenExit } from '../../hooks/navigation/useScreenExit';
 import { useApplicant } from '../../hooks/onboarding/useApplicants';
 import type { ScreenProps } from '../../types/navigation';
 import { getLinkStatus } from '../../utils/onboarding';
 
-export function ApplicantDetailScreen({
-  navigation,
-  route,
-}: ScreenProps<'ApplicantDetail'>): ReactNode {
+export function ApplicantDetailScreen({ route }: ScreenProps<'ApplicantDetail'>): ReactNode {
+  const exitScreen = useScreenExit();
   const query = useApplicant(route.params.userId);
   const [isRejecting, setIsRejecting] = useState(false);
   const applicant = query.data;
@@ -28,7 +27,7 @@ export function ApplicantDetailScreen({
       {status === 'pending' && (
         <RequestReview
           applicant={applicant}
-          onApproved={navigation.goBack}
+          onApproved={exitScreen}
           onRejectPress={() => setIsRejecting(true)}
         />
       )}
@@ -45,7 +44,7 @@ export function ApplicantDetailScreen({
         <LinkReview
           applicant={applicant}
           customerId={applicant.customerId}
-          onDecided={navigation.goBack}
+          onDecided={exitScreen}
         />
       )}
       {/* Stays mounted when the status changes, so that it can close or show a conflict. */}
@@ -53,7 +52,7 @@ export function ApplicantDetailScreen({
         applicant={applicant}
         isVisible={isRejecting}
         onClose={() => setIsRejecting(false)}
-        onRejected={navigation.goBack}
+        onRejected={exitScreen}
       />
     </>
   );

@@ -12,6 +12,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { useCurrentUser } from '../../context/UserContext';
 import { showToast } from '../../context/toastStore';
 import { useCustomerMutations } from '../../hooks/customer/useCustomers';
+import type { ExitScreen } from '../../hooks/navigation/useScreenExit';
 import type { Contact } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
 import { formatMobile } from '../../utils/mobile';
@@ -20,16 +21,16 @@ function toFormValues({ name, mobile, role, email }: Contact): ContactValues {
   return { name, mobile: formatMobile(mobile), role, email };
 }
 
-export function ContactFormScreen({ navigation, route }: ScreenProps<'ContactForm'>): ReactNode {
+export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>): ReactNode {
   const { customer, contact } = route.params;
   const { phoneRegion } = useCurrentUser();
   const { createContact, updateContact } = useCustomerMutations();
 
-  const handleSubmit = async (values: ContactValues): Promise<void> => {
+  const handleSubmit = async (values: ContactValues, exitForm: ExitScreen): Promise<void> => {
     if (contact) await updateContact(contact, values);
     else await createContact(customer.id, values);
     showToast('Contact saved');
-    navigation.goBack();
+    exitForm();
   };
 
   return (
@@ -41,10 +42,14 @@ export function ContactFormScreen({ navigation, route }: ScreenProps<'ContactFor
       validationSchema={buildContactSchema(phoneRegion)}
       onSubmit={handleSubmit}
     >
-      <Card>
-        <ContactFields />
-      </Card>
-      {contact && <RemoveContactButton contact={contact} />}
+      {(_form, exitForm) => (
+        <>
+          <Card>
+            <ContactFields />
+          </Card>
+          {contact && <RemoveContactButton contact={contact} onRemoved={exitForm} />}
+        </>
+      )}
     </FormScreen>
   );
 }

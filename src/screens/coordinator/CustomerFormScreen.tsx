@@ -16,6 +16,7 @@ import { Section } from '../../components/layout/Section';
 import { useCurrentUser } from '../../context/UserContext';
 import { showToast } from '../../context/toastStore';
 import { useCustomerMutations } from '../../hooks/customer/useCustomers';
+import type { ExitScreen } from '../../hooks/navigation/useScreenExit';
 import { useRequestDecisions } from '../../hooks/onboarding/useDecisions';
 import type { MainStackParams, ScreenProps } from '../../types/navigation';
 import { formatMobile } from '../../utils/mobile';
@@ -59,20 +60,22 @@ export function CustomerFormScreen({ navigation, route }: ScreenProps<'CustomerF
   const { approveWithNewCustomer } = useRequestDecisions();
   const [id] = useState(randomUUID);
 
-  const handleSubmit = async (values: Values): Promise<void> => {
+  const handleSubmit = async (values: Values, exitForm: ExitScreen): Promise<void> => {
     if (customer) {
       await updateCustomer(customer.id, { companyName: values.companyName, taxId: values.taxId });
       showToast('Customer saved');
-      navigation.goBack();
+      exitForm();
     } else if (applicant) {
       const { name, customerName } = await approveWithNewCustomer(applicant.id, { id, ...values });
       showToast(`${name} is linked to ${customerName}`);
-      navigation.popToTop();
-      navigation.navigate('CustomerDetail', { customerId: id });
+      exitForm(() => {
+        navigation.popToTop();
+        navigation.navigate('CustomerDetail', { customerId: id });
+      });
     } else {
       await createCustomer({ id, ...values });
       showToast('Customer added');
-      navigation.replace('CustomerDetail', { customerId: id });
+      exitForm(() => navigation.replace('CustomerDetail', { customerId: id }));
     }
   };
 

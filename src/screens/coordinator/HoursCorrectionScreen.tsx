@@ -13,6 +13,7 @@ import { Row } from '../../components/layout/Stack';
 import { showToast } from '../../context/toastStore';
 import { useEquipment } from '../../hooks/equipment/useEquipment';
 import { useCorrectHours } from '../../hooks/equipment/useEquipmentChanges';
+import type { ExitScreen } from '../../hooks/navigation/useScreenExit';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import { formatDate } from '../../utils/dates';
@@ -29,20 +30,20 @@ const validationSchema = object({
   reason: string().trim().required('Give a reason for the correction.'),
 });
 
-export function HoursCorrectionScreen({
-  navigation,
-  route,
-}: ScreenProps<'HoursCorrection'>): ReactNode {
+export function HoursCorrectionScreen({ route }: ScreenProps<'HoursCorrection'>): ReactNode {
   const correctHours = useCorrectHours();
   const [id] = useState(() => randomUUID());
   const query = useEquipment(route.params.equipmentId);
   const equipment = query.data;
   if (!equipment) return <PendingScreen header={<PlainHeader title={TITLE} />} query={query} />;
 
-  const handleSubmit = async (values: typeof INITIAL_VALUES): Promise<void> => {
+  const handleSubmit = async (
+    values: typeof INITIAL_VALUES,
+    exitForm: ExitScreen,
+  ): Promise<void> => {
     await correctHours(equipment.id, { id, ...validationSchema.cast(values) });
     showToast('Running hours corrected');
-    navigation.goBack();
+    exitForm();
   };
 
   const currentHours = formatQuantity(equipment.runningHours, 'h');

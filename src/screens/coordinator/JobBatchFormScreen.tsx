@@ -10,6 +10,7 @@ import { EngineerField } from '../../components/job/EngineerField';
 import { ScheduleFields, scheduleSchema } from '../../components/job/ScheduleFields';
 import { Section } from '../../components/layout/Section';
 import { showToast } from '../../context/toastStore';
+import type { ExitScreen } from '../../hooks/navigation/useScreenExit';
 import { useCreateJobBatch } from '../../hooks/planning/usePlanning';
 import type { JobBatchResult } from '../../types/api';
 import type { SelectOption } from '../../types/list';
@@ -35,7 +36,10 @@ export function JobBatchFormScreen({ navigation, route }: ScreenProps<'JobBatchF
   const initialValues: Values = { ...getDefaultSchedule(), engineerId: null, description: '' };
   const unlistedCount = equipment.length - MAX_LISTED_COUNT;
 
-  const handleSubmit = async ({ day, time, engineerId, description }: Values): Promise<void> => {
+  const handleSubmit = async (
+    { day, time, engineerId, description }: Values,
+    exitForm: ExitScreen,
+  ): Promise<void> => {
     const result = await createJobBatch({
       equipmentIds: equipment.map(({ id }) => id),
       scheduledAt: toInstant(day, time),
@@ -43,7 +47,7 @@ export function JobBatchFormScreen({ navigation, route }: ScreenProps<'JobBatchF
       description,
     });
     showToast(formatResult(result));
-    navigation.popTo('DueSoon', { selection: [] });
+    exitForm(() => navigation.popTo('DueSoon', { selection: [] }));
   };
 
   return (

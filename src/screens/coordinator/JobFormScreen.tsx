@@ -13,6 +13,7 @@ import { Section } from '../../components/layout/Section';
 import { showToast } from '../../context/toastStore';
 import { getEquipmentOptions } from '../../hooks/data/optionSources';
 import { useCreateJob } from '../../hooks/job/useJobs';
+import type { ExitScreen } from '../../hooks/navigation/useScreenExit';
 import { jobTypes } from '../../theme';
 import type { JobType } from '../../types/api';
 import type { SelectOption } from '../../types/list';
@@ -49,7 +50,7 @@ export function JobFormScreen({ navigation, route }: ScreenProps<'JobForm'>): Re
     engineerId: null,
   };
 
-  const handleSubmit = async (values: Values): Promise<void> => {
+  const handleSubmit = async (values: Values, exitForm: ExitScreen): Promise<void> => {
     const job = await createJob({
       id,
       equipmentId: validationSchema.cast(values).equipmentId.id,
@@ -61,7 +62,7 @@ export function JobFormScreen({ navigation, route }: ScreenProps<'JobForm'>): Re
       followUpReportId,
     });
     showToast(`Job ${job.number} created`);
-    navigation.replace('JobDetail', { jobId: job.id });
+    exitForm(() => navigation.replace('JobDetail', { jobId: job.id }));
   };
 
   return (

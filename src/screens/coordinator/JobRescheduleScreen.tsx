@@ -9,6 +9,7 @@ import { ScheduleFields, scheduleSchema } from '../../components/job/ScheduleFie
 import { showToast } from '../../context/toastStore';
 import { useEngineerWorkload } from '../../hooks/job/useEngineers';
 import { useJob, useRescheduleJob } from '../../hooks/job/useJobs';
+import type { ExitScreen } from '../../hooks/navigation/useScreenExit';
 import type { SelectOption } from '../../types/list';
 import type { ScreenProps } from '../../types/navigation';
 import { formatDateTime, formatPattern, getDay, toInstant } from '../../utils/dates';
@@ -16,20 +17,17 @@ import type { Schedule } from '../../utils/jobs';
 
 const TITLE = 'Reschedule job';
 
-export function JobRescheduleScreen({
-  navigation,
-  route,
-}: ScreenProps<'JobReschedule'>): ReactNode {
+export function JobRescheduleScreen({ route }: ScreenProps<'JobReschedule'>): ReactNode {
   const rescheduleJob = useRescheduleJob();
   const query = useJob(route.params.jobId);
   const job = query.data;
   if (!job) return <PendingScreen header={<PlainHeader title={TITLE} />} query={query} />;
 
   const { id, number, version, scheduledAt, equipment, engineerId, engineerName } = job;
-  const handleSubmit = async ({ day, time }: Schedule): Promise<void> => {
+  const handleSubmit = async ({ day, time }: Schedule, exitForm: ExitScreen): Promise<void> => {
     await rescheduleJob(id, { scheduledAt: toInstant(day, time), version });
     showToast(`Job ${number} rescheduled`);
-    navigation.goBack();
+    exitForm();
   };
 
   return (

@@ -6,18 +6,19 @@ import { Card } from '../../components/display/Card';
 import { FormScreen } from '../../components/form/FormScreen';
 import { showToast } from '../../context/toastStore';
 import { useCustomerMutations } from '../../hooks/customer/useCustomers';
+import type { ExitScreen } from '../../hooks/navigation/useScreenExit';
 import type { ScreenProps } from '../../types/navigation';
 
-export function SiteFormScreen({ navigation, route }: ScreenProps<'SiteForm'>): ReactNode {
+export function SiteFormScreen({ route }: ScreenProps<'SiteForm'>): ReactNode {
   const { customer, site } = route.params;
   const { createSite, updateSite } = useCustomerMutations();
   const [id] = useState(randomUUID);
 
-  const handleSubmit = async (values: SiteValues): Promise<void> => {
+  const handleSubmit = async (values: SiteValues, exitForm: ExitScreen): Promise<void> => {
     if (site) await updateSite(site, values);
     else await createSite(customer.id, { id, ...values });
     showToast('Site saved');
-    navigation.goBack();
+    exitForm();
   };
 
   return (

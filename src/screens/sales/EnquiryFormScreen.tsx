@@ -12,7 +12,7 @@ import { buildEnquiryRequest, EMPTY_ENQUIRY_VALUES, enquirySchema } from '../../
 
 const schema = yup.object({ enquiry: enquirySchema });
 
-export function EnquiryFormScreen({ navigation, route }: ScreenProps<'EnquiryForm'>): ReactNode {
+export function EnquiryFormScreen({ route }: ScreenProps<'EnquiryForm'>): ReactNode {
   const { meetingId, companyName } = route.params;
   const [enquiryId] = useState(() => randomUUID());
   const createEnquiry = useCreateEnquiry();
@@ -23,10 +23,10 @@ export function EnquiryFormScreen({ navigation, route }: ScreenProps<'EnquiryFor
       submitLabel="Save enquiry"
       initialValues={{ enquiry: EMPTY_ENQUIRY_VALUES }}
       validationSchema={schema}
-      onSubmit={async ({ enquiry }) => {
+      onSubmit={async ({ enquiry }, exitForm) => {
         await createEnquiry(meetingId, buildEnquiryRequest(enquiryId, enquiry));
         showToast('Enquiry saved');
-        if (navigation.isFocused()) navigation.goBack();
+        exitForm();
       }}
     >
       <Card>

@@ -8,6 +8,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { confirmAction } from '../../context/dialogStore';
 import { showToast } from '../../context/toastStore';
 import { useChangeEnquiryStatus } from '../../hooks/enquiry/useEnquiries';
+import type { ExitScreen } from '../../hooks/navigation/useScreenExit';
 import { statuses } from '../../theme';
 import type { EnquiryStatus } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
@@ -29,20 +30,17 @@ function confirmFinalStatus(status: EnquiryStatus): Promise<boolean> {
   });
 }
 
-export function EnquiryStatusFormScreen({
-  navigation,
-  route,
-}: ScreenProps<'EnquiryStatusForm'>): ReactNode {
+export function EnquiryStatusFormScreen({ route }: ScreenProps<'EnquiryStatusForm'>): ReactNode {
   const { enquiryId, companyName, currentStatus } = route.params;
   const changeStatus = useChangeEnquiryStatus();
   const nextStatus = ENQUIRY_STATUSES[ENQUIRY_STATUSES.indexOf(currentStatus) + 1] ?? 'new';
   const options = ENQUIRY_STATUSES.filter((status) => status !== currentStatus);
 
-  const handleSubmit = async (values: Values): Promise<void> => {
+  const handleSubmit = async (values: Values, exitForm: ExitScreen): Promise<void> => {
     if (isFinalStatus(values.status) && !(await confirmFinalStatus(values.status))) return;
     await changeStatus(enquiryId, values);
     showToast(`Marked as ${values.status}`);
-    if (navigation.isFocused()) navigation.goBack();
+    exitForm();
   };
 
   return (

@@ -21,6 +21,7 @@ import { SyncBanner } from '../../components/upload/SyncBanner';
 import { useCurrentUser } from '../../context/UserContext';
 import { useMeetingDeletion } from '../../hooks/meeting/useMeetingActions';
 import { type MeetingItem, useMeeting } from '../../hooks/meeting/useMeetings';
+import { useScreenExit } from '../../hooks/navigation/useScreenExit';
 import { colors } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import { formatDateTime, formatTime, formatWeekday } from '../../utils/dates';
@@ -32,6 +33,7 @@ export function MeetingDetailScreen({
   route,
 }: ScreenProps<'MeetingDetail'>): ReactNode {
   const user = useCurrentUser();
+  const exitScreen = useScreenExit();
   const query = useMeeting(route.params.meetingId);
   const meeting = query.data;
   if (!meeting) return <PendingScreen header={<DetailHeader title="Meeting" />} query={query} />;
@@ -39,9 +41,7 @@ export function MeetingDetailScreen({
   const { companyName, customerId, contactName, contactMobile, at, notes, upload } = meeting;
   const isOwn = meeting.salesEngineerId === user.id;
   // The previous screen may show one of the deleted enquiries.
-  const returnToTabs = (): void => {
-    if (navigation.isFocused()) navigation.popToTop();
-  };
+  const returnToTabs = (): void => exitScreen(navigation.popToTop);
   return (
     <Screen
       header={

@@ -19,13 +19,13 @@ import {
   toMeetingValues,
 } from '../../utils/meetingForm';
 
-export function MeetingFormScreen({ navigation, route }: ScreenProps<'MeetingForm'>): ReactNode {
+export function MeetingFormScreen({ route }: ScreenProps<'MeetingForm'>): ReactNode {
   const rejectedUpload = route.params?.rejectedUpload;
   const { phoneRegion } = useCurrentUser();
   const [initialValues] = useState(() =>
     rejectedUpload ? toMeetingValues(rejectedUpload) : buildEmptyMeetingValues(),
   );
-  const [saveMeeting] = useMeetingSave(rejectedUpload, navigation.goBack);
+  const [saveMeeting] = useMeetingSave(rejectedUpload);
   useSalesCatalogPrefetch();
 
   const rejection = rejectedUpload?.currentRow.error;

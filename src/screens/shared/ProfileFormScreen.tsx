@@ -11,21 +11,21 @@ import {
 import { getAccessScope } from '../../context/QueryCacheProvider';
 import { useCurrentUser } from '../../context/UserContext';
 import { showToast } from '../../context/toastStore';
+import type { ExitScreen } from '../../hooks/navigation/useScreenExit';
 import { useProfileSave } from '../../hooks/session/useProfile';
-import type { ScreenProps } from '../../types/navigation';
 import { getLinkStatus } from '../../utils/onboarding';
 
-export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>): ReactNode {
+export function ProfileFormScreen(): ReactNode {
   const user = useCurrentUser();
   const saveProfile = useProfileSave();
   const isRejected = getLinkStatus(user) === 'rejected';
 
-  const handleSubmit = async (values: ProfileValues): Promise<void> => {
+  const handleSubmit = async (values: ProfileValues, exitForm: ExitScreen): Promise<void> => {
     const savedUser = await saveProfile(values);
     // A new access scope has already replaced this screen's navigator.
     if (getAccessScope(savedUser) !== getAccessScope(user)) return;
     showToast(isRejected ? 'Request sent' : 'Profile saved');
-    navigation.goBack();
+    exitForm();
   };
 
   return (

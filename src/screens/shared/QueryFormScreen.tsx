@@ -11,6 +11,7 @@ import { PhotoField } from '../../components/query/PhotoField';
 import { useCurrentUser } from '../../context/UserContext';
 import { showToast } from '../../context/toastStore';
 import { getEquipmentOptions, productOptions } from '../../hooks/data/optionSources';
+import type { ExitScreen } from '../../hooks/navigation/useScreenExit';
 import { useMessageSender } from '../../hooks/query/useMessageSender';
 import type { SelectOption } from '../../types/list';
 import type { ScreenProps } from '../../types/navigation';
@@ -50,7 +51,7 @@ export function QueryFormScreen({ navigation, route }: ScreenProps<'QueryForm'>)
   const { role } = useCurrentUser();
   const { photos, isTextSent, sendQuery } = useMessageSender();
 
-  const handleSubmit = async (values: Values): Promise<void> => {
+  const handleSubmit = async (values: Values, exitForm: ExitScreen): Promise<void> => {
     if (photos.isAdding)
       return showToast('Your photos are still being added. Try again in a moment.', 'error');
     const query = await sendQuery({
@@ -60,8 +61,7 @@ export function QueryFormScreen({ navigation, route }: ScreenProps<'QueryForm'>)
       equipmentId: values.equipmentId?.id,
     });
     showToast('Query sent');
-    // The user can leave the form while its photos upload.
-    if (navigation.isFocused()) navigation.replace('QueryThread', { queryId: query.id });
+    exitForm(() => navigation.replace('QueryThread', { queryId: query.id }));
   };
 
   return (

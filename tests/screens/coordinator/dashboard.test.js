@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { COORDINATOR_FIGURES, getLastParams, openDashboard } from '../../support/dashboard';
-import { buildErrorResponse, buildPage } from '../../support/fakeNetwork';
+import { COORDINATOR_FIGURES, openDashboard } from '../../support/dashboard';
+import { buildErrorResponse, buildPage, getLastParams } from '../../support/fakeNetwork';
 import { pressButton, typeText } from '../../support/renderApp';
 
 test.each([

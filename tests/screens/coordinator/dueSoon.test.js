@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { openRoute, renderCoordinatorTab } from '../../support/dispatch';
+import { renderCoordinatorTab } from '../../support/dispatch';
 import { buildPage, NETWORK_FAILURE } from '../../support/fakeNetwork';
 import { buildDueSite } from '../../support/planning';
-import { pressButton, pressByRole, pressRadio, typeText } from '../../support/renderApp';
+import { openRoute, pressButton, pressByRole, pressRadio, typeText } from '../../support/renderApp';
 
 const LIST_ROUTE = 'GET /planning/due-sites';
 const BATCH_ROUTE = 'POST /planning/job-batches';

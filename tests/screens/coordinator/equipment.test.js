@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEquipment } from '../../support/builders';
-import { openRoute, renderCoordinatorTab } from '../../support/dispatch';
+import { renderCoordinatorTab } from '../../support/dispatch';
 import { buildErrorResponse } from '../../support/fakeNetwork';
-import { pressButton, pressRadio, typeText } from '../../support/renderApp';
+import { openRoute, pressButton, pressRadio, typeText } from '../../support/renderApp';
 
 async function renderEquipmentList(routes) {
   const app = await renderCoordinatorTab('Dashboard', {

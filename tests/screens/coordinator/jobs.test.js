@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEquipment, buildReport } from '../../support/builders';
-import { buildJob, openRoute, renderCoordinatorTab } from '../../support/dispatch';
+import { buildJob, renderCoordinatorTab } from '../../support/dispatch';
 import { buildErrorResponse, buildPage, NETWORK_FAILURE } from '../../support/fakeNetwork';
-import { pressButton, pressRadio, typeText } from '../../support/renderApp';
+import { openRoute, pressButton, pressRadio, typeText } from '../../support/renderApp';
 
 function renderJobs(job = buildJob(), routes) {
   return renderCoordinatorTab('Jobs', {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildJob, openRoute, renderCoordinatorTab } from '../../support/dispatch';
+import { buildJob, renderCoordinatorTab } from '../../support/dispatch';
 import { buildErrorResponse, buildPage, NETWORK_FAILURE } from '../../support/fakeNetwork';
 import { buildFindings, buildFlaggedReading } from '../../support/planning';
-import { pressButton, pressRadio, typeText } from '../../support/renderApp';
+import { openRoute, pressButton, pressRadio, typeText } from '../../support/renderApp';
 
 const LIST_ROUTE = 'GET /planning/findings';
 const DISMISS_ROUTE = 'POST /planning/dismissals';

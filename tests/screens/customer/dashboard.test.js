@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { CUSTOMER_FIGURES, getLastParams, openDashboard } from '../../support/dashboard';
+import { CUSTOMER_FIGURES, openDashboard } from '../../support/dashboard';
+import { getLastParams } from '../../support/fakeNetwork';
 import { pressButton } from '../../support/renderApp';
 
 test.each([

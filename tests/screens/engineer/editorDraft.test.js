@@ -4,6 +4,7 @@ import { buildAssignment, buildParameterItem } from '../../support/builders';
 import { createFakeDevice } from '../../support/fakeDevice';
 import { pressButton, typeText } from '../../support/renderApp';
 import { goToSection, openEditor } from '../../support/reports';
+import { buildPreviousReport } from '../../support/trends';
 
 const FIVE_PARAMETERS = ['A', 'B', 'C', 'D', 'E'].map((name) =>
   buildParameterItem({ key: name, label: `Reading ${name}` }),
@@ -35,13 +36,9 @@ test('acceptance check 6: a reading above the range is flagged', async () => {
 });
 
 test('shows the previous reading beside the field', async () => {
-  const previousReport = {
-    id: 'report-0',
-    submittedAt: '2026-10-15T12:00:00+05:30',
+  const previousReport = buildPreviousReport({
     parameters: [{ key: 'pressure', unit: 'bar', value: 7.4 }],
-    checklist: [],
-    drifts: [],
-  };
+  });
 
   await openEditor({ assignment: buildAssignment({ previousReport }) });
 
@@ -132,4 +129,12 @@ test('deleting a draft resets the job on the phone and on the server', async () 
 
   expect(screen.getByRole('button', { name: 'Start report' })).toBeOnTheScreen();
   expect(network.getRequests('DELETE /reports/*')).toHaveLength(1);
+});
+
+test('the running hours keypad has a Next key', async () => {
+  await openEditor();
+
+  await goToSection('Summary');
+
+  expect(screen.getByLabelText('Running hours')).toHaveProp('enterKeyHint', 'next');
 });

@@ -83,3 +83,14 @@ test('a new app version drops cached reads and keeps the queued report', async (
   expect(screen.queryByText('Mula Pharma')).toBeNull();
   expect(screen.getByText('Offline. 1 report will send when you reconnect.')).toBeOnTheScreen();
 });
+
+test('a draft that cannot be read offers a restart', async () => {
+  const { device } = await renderMyJobs();
+  const connection = await device.openDatabase('user-1.db');
+  jest.spyOn(connection, 'getAllAsync').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+
+  await pressButton('Start report');
+
+  expect(screen.getByRole('button', { name: 'Restart Plenum' })).toBeOnTheScreen();
+});

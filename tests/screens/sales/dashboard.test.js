@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { getLastParams, openDashboard, SALES_FIGURES } from '../../support/dashboard';
+import { openDashboard, SALES_FIGURES } from '../../support/dashboard';
+import { getLastParams } from '../../support/fakeNetwork';
 import { pressButton } from '../../support/renderApp';
 
 test.each([

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCustomerUser, buildEquipment } from '../../support/builders';
-import { buildPage } from '../../support/fakeNetwork';
+import { buildPage, loseNextResponse } from '../../support/fakeNetwork';
 import {
   buildMessage,
   buildQuery,
   COORDINATOR,
-  loseNextResponse,
   openThread,
   renderQueryApp,
 } from '../../support/queries';

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { loseNextResponse, renderQueryApp, VISITOR } from '../../support/queries';
+import { loseNextResponse } from '../../support/fakeNetwork';
+import { renderQueryApp, VISITOR } from '../../support/queries';
 import { pressButton, typeText } from '../../support/renderApp';
 
 async function fillQueryForm(message = 'Please send a quote.') {
