@@ -1,3 +1,5 @@
+from typing import TypeVar
+
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
@@ -22,6 +24,15 @@ AWAITING_APPROVAL = models.Q(
 ) & ~models.Q(mobile="")
 AWAITING_CONFIRMATION = models.Q(role=Role.CUSTOMER, is_link_confirmed=False, is_active=True)
 AWAITING_REVIEW = AWAITING_APPROVAL | AWAITING_CONFIRMATION
+
+
+UserT = TypeVar("UserT", bound="User")
+
+
+class UserManager(BaseUserManager[UserT]):
+    def get_queryset(self) -> models.QuerySet[UserT]:
+        """Only the system role may select the hashes, so they load on first use."""
+        return super().get_queryset().defer("password", "blocked_address_hash")
 
 
 class User(BaseModel, AbstractBaseUser):
@@ -57,11 +68,12 @@ class User(BaseModel, AbstractBaseUser):
     is_active = models.BooleanField(default=True)
     is_staff = models.BooleanField("back office access", default=False)
 
-    objects = BaseUserManager["User"]()
+    objects = UserManager["User"]()
 
     USERNAME_FIELD = "auth_subject"
 
     class Meta:
+        base_manager_name = "objects"
         indexes = [
             models.Index(
                 name="user_awaiting_review", fields=["requested_at"], condition=AWAITING_REVIEW
