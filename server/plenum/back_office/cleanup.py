@@ -19,12 +19,14 @@ from plenum.dealer.models import Dealer
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job
 from plenum.notifications.models import Notification
 from plenum.products.models import Product
+from plenum.queries.models import QueryDeletion
 from plenum.reports.drafts import discard_job_draft
 from plenum.reports.models import ReportStatus
 
 # Sign-in limits count the codes of the last hour and the failures of the last day.
 CODE_RETENTION = timedelta(hours=1)
 FAILURE_RETENTION = timedelta(days=1)
+DELETION_RETENTION = timedelta(hours=1)
 NOTIFICATION_RETENTION = timedelta(days=90)
 UNCONFIRMED_IMPORT_RETENTION = timedelta(days=1)
 # A file is stored before its row commits, so a newer file may belong to an open transaction.
@@ -54,6 +56,11 @@ def delete_old_notifications() -> None:
     cutoff = timezone.now() - NOTIFICATION_RETENTION
     with assume_system_role():
         Notification.objects.filter(created_at__lte=cutoff).delete()
+
+
+def delete_old_query_deletions() -> None:
+    with assume_system_role():
+        QueryDeletion.objects.filter(created_at__lte=timezone.now() - DELETION_RETENTION).delete()
 
 
 def delete_unconfirmed_imports() -> None:

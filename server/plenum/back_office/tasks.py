@@ -8,5 +8,6 @@ def delete_stale_data() -> None:
     cleanup.delete_expired_credentials()
     cleanup.delete_abandoned_drafts()
     cleanup.delete_old_notifications()
+    cleanup.delete_old_query_deletions()
     cleanup.delete_unconfirmed_imports()
     cleanup.delete_orphaned_files()

@@ -5,6 +5,7 @@ from django.utils import timezone
 from plenum.accounts.models import User
 from plenum.core.indexes import build_search_index
 from plenum.core.models import BaseModel
+from plenum.core.row_security import RowSecurity
 from plenum.customers.models import Customer
 from plenum.equipment.models import Equipment
 from plenum.products.models import Product
@@ -73,3 +74,12 @@ class QueryMessage(BaseModel):
             models.Index(fields=["author", "created_at"]),
         ]
         constraints = policies.MESSAGE_POLICIES
+
+
+class QueryDeletion(BaseModel):
+    """One query that its author deleted. A rate limit counts these rows."""
+
+    author = models.ForeignKey(User, models.CASCADE, related_name="+")
+
+    class Meta:
+        constraints = [RowSecurity(name="query_deletion_system_only")]

@@ -1,6 +1,7 @@
 """One function per query transition."""
 
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -20,10 +21,12 @@ from plenum.equipment.models import Equipment, EquipmentStatus
 from plenum.notifications.models import Notification, SubjectType
 from plenum.products.models import Product
 from plenum.queries.announcements import announce_closure, announce_message, announce_query_change
-from plenum.queries.models import Query, QueryMessage, QueryStatus
+from plenum.queries.models import Query, QueryDeletion, QueryMessage, QueryStatus
 
 QUERIES_PER_HOUR = 30
 MESSAGES_PER_HOUR = 200
+# The limits above count stored rows, so unlimited deletions would lift them.
+DELETIONS_PER_HOUR = 10
 
 
 def raise_query(
@@ -107,6 +110,14 @@ def delete_query(*, user: User, query_id: UUID) -> None:
             raise ConflictError(
                 "query_has_job", "A visit was booked for this query, so it can't be deleted."
             )
+        enforce_hourly_limit(
+            user,
+            QueryDeletion.objects.all(),
+            limit=DELETIONS_PER_HOUR,
+            noun="queries",
+            verb="deleted",
+        )
+        QueryDeletion.objects.create(author=user)
         delete_threads(Query.objects.filter(id=query_id))
     announce_query_change(query=query)
 
@@ -154,7 +165,7 @@ def create_message(query: Query, author: User, *, id: UUID, body: str) -> QueryM
 
 
 def enforce_hourly_limit(
-    author: User, rows: QuerySet[Query] | QuerySet[QueryMessage], *, limit: int, noun: str
+    author: User, rows: QuerySet[Any], *, limit: int, noun: str, verb: str = "sent"
 ) -> None:
     acquire_transaction_lock(f"query-author:{author.id}")
     enforce_rate_limit(
@@ -162,7 +173,7 @@ def enforce_hourly_limit(
         limit=limit,
         window=timedelta(hours=1),
         code=f"too_many_{noun}",
-        reason=f"You've sent too many {noun}.",
+        reason=f"You've {verb} too many {noun}.",
     )
 
 
