@@ -1,5 +1,6 @@
 """Recognises an uploaded file by its content and normalises images."""
 
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
 
@@ -13,6 +14,9 @@ MAX_IMAGE_PIXELS = 50_000_000
 MAX_IMAGE_SIZE = (2400, 2400)
 THUMBNAIL_SIZE = (400, 400)
 JPEG_QUALITY = 80
+
+# Scaling an image of MAX_IMAGE_PIXELS takes up to 500 MB, so a process scales one at a time.
+scaling_executor = ThreadPoolExecutor(max_workers=1)
 
 
 @dataclass(frozen=True)
@@ -45,7 +49,8 @@ def process_image(content: bytes) -> ProcessedFile:
     source = Image.open(BytesIO(content), formats=["JPEG", "PNG"])
     if source.width * source.height > MAX_IMAGE_PIXELS:
         raise Image.DecompressionBombError(f"Image size {source.size} exceeds MAX_IMAGE_PIXELS")
-    source.thumbnail(MAX_IMAGE_SIZE)
+    if max(source.size) > max(MAX_IMAGE_SIZE):
+        scaling_executor.submit(source.thumbnail, MAX_IMAGE_SIZE).result()
     # Each step works in place, because a decoded copy of a 1,600 px photo takes 8 MB.
     ImageOps.exif_transpose(source, in_place=True)
     image = composite_on_white(source)
