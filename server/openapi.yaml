@@ -2949,8 +2949,11 @@ components:
           format: uuid
           readOnly: true
         authSubject:
-          type: string
-          format: email
+          oneOf:
+          - type: string
+            format: email
+          - type: string
+            maxLength: 0
           readOnly: true
           title: Sign-in email
         name:
@@ -2963,8 +2966,11 @@ components:
           type: string
           readOnly: true
         email:
-          type: string
-          format: email
+          oneOf:
+          - type: string
+            format: email
+          - type: string
+            maxLength: 0
           readOnly: true
         role:
           allOf:
@@ -3293,8 +3299,11 @@ components:
           type: string
           readOnly: true
         email:
-          type: string
-          format: email
+          oneOf:
+          - type: string
+            format: email
+          - type: string
+            maxLength: 0
           readOnly: true
       required:
       - customerId
@@ -3359,6 +3368,7 @@ components:
       properties:
         role:
           type: string
+          pattern: ^coordinator$
         enquiriesByStatus:
           type: array
           items:
@@ -3475,6 +3485,7 @@ components:
       properties:
         role:
           type: string
+          pattern: ^customer$
         equipmentByStatus:
           type: array
           items:
@@ -4854,8 +4865,11 @@ components:
           type: string
           readOnly: true
         authSubject:
-          type: string
-          format: email
+          oneOf:
+          - type: string
+            format: email
+          - type: string
+            maxLength: 0
           readOnly: true
           title: Sign-in email
         mobile:
@@ -6131,6 +6145,7 @@ components:
       properties:
         role:
           type: string
+          pattern: ^sales_engineer$
         enquiriesByStatus:
           type: array
           items:
@@ -6427,8 +6442,11 @@ components:
           format: uuid
           readOnly: true
         authSubject:
-          type: string
-          format: email
+          oneOf:
+          - type: string
+            format: email
+          - type: string
+            maxLength: 0
           readOnly: true
           title: Sign-in email
         name:
@@ -6441,8 +6459,11 @@ components:
           type: string
           readOnly: true
         email:
-          type: string
-          format: email
+          oneOf:
+          - type: string
+            format: email
+          - type: string
+            maxLength: 0
           readOnly: true
         role:
           allOf:

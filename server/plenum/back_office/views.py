@@ -24,7 +24,7 @@ def get_image(request: HttpRequest, file_key: str) -> HttpResponse:
     is_photo = Product.objects.filter(photo=file_key).exists()
     if not is_photo and not Dealer.objects.filter(logo=file_key).exists():
         raise Http404
-    return build_file_response(file_key)
+    return build_file_response(file_key, is_cacheable=True)
 
 
 def render_error_page(request: HttpRequest, *, title: str, status: int) -> HttpResponse:

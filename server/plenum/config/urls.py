@@ -26,5 +26,6 @@ urlpatterns = [
     path("", include("plenum.trends.urls")),
 ]
 
+handler400 = "plenum.core.exception_handler.handle_bad_request"
 handler404 = "plenum.core.exception_handler.handle_unknown_path"
 handler500 = "plenum.core.exception_handler.handle_server_error"

@@ -25,6 +25,7 @@ class BodyLimitMiddleware:
         headers = dict(scope.get("headers", []))
         is_multipart = headers.get(b"content-type", b"").startswith(b"multipart/form-data")
         remaining_bytes = MAX_MULTIPART_BODY_BYTES if is_multipart else MAX_BODY_BYTES
+        declared_bytes = int(headers.get(b"content-length", 0))
 
         async def receive_within_limit() -> Message:
             nonlocal remaining_bytes
@@ -35,6 +36,8 @@ class BodyLimitMiddleware:
             return message
 
         try:
+            if declared_bytes > remaining_bytes:
+                raise BodyTooLargeError
             await self.application(scope, receive_within_limit, send)
         except BodyTooLargeError:
             message = (

@@ -5,6 +5,7 @@ from dataclasses import asdict
 from typing import Any
 
 from django.http import HttpRequest, JsonResponse
+from django.utils.text import Truncator
 from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 from psycopg.errors import InsufficientPrivilege
 from rest_framework.exceptions import APIException
@@ -12,7 +13,15 @@ from rest_framework.response import Response
 from rest_framework.settings import api_settings
 from rest_framework.views import exception_handler, set_rollback
 
-from plenum.core.errors import ApiError, ErrorDetail, ForbiddenError, NotFoundError
+from plenum.core.errors import (
+    ApiError,
+    ErrorDetail,
+    ForbiddenError,
+    InvalidInputError,
+    NotFoundError,
+)
+
+MAX_MESSAGE_LENGTH = 300
 
 
 def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
@@ -28,12 +37,21 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
 
 
 def handle_unknown_path(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return JsonResponse(build_error_body(NotFoundError().details), status=404)
+    return render_error(NotFoundError())
+
+
+def handle_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
+    return render_error(InvalidInputError("bad_request", "We couldn't read this request."))
 
 
 def handle_server_error(request: HttpRequest) -> JsonResponse:
     detail = ErrorDetail("server_error", "Something went wrong on our side. Try again.")
     return JsonResponse(build_error_body([detail]), status=500)
+
+
+def render_error(error: ApiError) -> JsonResponse:
+    """Return the response for an error outside a DRF view."""
+    return JsonResponse(build_error_body(error.details), status=error.status_code)
 
 
 def build_error_response(error: ApiError) -> Response:
@@ -57,4 +75,9 @@ def flatten_details(detail: Any, path: tuple[str, ...]) -> Iterator[ErrorDetail]
             )
     else:
         field = camelize_re.sub(underscore_to_camel, ".".join(path))
-        yield ErrorDetail(detail.code, str(detail), field or None)
+        yield ErrorDetail(detail.code, sanitize_message(str(detail)), field or None)
+
+
+def sanitize_message(message: str) -> str:
+    """DRF quotes an invalid choice, which can be long or hold an unpaired surrogate."""
+    return Truncator(message).chars(MAX_MESSAGE_LENGTH).encode(errors="replace").decode()

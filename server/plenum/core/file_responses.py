@@ -6,7 +6,7 @@ from django.http import HttpResponse
 from plenum.core.errors import NotFoundError
 
 
-def build_file_response(file_key: str | None) -> HttpResponse:
+def build_file_response(file_key: str | None, *, is_cacheable: bool = False) -> HttpResponse:
     """Return a stored file, or raise 404 if file_key is empty."""
     if not file_key:
         raise NotFoundError
@@ -16,7 +16,7 @@ def build_file_response(file_key: str | None) -> HttpResponse:
         return HttpResponse(
             file.read(),
             content_type=content_type or "application/octet-stream",
-            headers={"Cache-Control": "private, max-age=86400", "Vary": "Authorization"},
+            headers={"Cache-Control": "private, max-age=86400" if is_cacheable else "no-store"},
         )
 
 

@@ -1,5 +1,8 @@
 from typing import Any
 
+from django.core.exceptions import ValidationError
+from django.db import DataError
+from rest_framework.exceptions import NotFound
 from rest_framework.pagination import CursorPagination
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -11,6 +14,15 @@ class ForwardCursorPagination(CursorPagination):
     page_size = 50
     # Rows that tie on the first ordering field are paged by offset. Beyond this, a page repeats.
     offset_cutoff = 1_000_000
+
+    def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> Any:
+        try:
+            return super().paginate_queryset(queryset, request, view)
+        except (DataError, ValidationError, ValueError) as error:
+            if self.cursor is None:
+                raise
+            # DRF decodes the cursor's position but does not check it against the column's type.
+            raise NotFound(self.invalid_cursor_message) from error
 
     def get_ordering(self, request: Request, queryset: Any, view: Any) -> tuple[str, ...]:
         return tuple(view.ordering)

@@ -1,5 +1,6 @@
 from typing import Any
 
+from drf_spectacular.extensions import OpenApiSerializerFieldExtension
 from drf_spectacular.openapi import AutoSchema
 
 from plenum.core.serializers import ErrorResponseSerializer
@@ -17,3 +18,15 @@ class ApiSchema(AutoSchema):
                 "content": {"application/json": {"schema": component.ref}},
             }
         return operation
+
+
+class EmailFieldSchema(OpenApiSerializerFieldExtension):
+    """A response has "" for a missing address, which the `email` format would not permit."""
+
+    target_class = "rest_framework.fields.EmailField"
+
+    def map_serializer_field(self, auto_schema: AutoSchema, direction: str) -> dict[str, Any]:
+        address = {"type": "string", "format": "email"}
+        if direction == "response":
+            return {"oneOf": [address, {"type": "string", "maxLength": 0}]}
+        return address

@@ -29,17 +29,19 @@ class SearchParametersSerializer(serializers.Serializer):
     search = serializers.CharField(max_length=MAX_SEARCH_LENGTH, allow_blank=True, default="")
 
 
-class IndexedSearchFilter(SearchFilter):
+class BoundedSearchFilter(SearchFilter):
+    def get_search_terms(self, request: Request) -> list[str]:
+        parameters = SearchParametersSerializer(data=request.query_params)
+        parameters.is_valid(raise_exception=True)
+        return str(parameters.validated_data["search"]).replace(",", " ").split()[:MAX_TERM_COUNT]
+
+
+class IndexedSearchFilter(BoundedSearchFilter):
     """Matches the rows that have each word of `search` in one of the view's `search_fields`.
 
     PostgreSQL uses no index for an OR across joins, and scans a whole table in list order when
     it overestimates a rare term. Rare terms are therefore resolved to ids first.
     """
-
-    def get_search_terms(self, request: Request) -> list[str]:
-        parameters = SearchParametersSerializer(data=request.query_params)
-        parameters.is_valid(raise_exception=True)
-        return str(parameters.validated_data["search"]).replace(",", " ").split()[:MAX_TERM_COUNT]
 
     def get_schema_operation_parameters(self, view: Any) -> list[dict[str, Any]]:
         (parameter,) = super().get_schema_operation_parameters(view)

@@ -1,4 +1,5 @@
 import math
+from datetime import datetime
 from typing import Any
 
 from rest_framework import serializers
@@ -12,6 +13,13 @@ class MobileNumberField(serializers.CharField):
         return normalize_mobile_number(super().to_internal_value(data))
 
 
+class LowercaseEmailField(serializers.EmailField):
+    """Lowercases before max_length is checked, because that can lengthen a non-ASCII address."""
+
+    def to_internal_value(self, data: Any) -> str:
+        return super().to_internal_value(data).lower()
+
+
 class FiniteFloatField(serializers.FloatField):
     """Rejects NaN, which passes FloatField's min_value and max_value checks, and infinity."""
 
@@ -20,6 +28,16 @@ class FiniteFloatField(serializers.FloatField):
         if isinstance(data, bool) or not math.isfinite(value):
             self.fail("invalid")
         return value
+
+
+class TimestampField(serializers.DateTimeField):
+    """DateTimeField raises OverflowError for a time without an offset in year 1 or 9999."""
+
+    def to_internal_value(self, value: Any) -> datetime:
+        try:
+            return super().to_internal_value(value)
+        except OverflowError:
+            self.fail("overflow")
 
 
 class CoordinatesSerializer(serializers.Serializer):

@@ -14,8 +14,9 @@ class WeekCountSerializer(serializers.Serializer):
     count = serializers.IntegerField()
 
 
+# The pattern of `role` makes a dashboard match exactly one of the three schemas.
 class CustomerFiguresSerializer(serializers.Serializer):
-    role = serializers.CharField()
+    role = serializers.RegexField("^customer$")
     equipment_by_status = EquipmentStatusCountSerializer(many=True)
     due_soon_count = serializers.IntegerField(help_text="Overdue or due within 30 days.")
     next_due_equipment = EquipmentListItemSerializer(
@@ -27,7 +28,7 @@ class CustomerFiguresSerializer(serializers.Serializer):
 
 
 class SalesFiguresSerializer(serializers.Serializer):
-    role = serializers.CharField()
+    role = serializers.RegexField("^sales_engineer$")
     enquiries_by_status = EnquiryStatusCountSerializer(many=True)
     recently_closed_by_status = EnquiryStatusCountSerializer(
         many=True, help_text="Enquiries won or lost in the last 90 days."
@@ -35,6 +36,7 @@ class SalesFiguresSerializer(serializers.Serializer):
 
 
 class CoordinatorFiguresSerializer(SalesFiguresSerializer):
+    role = serializers.RegexField("^coordinator$")
     open_query_count = serializers.IntegerField()
     jobs_by_group = JobGroupCountSerializer(
         many=True, help_text="Open jobs, and jobs closed in the last 30 days."

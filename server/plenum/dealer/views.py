@@ -18,4 +18,4 @@ class DealerView(APIView):
 class DealerLogoView(APIView):
     @extend_schema(responses={(200, "image/*"): bytes})
     def get(self, request: Request) -> HttpResponse:
-        return build_file_response(get_dealer().logo.name)
+        return build_file_response(get_dealer().logo.name, is_cacheable=True)

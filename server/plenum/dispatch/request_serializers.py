@@ -2,6 +2,7 @@ from uuid import uuid4
 
 from rest_framework import serializers
 
+from plenum.core.serializers import TimestampField
 from plenum.equipment.serializers import validate_year
 from plenum.jobs.models import JobType
 
@@ -10,7 +11,7 @@ class JobCreateSerializer(serializers.Serializer):
     id = serializers.UUIDField(default=uuid4)
     equipment_id = serializers.UUIDField()
     type = serializers.ChoiceField(JobType.choices)
-    scheduled_at = serializers.DateTimeField(validators=[validate_year])
+    scheduled_at = TimestampField(validators=[validate_year])
     engineer_id = serializers.UUIDField(allow_null=True, default=None)
     description = serializers.CharField(max_length=2000, allow_blank=True, default="")
     source_query_id = serializers.UUIDField(allow_null=True, default=None)
@@ -28,7 +29,7 @@ class JobAssignSerializer(JobChangeSerializer):
 
 
 class JobRescheduleSerializer(JobChangeSerializer):
-    scheduled_at = serializers.DateTimeField(validators=[validate_year])
+    scheduled_at = TimestampField(validators=[validate_year])
 
 
 class EngineerParametersSerializer(serializers.Serializer):

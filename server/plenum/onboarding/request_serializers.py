@@ -3,7 +3,7 @@ from uuid import uuid4
 
 from rest_framework import serializers
 
-from plenum.core.serializers import MobileNumberField
+from plenum.core.serializers import LowercaseEmailField, MobileNumberField
 from plenum.customers.models import Site
 from plenum.customers.tax_id import normalize_tax_id
 
@@ -20,9 +20,8 @@ class OptionalTextField(serializers.CharField):
         return (True, "") if data is None else super().validate_empty_values(data)
 
 
-class OptionalEmailField(OptionalTextField, serializers.EmailField):
-    def to_internal_value(self, data: Any) -> str:
-        return super().to_internal_value(data).lower()
+class OptionalEmailField(OptionalTextField, LowercaseEmailField):
+    pass
 
 
 class ProfileSerializer(serializers.Serializer):

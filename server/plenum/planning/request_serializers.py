@@ -2,6 +2,7 @@ from uuid import UUID, uuid4
 
 from rest_framework import serializers
 
+from plenum.core.serializers import TimestampField
 from plenum.equipment.serializers import validate_year
 
 MAX_BATCH_SIZE = 500
@@ -23,7 +24,7 @@ class JobBatchSerializer(serializers.Serializer):
             "max_length": "Schedule at most {max_length} units at a time.",
         },
     )
-    scheduled_at = serializers.DateTimeField(validators=[validate_year])
+    scheduled_at = TimestampField(validators=[validate_year])
     engineer_id = serializers.UUIDField(allow_null=True, default=None)
     description = serializers.CharField(max_length=2000, allow_blank=True, default="")
 
@@ -37,7 +38,5 @@ class DismissalCreateSerializer(serializers.Serializer):
     report_id = serializers.UUIDField(
         allow_null=True, help_text="As listed. A stale value gets 409."
     )
-    down_since = serializers.DateTimeField(
-        allow_null=True, help_text="As listed. A stale value gets 409."
-    )
+    down_since = TimestampField(allow_null=True, help_text="As listed. A stale value gets 409.")
     note = serializers.CharField(max_length=500)

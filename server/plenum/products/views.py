@@ -51,7 +51,7 @@ class ProductViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Prod
     @extend_schema(responses={(200, "image/*"): bytes})
     @action(detail=True, url_path="photo")
     def get_photo(self, request: Request, pk: UUID) -> HttpResponse:
-        return build_file_response(self.get_object().photo.name)
+        return build_file_response(self.get_object().photo.name, is_cacheable=True)
 
 
 class ParameterTemplateViewSet(RetrieveModelMixin, RowSecurityViewSet[ParameterTemplate]):

@@ -6,6 +6,8 @@ Every operation locks rows in the order equipment, job, report, which prevents d
 from datetime import datetime
 from uuid import UUID
 
+from django.utils import timezone
+
 from plenum.accounts.models import User
 from plenum.attachments.models import AttachmentKind
 from plenum.attachments.services import delete_attachments
@@ -68,7 +70,8 @@ def create_draft(
         customer_id=job.customer_id,
         engineer=engineer,
         engineer_name=engineer.name,
-        started_at=started_at,
+        # The phone's clock is not trusted beyond the period in which the job existed.
+        started_at=min(max(started_at, job.created_at), timezone.now()),
         lat=lat,
         lng=lng,
     )

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from rest_framework import serializers
 
-from plenum.core.serializers import CoordinatesSerializer, FiniteFloatField
+from plenum.core.serializers import CoordinatesSerializer, FiniteFloatField, TimestampField
 from plenum.equipment.models import OPERATING_STATUS_CHOICES
 from plenum.equipment.serializers import RunningHoursField
 from plenum.reports.models import ChecklistResult
@@ -12,7 +12,7 @@ from plenum.reports.models import ChecklistResult
 class ReportStartSerializer(CoordinatesSerializer):
     id = serializers.UUIDField()
     job_id = serializers.UUIDField()
-    started_at = serializers.DateTimeField()
+    started_at = TimestampField()
     retained_attachment_ids = serializers.ListField(
         child=serializers.UUIDField(),
         required=False,
@@ -45,7 +45,7 @@ class ReportSubmitSerializer(serializers.Serializer):
     customer_rep_name = serializers.CharField(max_length=120, allow_blank=True, default="")
     signature_file_id = serializers.UUIDField(allow_null=True, default=None)
     attachments = CaptionInputSerializer(many=True, default=list)
-    submitted_at = serializers.DateTimeField()
+    submitted_at = TimestampField()
     equipment_status = serializers.ChoiceField(
         OPERATING_STATUS_CHOICES, allow_null=True, default=None
     )

@@ -2,7 +2,7 @@ from datetime import date
 
 from rest_framework import serializers
 
-from plenum.core.serializers import CoordinatesSerializer, MobileNumberField
+from plenum.core.serializers import CoordinatesSerializer, MobileNumberField, TimestampField
 from plenum.sales.models import EnquiryStatus
 
 MIN_YEAR = 2000
@@ -35,7 +35,7 @@ class MeetingCreateSerializer(CoordinatesSerializer):
     customer_id = serializers.UUIDField(allow_null=True, default=None)
     contact_name = serializers.CharField(max_length=120)
     contact_mobile = MobileNumberField(max_length=16)
-    at = serializers.DateTimeField(validators=[validate_year])
+    at = TimestampField(validators=[validate_year])
     notes = serializers.CharField(max_length=5000, allow_blank=True, default="")
     enquiry = EnquiryInputSerializer(allow_null=True, default=None)
 

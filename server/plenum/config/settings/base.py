@@ -33,7 +33,17 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
     if not env.bool("DATABASE_CONNECT_AS_OWNER", default=False):
         database.setdefault("OPTIONS", {}).update(
             options=" ".join(f"-c {setting}" for setting in CONNECTION_SETTINGS),
-            pool={"min_size": 2, "max_size": env.int("DATABASE_POOL_SIZE", default=10)},
+            # For a host that does not respond. The units are seconds and milliseconds.
+            connect_timeout=4,
+            tcp_user_timeout=4000,
+            pool={
+                "min_size": 2,
+                "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+                # A request then gets 503 before the app's timeout of 15 seconds.
+                "timeout": 10,
+                # Restarts the backoff, which would otherwise delay recovery by minutes.
+                "reconnect_timeout": 10,
+            },
         )
     return database
 
@@ -98,6 +108,8 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
+    "plenum.core.middleware.disable_caching_by_default",
+    "plenum.core.middleware.DatabaseOutageMiddleware",
     "plenum.back_office.middleware.BackOfficeMiddleware",
     # Sessions, users and messages load lazily, so they cost an API request no SQL statement.
     "django.contrib.sessions.middleware.SessionMiddleware",
@@ -181,11 +193,11 @@ REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["plenum.accounts.authentication.RowSecurityAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_RENDERER_CLASSES": ["plenum.core.renderers.CamelCaseRenderer"],
-    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["plenum.core.parsers.BoundedJsonParser"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "plenum.core.negotiation.JsonContentNegotiation",
     "DEFAULT_FILTER_BACKENDS": [
         "django_filters.rest_framework.DjangoFilterBackend",
-        "rest_framework.filters.SearchFilter",
+        "plenum.core.search.BoundedSearchFilter",
     ],
     "DEFAULT_PAGINATION_CLASS": "plenum.core.pagination.ForwardCursorPagination",
     "DEFAULT_SCHEMA_CLASS": "plenum.core.schema.ApiSchema",

@@ -1,0 +1,58 @@
+import pytest
+from django.db import connections
+from django.db.utils import ConnectionHandler
+
+from plenum.config.settings.base import build_database_settings
+from tests.api import ApiClient, authenticate_client, get_errors
+from tests.factories import DraftFactory, UserFactory, create_report_attachment
+
+APP_TIMEOUT_SECONDS = 15
+
+
+@pytest.fixture
+def server_database_settings(monkeypatch):
+    monkeypatch.delenv("DATABASE_CONNECT_AS_OWNER")
+    return build_database_settings("postgres:///plenum")
+
+
+@pytest.fixture
+def _unreachable_database(server_database_settings, tmp_path):
+    """Replace the connection by a pooled one whose socket directory is empty."""
+    server_database_settings["HOST"] = str(tmp_path)
+    server_database_settings["OPTIONS"]["pool"]["timeout"] = 0.1
+    test_connection = connections["default"]
+    connections["default"] = ConnectionHandler({"default": server_database_settings})["default"]
+    yield
+    connections["default"].close_pool()
+    connections["default"] = test_connection
+
+
+@pytest.mark.parametrize("path", ["/me", "/products", "/dashboard", "/unknown"])
+def test_json_response_is_not_cacheable(path):
+    assert authenticate_client(UserFactory()).get(path)["Cache-Control"] == "no-store"
+
+
+@pytest.mark.parametrize("suffix", ["", "/thumbnail"])
+def test_attachment_is_not_cacheable(suffix):
+    photo = create_report_attachment(DraftFactory())
+
+    response = authenticate_client(photo.uploaded_by).get(f"/attachments/{photo.id}{suffix}")
+
+    assert (response.status_code, response["Cache-Control"]) == (200, "no-store")
+
+
+def test_sign_in_response_is_not_cacheable():
+    response = ApiClient().post("/auth/start", {"email": "meera@plenum.test"})
+
+    assert response["Cache-Control"] == "no-store"
+
+
+@pytest.mark.usefixtures("_unreachable_database")
+def test_unreachable_database_gives_503(client):
+    response = client.get("/me")
+
+    assert (response.status_code, get_errors(response)) == (503, [(None, "database_unavailable")])
+
+
+def test_pool_times_out_before_app(server_database_settings):
+    assert server_database_settings["OPTIONS"]["pool"]["timeout"] < APP_TIMEOUT_SECONDS
