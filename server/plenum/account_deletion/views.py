@@ -1,5 +1,4 @@
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -12,4 +11,4 @@ class AccountView(APIView):
     @extend_schema(responses={204: None})
     def delete(self, request: Request) -> Response:
         delete_account(user=get_request_user(request))
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)

@@ -5,20 +5,8 @@ from plenum.accounts.models import User
 from plenum.core.row_serializers import RowSerializer
 
 
-class SignInStartSerializer(serializers.Serializer):
-    email = serializers.EmailField(max_length=254)
-
-
 class SignInChallengeSerializer(serializers.Serializer):
     challenge_id = serializers.UUIDField(source="id")
-
-
-class SignInVerifySerializer(serializers.Serializer):
-    challenge_id = serializers.UUIDField()
-    code = serializers.CharField(max_length=20)
-
-    def validate_code(self, code: str) -> str:
-        return "".join(code.split())
 
 
 class TokenSerializer(serializers.Serializer):

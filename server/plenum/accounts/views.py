@@ -1,5 +1,4 @@
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -7,13 +6,8 @@ from rest_framework.throttling import BaseThrottle
 from rest_framework.views import APIView
 
 from plenum.accounts.authentication import get_request_user
-from plenum.accounts.serializers import (
-    SignInChallengeSerializer,
-    SignInStartSerializer,
-    SignInVerifySerializer,
-    TokenSerializer,
-    UserSerializer,
-)
+from plenum.accounts.request_serializers import SignInStartSerializer, SignInVerifySerializer
+from plenum.accounts.serializers import SignInChallengeSerializer, TokenSerializer, UserSerializer
 from plenum.accounts.sign_in import revoke_token, start_sign_in, verify_code
 from plenum.core.errors import InvalidInputError
 from plenum.core.exception_handler import build_error_response
@@ -49,7 +43,7 @@ class SignOutView(APIView):
     @extend_schema(request=None, responses={204: None})
     def post(self, request: Request) -> Response:
         revoke_token(get_request_user(request))
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)
 
 
 class CurrentUserView(APIView):

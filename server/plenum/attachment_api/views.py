@@ -10,7 +10,8 @@ from rest_framework.response import Response
 from plenum.accounts.authentication import get_request_user
 from plenum.attachment_api.services import upload_attachment
 from plenum.attachments.models import Attachment
-from plenum.attachments.serializers import AttachmentSerializer, AttachmentUploadSerializer
+from plenum.attachments.request_serializers import AttachmentUploadSerializer
+from plenum.attachments.serializers import AttachmentSerializer
 from plenum.core.file_responses import build_file_response
 from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet

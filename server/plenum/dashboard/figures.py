@@ -6,16 +6,17 @@ from typing import Any
 from django.db.models import Count, Value
 from django.utils import timezone
 
+from plenum.core.counts import count_rows_by_status
 from plenum.equipment.conditions import build_due_soon_condition
 from plenum.equipment.models import Equipment
 from plenum.equipment.serializers import EQUIPMENT_SUMMARY
-from plenum.equipment_api.views import LIST_ITEM_ANNOTATIONS
+from plenum.equipment_api.annotations import LIST_ITEM_ANNOTATIONS
 from plenum.jobs.conditions import count_jobs_by_group
 from plenum.jobs.models import Job
 from plenum.queries.models import Query, QueryStatus
 from plenum.reports.conditions import build_submitted_week_condition
 from plenum.reports.models import ReportStatus, ServiceReport
-from plenum.sales.filters import build_recently_closed_filter
+from plenum.sales.conditions import build_recently_closed_condition
 from plenum.sales.models import Enquiry
 from plenum.sales.services import count_enquiries_by_status
 
@@ -35,7 +36,7 @@ def calculate_customer_figures() -> dict[str, Any]:
         .order_by("-submitted_at", "id")
     )
     return {
-        "equipment_by_status": count_equipment_by_status(),
+        "equipment_by_status": count_rows_by_status(Equipment.objects.all()),
         "due_soon_count": due_equipment.count(),
         "next_due_equipment": next_due_equipment[:NEXT_DUE_EQUIPMENT_COUNT],
         "latest_reports": latest_reports[:LATEST_REPORT_COUNT],
@@ -50,22 +51,17 @@ def calculate_coordinator_figures() -> dict[str, Any]:
             {"job_group": group, "count": count} for group, count in job_counts.items()
         ],
         "reports_by_week": count_reports_by_week(),
-        "equipment_by_status": count_equipment_by_status(),
+        "equipment_by_status": count_rows_by_status(Equipment.objects.all()),
         **calculate_sales_figures(),
     }
 
 
 def calculate_sales_figures() -> dict[str, Any]:
-    recently_closed = Enquiry.objects.filter(build_recently_closed_filter())
+    recently_closed = Enquiry.objects.filter(build_recently_closed_condition())
     return {
         "enquiries_by_status": count_enquiries_by_status(Enquiry.objects.all()),
         "recently_closed_by_status": count_enquiries_by_status(recently_closed),
     }
-
-
-def count_equipment_by_status() -> list[Any]:
-    """Return `{status, count}` for each status that occurs."""
-    return list(Equipment.objects.values("status").annotate(count=Count("*")).order_by("status"))
 
 
 def count_reports_by_week() -> list[Any]:

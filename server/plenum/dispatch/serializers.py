@@ -31,6 +31,7 @@ class JobListItemSerializer(RowSerializer[Job]):
             "source_query_id",
             "follow_up_report_id",
             "version",
+            "created_by",
             "created_at",
             "closed_at",
         ]

@@ -1,7 +1,5 @@
 from uuid import UUID
 
-from django.db.models import Count, OuterRef, Subquery
-from django.db.models.functions import JSONObject
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
@@ -9,17 +7,16 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from plenum.accounts.authentication import get_request_user
+from plenum.core.counts import count_rows_by_status
 from plenum.core.roles import SERVICE_ROLES, Role
-from plenum.core.row_serializers import select_json_row
 from plenum.core.search import INDEXED_FILTER_BACKENDS
 from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet
 from plenum.customers.filters import EngineerCustomerFilter
-from plenum.customers.models import Customer
-from plenum.customers.serializers import SiteSerializer
 from plenum.equipment.conditions import EQUIPMENT_SEARCH_FIELDS
 from plenum.equipment.models import Equipment, ReadingSource
 from plenum.equipment_api import services
+from plenum.equipment_api.annotations import LIST_ITEM_ANNOTATIONS
 from plenum.equipment_api.filters import EquipmentFilter
 from plenum.equipment_api.request_serializers import (
     EquipmentCreateSerializer,
@@ -32,26 +29,6 @@ from plenum.equipment_api.serializers import (
     EquipmentStatusCountSerializer,
     HoursCorrectionSerializer,
 )
-from plenum.jobs.models import OPEN_JOB_STATUSES, Job
-from plenum.products.serializers import PRODUCT_SUMMARY
-
-NEXT_VISIT = Subquery(
-    Job.objects.filter(equipment=OuterRef("pk"), status__in=OPEN_JOB_STATUSES)
-    .order_by("scheduled_at")
-    .values(
-        visit=JSONObject(
-            job_id="id", type="type", scheduled_at="scheduled_at", engineer_name="engineer_name"
-        )
-    )[:1]
-)
-LIST_ITEM_ANNOTATIONS = {
-    "customer_name": Subquery(
-        Customer.objects.filter(id=OuterRef("customer")).values("company_name")
-    ),
-    "product_summary": PRODUCT_SUMMARY,
-    "site_row": select_json_row(SiteSerializer, "site"),
-    "next_visit": NEXT_VISIT,
-}
 
 
 class EquipmentViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Equipment]):
@@ -79,7 +56,7 @@ class EquipmentViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Eq
     @action(detail=False, url_path="status-counts", pagination_class=None)
     def count_by_status(self, request: Request) -> Response:
         equipment = self.filter_queryset(Equipment.objects.all())
-        counts = equipment.values("status").annotate(count=Count("*")).order_by("status")
+        counts = count_rows_by_status(equipment)
         return Response(EquipmentStatusCountSerializer(counts, many=True).data)
 
     @extend_schema(

@@ -32,6 +32,7 @@ TITLE_BY_KIND = {
     NotificationKind.JOB_ASSIGNED: "Job {number} is assigned to you",
     NotificationKind.JOB_RESCHEDULED: "Job {number} was rescheduled",
     NotificationKind.JOB_CANCELLED: "Job {number} was cancelled",
+    NotificationKind.JOB_UNASSIGNED: "Job {number} is no longer assigned to you",
 }
 
 
@@ -60,17 +61,10 @@ def announce_job_change(*, job: Job, kind: NotificationKind | None = None) -> No
 
 @assume_system_role()
 def announce_unassignment(*, job: Job, former_engineer: User) -> None:
-    """former_engineer can no longer read job, so they are sent only its number."""
     if not former_engineer.is_active or former_engineer.role != Role.SERVICE_ENGINEER:
         return
     publish_event([former_engineer], Topic.JOBS)
-    content = NotificationContent(
-        kind=NotificationKind.JOB_UNASSIGNED,
-        subject_type=SubjectType.JOB,
-        title=f"Job {job.number} is no longer assigned to you",
-        body="You don't need to make this visit.",
-    )
-    notify_users([former_engineer], content)
+    notify_users([former_engineer], build_job_content(job, NotificationKind.JOB_UNASSIGNED))
 
 
 @assume_system_role()
@@ -118,11 +112,20 @@ def build_assignment_content(jobs: Sequence[Job]) -> NotificationContent:
 
 
 def build_job_content(job: Job, kind: NotificationKind) -> NotificationContent:
+    title = TITLE_BY_KIND[kind].format(number=job.number)
+    if kind in (NotificationKind.JOB_CANCELLED, NotificationKind.JOB_UNASSIGNED):
+        # The engineer can no longer open job or its equipment, so they get no link or details.
+        return NotificationContent(
+            kind=kind,
+            subject_type=SubjectType.JOB,
+            title=title,
+            body="You don't need to make this visit.",
+        )
     return NotificationContent(
         kind=kind,
         subject_type=SubjectType.JOB,
         subject_id=job.id,
-        title=TITLE_BY_KIND[kind].format(number=job.number),
+        title=title,
         body=(
             f"{format_schedule(job.scheduled_at)}\n"
             f"{job.get_type_display()}: {describe_equipment(job.equipment)}"

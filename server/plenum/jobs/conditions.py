@@ -1,11 +1,11 @@
 """Conditions on Job, shared by the lists and the figures that count them."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import date, timedelta
 
 from django.db import models
 from django.db.models import Count, Q, QuerySet
-from django.utils import timezone
 
+from plenum.core.dates import get_day_start, get_recent_period_start
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job, JobStatus
 
 RECENT_DAYS = 30
@@ -40,9 +40,7 @@ def build_recent_condition() -> Q:
 
 
 def build_recently_closed_condition() -> Q:
-    """Match jobs closed in the last RECENT_DAYS calendar days including today."""
-    first_day = timezone.localdate() - timedelta(days=RECENT_DAYS - 1)
-    return Q(closed_at__gte=get_day_start(first_day))
+    return Q(closed_at__gte=get_recent_period_start(RECENT_DAYS))
 
 
 def build_scheduled_day_condition(day: date) -> Q:
@@ -65,7 +63,3 @@ def count_jobs_by_group(jobs: QuerySet[Job]) -> dict[str, int]:
         }
         counts |= jobs.filter(condition).aggregate(**aggregates)
     return counts
-
-
-def get_day_start(day: date) -> datetime:
-    return datetime.combine(day, time.min, timezone.get_current_timezone())

@@ -24,11 +24,3 @@ class NotificationSerializer(RowSerializer[Notification]):
 
 class UnreadCountSerializer(serializers.Serializer):
     count = serializers.IntegerField(help_text=f"Counting stops at {MAX_UNREAD_COUNT}.")
-
-
-class NotificationsReadSerializer(serializers.Serializer):
-    subject_id = serializers.UUIDField(required=False)
-
-
-class NotificationSettingsSerializer(serializers.Serializer):
-    is_email_enabled = serializers.BooleanField()

@@ -2,7 +2,6 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
@@ -15,11 +14,13 @@ from plenum.core.roles import ALL_ROLES
 from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet
 from plenum.notifications.models import Notification
+from plenum.notifications.request_serializers import (
+    NotificationSettingsSerializer,
+    NotificationsReadSerializer,
+)
 from plenum.notifications.serializers import (
     MAX_UNREAD_COUNT,
     NotificationSerializer,
-    NotificationSettingsSerializer,
-    NotificationsReadSerializer,
     UnreadCountSerializer,
 )
 from plenum.notifications.services import mark_notifications_read, save_notification_settings
@@ -52,7 +53,7 @@ class NotificationViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet
     def mark_read(self, request: Request, pk: UUID) -> Response:
         notifications = self.get_queryset().filter(id=self.get_object().id)
         mark_notifications_read(user=get_request_user(request), notifications=notifications)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)
 
     @extend_schema(request=NotificationsReadSerializer, responses={204: None})
     @action(detail=False, methods=["post"], url_path="read-all")
@@ -61,7 +62,7 @@ class NotificationViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet
         body = parse_body(NotificationsReadSerializer, request)
         notifications = self.get_queryset().filter(**body)
         mark_notifications_read(user=get_request_user(request), notifications=notifications)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)
 
 
 class NotificationSettingsView(APIView):

@@ -2,7 +2,6 @@ from uuid import UUID
 
 from django.db.models import OuterRef, Prefetch, QuerySet
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
@@ -63,7 +62,7 @@ class CustomerViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Cus
         body = parse_body(CustomerCreateSerializer, request)
         customer_services.create_customer(coordinator=get_request_user(request), **body)
         customer = self.get_queryset().get(id=body["id"])
-        return Response(CustomerSerializer(customer).data, status.HTTP_201_CREATED)
+        return Response(CustomerSerializer(customer).data, status=201)
 
     @extend_schema(request=CustomerUpdateSerializer)
     def update(self, request: Request, pk: UUID) -> Response:
@@ -77,7 +76,7 @@ class CustomerViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Cus
     def create_site(self, request: Request, pk: UUID) -> Response:
         body = parse_body(CustomerSiteCreateSerializer, request)
         site = customer_services.create_site(customer=self.get_object(), **body)
-        return Response(SiteSerializer(site).data, status.HTTP_201_CREATED)
+        return Response(SiteSerializer(site).data, status=201)
 
     @extend_schema(request=CustomerSiteUpdateSerializer, responses=SiteSerializer)
     @action(detail=True, methods=["put"], url_path="sites/<uuid:site_id>")
@@ -92,7 +91,7 @@ class CustomerViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Cus
     def create_contact(self, request: Request, pk: UUID) -> Response:
         body = parse_body(ContactWriteSerializer, request)
         contact = customer_services.create_contact(customer=self.get_object(), contact_fields=body)
-        return Response(ContactSerializer(contact).data, status.HTTP_201_CREATED)
+        return Response(ContactSerializer(contact).data, status=201)
 
     @extend_schema(request=ContactWriteSerializer, responses=ContactSerializer)
     @action(detail=True, methods=["put"], url_path="contacts/<uuid:contact_id>")
@@ -107,4 +106,4 @@ class CustomerViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Cus
     @update_contact.mapping.delete
     def delete_contact(self, request: Request, pk: UUID, contact_id: UUID) -> Response:
         customer_services.delete_contact(customer=self.get_object(), contact_id=contact_id)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)

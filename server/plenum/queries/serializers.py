@@ -14,6 +14,7 @@ class MessagePreviewSerializer(serializers.Serializer):
 
 class QueryMessageSerializer(MessagePreviewSerializer):
     id = serializers.UUIDField()
+    query_id = serializers.UUIDField()
     photo_ids = serializers.ListField(child=serializers.UUIDField())
     created_at = serializers.DateTimeField()
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import Count, OuterRef, Prefetch, QuerySet, Subquery
+from django.db.models import OuterRef, Prefetch, QuerySet, Subquery
 from django.db.models.functions import JSONObject, Left
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
@@ -10,6 +10,7 @@ from rest_framework.response import Response
 
 from plenum.accounts.authentication import get_request_user
 from plenum.accounts.models import User
+from plenum.core.counts import count_rows_by_status
 from plenum.core.lookup import get_visible_object
 from plenum.core.roles import Role
 from plenum.core.search import INDEXED_FILTER_BACKENDS
@@ -118,7 +119,7 @@ class QueryViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Query]
     @action(detail=False, url_path="status-counts", pagination_class=None)
     def count_by_status(self, request: Request) -> Response:
         queries = self.filter_queryset(Query.objects.all())
-        counts = queries.values("status").annotate(count=Count("*")).order_by("status")
+        counts = count_rows_by_status(queries)
         return Response(QueryStatusCountSerializer(counts, many=True).data)
 
     def build_thread_response(self, query_id: UUID, *, is_created: bool = False) -> Response:

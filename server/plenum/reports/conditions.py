@@ -4,7 +4,7 @@ from datetime import date, timedelta
 
 from django.db.models import Q
 
-from plenum.jobs.conditions import get_day_start
+from plenum.core.dates import get_day_start
 
 
 def build_submitted_week_condition(first_day: date) -> Q:

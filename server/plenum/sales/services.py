@@ -5,10 +5,11 @@ from decimal import Decimal
 from typing import Any, TypedDict
 from uuid import UUID
 
-from django.db.models import Count, QuerySet, Sum
+from django.db.models import QuerySet, Sum
 from django.utils import timezone
 
 from plenum.accounts.models import User
+from plenum.core.counts import count_rows_by_status
 from plenum.core.errors import ConflictError, InvalidInputError
 from plenum.core.lookup import find_visible_object, get_visible_object
 from plenum.core.transactions import acquire_transaction_lock
@@ -175,11 +176,7 @@ def reopen_enquiry(*, enquiry_id: UUID) -> tuple[Enquiry, bool]:
 
 def count_enquiries_by_status(enquiries: QuerySet[Enquiry]) -> list[Any]:
     """Return `{status, count, value}` for each status that occurs in enquiries."""
-    return list(
-        enquiries.values("status")
-        .annotate(count=Count("*"), value=Sum("budget", default=0))
-        .order_by("status")
-    )
+    return count_rows_by_status(enquiries, value=Sum("budget", default=0))
 
 
 def lock_meeting(meeting_id: UUID) -> None:

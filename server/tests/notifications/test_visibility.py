@@ -83,3 +83,13 @@ def test_former_coordinator_loses_notifications():
     update_staff_member(member=coordinator)
 
     assert get_inbox(coordinator) == []
+
+
+def test_cancellation_has_no_link_or_details():
+    job = JobFactory()
+
+    send_write(job.created_by, f"/jobs/{job.id}/cancel")
+
+    assert [(row["title"], row["body"], row["subjectId"]) for row in get_inbox(job.engineer)] == [
+        (f"Job {job.number} was cancelled", "You don't need to make this visit.", None)
+    ]
