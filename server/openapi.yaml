@@ -3135,6 +3135,14 @@ components:
           type: string
           format: uuid
           readOnly: true
+        parentType:
+          allOf:
+          - $ref: '#/components/schemas/AttachmentParentType'
+          readOnly: true
+        parentId:
+          type: string
+          format: uuid
+          readOnly: true
         kind:
           allOf:
           - $ref: '#/components/schemas/AttachmentKind'
@@ -3157,6 +3165,8 @@ components:
       - id
       - kind
       - mime
+      - parentId
+      - parentType
       - sizeBytes
     AttachmentKind:
       enum:
@@ -4602,6 +4612,10 @@ components:
         version:
           type: integer
           readOnly: true
+        createdBy:
+          type: string
+          format: uuid
+          readOnly: true
         createdAt:
           type: string
           format: date-time
@@ -4622,6 +4636,7 @@ components:
       - checklistTemplateId
       - closedAt
       - createdAt
+      - createdBy
       - description
       - engineerId
       - engineerMobile
@@ -4802,6 +4817,10 @@ components:
         version:
           type: integer
           readOnly: true
+        createdBy:
+          type: string
+          format: uuid
+          readOnly: true
         createdAt:
           type: string
           format: date-time
@@ -4815,6 +4834,7 @@ components:
       - checklistTemplateId
       - closedAt
       - createdAt
+      - createdBy
       - description
       - engineerId
       - engineerName
@@ -5800,6 +5820,9 @@ components:
         id:
           type: string
           format: uuid
+        queryId:
+          type: string
+          format: uuid
         photoIds:
           type: array
           items:
@@ -5815,6 +5838,7 @@ components:
       - createdAt
       - id
       - photoIds
+      - queryId
     QueryReplyRequest:
       type: object
       properties:
