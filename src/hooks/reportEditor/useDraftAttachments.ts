@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useDevice } from '../../context/DeviceContext';
 import { useActiveSession } from '../../context/UserContext';
 import { useReportEditorStore } from '../../context/reportEditorStore';
+import { showToast } from '../../context/toastStore';
 import { storeAttachment } from '../../storage/attachments';
 import type { CaptureResult, PickedFile } from '../../types/device';
 import {
@@ -83,7 +84,11 @@ export function useDraftAttachments(): DraftAttachments {
       const messages = new Set<string | null>();
       for (const file of result === 'denied' ? [] : result)
         messages.add(await attachFile(file, source));
-      setErrorMessages([...messages].filter((message) => message !== null));
+      const failures = [...messages].filter((message) => message !== null);
+      setErrorMessages(failures);
+      // The banner with `errorMessages` is in the Media section, which the engineer may have left.
+      if (failures.length > 0 && store.getState().section !== 'Media')
+        showToast(failures.join('\n'), 'error');
     } finally {
       store.setState({ isAttaching: false });
     }

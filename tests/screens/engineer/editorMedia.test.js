@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../support/renderApp';
 import { goToSection, openEditor } from '../../support/reports';
@@ -99,4 +99,18 @@ test('a photo taken while the app was killed is attached on resume', async () =>
   await pressButton('Resume report');
 
   expect(screen.getByLabelText('Caption for Photo 1')).toBeOnTheScreen();
+});
+
+test('a photo that fails after the engineer has left the section shows a message', async () => {
+  const { device } = await openMediaSection();
+  let rejectCompression;
+  device.camera.compressImage.mockReturnValue(
+    new Promise((_resolve, reject) => (rejectCompression = reject)),
+  );
+  await pressButton('Take photo');
+  await pressButton('Next: Summary');
+
+  await act(async () => rejectCompression(new Error('ENOSPC')));
+
+  expect(screen.getByText(/The picture couldn't be saved/)).toBeOnTheScreen();
 });
