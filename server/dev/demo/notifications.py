@@ -3,6 +3,7 @@ from datetime import datetime, timedelta
 
 from django.utils import timezone
 
+from dev.demo.dates import get_past_working_time
 from plenum.accounts.audiences import (
     IS_COORDINATOR,
     build_confirmed_member_condition,
@@ -21,7 +22,7 @@ from plenum.reports.models import ReportStatus, ServiceReport
 
 REPORT_COUNT = 8
 UNREAD_PERIOD = timedelta(days=1)
-ASSIGNMENT_INTERVAL = timedelta(hours=7, minutes=20)
+ASSIGNMENT_INTERVAL_HOURS = 1.7
 
 PastEvent = tuple[list[User], NotificationContent, datetime]
 
@@ -54,7 +55,8 @@ def generate_past_events() -> Iterator[PastEvent]:
     for position, job in enumerate(open_jobs, start=1):
         if job.engineer is not None:
             content = build_job_content(job, NotificationKind.JOB_ASSIGNED)
-            yield [job.engineer], content, timezone.now() - position * ASSIGNMENT_INTERVAL
+            assigned_at = get_past_working_time(position * ASSIGNMENT_INTERVAL_HOURS)
+            yield [job.engineer], content, assigned_at
 
     reports = ServiceReport.objects.filter(status=ReportStatus.SUBMITTED).order_by("-submitted_at")
     for report in reports[:REPORT_COUNT]:

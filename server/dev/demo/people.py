@@ -1,7 +1,10 @@
 """The staff and customers of Western Air, a fictional dealer in Pune."""
 
 from dataclasses import dataclass
+from datetime import datetime
 
+from dev.demo.dates import get_local_time
+from dev.demo.equipment import HISTORY_DAYS
 from plenum.accounts.models import OnboardingStatus, User
 from plenum.core.roles import Role
 from plenum.customers.models import Customer
@@ -87,7 +90,12 @@ def seed_people() -> None:
         )
     coordinator = User.objects.get(role=Role.COORDINATOR)
     for index, demo in enumerate(CUSTOMERS):
-        create_customer(demo, coordinator, mobile_prefix=f"+91982202{index}00")
+        create_customer(
+            demo,
+            coordinator,
+            mobile_prefix=f"+91982202{index}00",
+            created_at=get_local_time(-HISTORY_DAYS - 1 - 23 * index, 11),
+        )
     User.objects.create(
         auth_subject="rohan@shreepack.example",
         name="Rohan Shah",
@@ -96,8 +104,12 @@ def seed_people() -> None:
     )
 
 
-def create_customer(demo: DemoCustomer, coordinator: User, *, mobile_prefix: str) -> None:
-    customer = Customer.objects.create(company_name=demo.company_name, created_by=coordinator)
+def create_customer(
+    demo: DemoCustomer, coordinator: User, *, mobile_prefix: str, created_at: datetime
+) -> None:
+    customer = Customer.objects.create(
+        company_name=demo.company_name, created_by=coordinator, created_at=created_at
+    )
     for label, address in demo.sites.items():
         customer.sites.create(label=label, address=address)
     contacts = [

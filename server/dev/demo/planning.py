@@ -40,7 +40,9 @@ def seed_planning() -> None:
 
 
 def seed_due_site(coordinator: User) -> None:
-    customer = Customer.objects.create(company_name="Krishna Cement", created_by=coordinator)
+    customer = Customer.objects.create(
+        company_name="Krishna Cement", created_by=coordinator, created_at=get_local_time(-104, 11)
+    )
     customer.contacts.create(name="Ashok Gaikwad", role="Plant engineer", mobile="+919822029000")
     site = customer.sites.create(
         label="Compressor house", address="Gat 114, MIDC Kurkumbh, Pune 413802"

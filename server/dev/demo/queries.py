@@ -2,8 +2,7 @@ from dataclasses import dataclass, field
 from datetime import timedelta
 from uuid import uuid4
 
-from django.utils import timezone
-
+from dev.demo.dates import get_past_working_time
 from dev.demo.files import load_photo
 from plenum.accounts.models import User
 from plenum.attachments.models import Attachment, AttachmentKind, ParentType
@@ -21,7 +20,7 @@ REPLY_INTERVAL = timedelta(minutes=17)
 class DemoQuery:
     author_email: str
     subject: str
-    age_hours: int
+    age_working_hours: float
     # The author and the coordinator alternate.
     messages: list[str]
     serial_no: str = ""
@@ -35,7 +34,7 @@ QUERIES = [
     DemoQuery(
         "meera@kaveri.example",
         "No pressure above 6 bar",
-        20,
+        7.6,
         [
             "It runs without stopping but the gauge stays at 6 bar. The looms are waiting.",
             "Thanks, Meera. I've booked Arjun. Please keep the unit off until he arrives.",
@@ -47,8 +46,8 @@ QUERIES = [
     DemoQuery(
         "joseph@mulapharma.example",
         "Vayu S22 is down",
-        1,
-        ["It stopped during the night shift and shows a motor overload alarm."],
+        0.8,
+        ["It stopped on full load and shows a motor overload alarm."],
         serial_no="VS22-10851",
         photo_names=["controller"],
         is_urgent=True,
@@ -56,13 +55,13 @@ QUERIES = [
     DemoQuery(
         "meera@kaveri.example",
         "Annual maintenance contract",
-        3,
+        2.7,
         ["Please quote an annual contract for all seven units, including filters and oil."],
     ),
     DemoQuery(
         "meera@kaveri.example",
         "Which oil for a top-up?",
-        290,
+        110.5,
         [
             "The sight glass is just under half. Can we top up with the oil in our stores?",
             "Use only ISO VG 46 screw compressor oil. We'll send 5 litres tomorrow.",
@@ -74,7 +73,7 @@ QUERIES = [
     DemoQuery(
         "farah@induspolymers.example",
         "Water in the air line",
-        28,
+        12.3,
         [
             "We see water at the moulding machines since Monday.",
             "Is the dryer's drain discharging? Imran will check it on his visit.",
@@ -86,7 +85,7 @@ QUERIES = [
     DemoQuery(
         "rohan@shreepack.example",
         "Sizing for two packing lines",
-        50,
+        20.4,
         [
             "We run two carton lines that need about 45 cfm each. Is the S22 large enough?",
             "Yes, with room for a third line. Shall I ask Vikram to visit and measure the demand?",
@@ -96,7 +95,7 @@ QUERIES = [
     DemoQuery(
         "rohan@shreepack.example",
         "Dryer delivery time",
-        5,
+        4.2,
         ["How soon could you deliver and install this dryer in Chakan?"],
         product_model="Vayu R100",
     ),
@@ -133,7 +132,7 @@ def create_demo_query(demo: DemoQuery) -> Query:
         equipment=Equipment.objects.get(serial_no=demo.serial_no) if demo.serial_no else None,
         subject=demo.subject,
         is_urgent=demo.is_urgent,
-        created_at=timezone.now() - timedelta(hours=demo.age_hours),
+        created_at=get_past_working_time(demo.age_working_hours),
     )
 
 

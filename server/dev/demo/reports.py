@@ -1,4 +1,4 @@
-"""Eighteen months of submitted reports: quarterly services and occasional breakdowns."""
+"""Eighteen months of submitted reports: quarterly services, breakdowns and recent audits."""
 
 from datetime import timedelta
 from random import Random
@@ -7,8 +7,13 @@ from uuid import uuid4
 from dev.demo.dates import get_local_time
 from dev.demo.equipment import HISTORY_DAYS
 from dev.demo.files import PHOTO_CAPTIONS, draw_certificate, draw_signature, load_photo
-from dev.demo.findings import LATEST_VALUES_BY_SERIAL_NUMBER, get_fixed_results, get_fixed_values
-from dev.demo.jobs import OPEN_JOBS, create_demo_job
+from dev.demo.findings import (
+    LATEST_FINDING_BY_SERIAL_NUMBER,
+    LATEST_VALUES_BY_SERIAL_NUMBER,
+    get_fixed_results,
+    get_fixed_values,
+)
+from dev.demo.jobs import OPEN_JOBS, STATUS_BY_SERIAL_NUMBER, create_demo_job
 from plenum.accounts.models import User
 from plenum.attachments.models import Attachment, AttachmentKind, ParentType
 from plenum.attachments.processing import ProcessedFile
@@ -35,7 +40,15 @@ WORK_BY_JOB_TYPE: dict[str, list[tuple[str, str]]] = {
         ("Burnt contactor replaced and terminals tightened.", "Main contactor"),
         ("Leaking outlet hose replaced. Pressure tested.", "Outlet hose, 2 clamps"),
     ],
+    JobType.AUDIT: [
+        ("Leak survey completed. Three joints tagged for repair.", ""),
+        ("Load and idle times logged. Pressure band narrowed.", ""),
+        ("Air quality checked at the point of use.", ""),
+    ],
 }
+AUDIT_PERIOD_DAYS = 56
+AUDIT_HOURS_PER_DAY = 14
+MIN_VISIT_INTERVAL = timedelta(days=7)
 ATTENTION_COMMENTS = ["Worn. Replace at the next service.", "Cleaned; check again next visit."]
 
 
@@ -56,6 +69,31 @@ def seed_reports(random: Random) -> None:
             create_report(
                 job, engineer, hours_per_day, random, later_report_count=len(visits) - visit_number
             )
+
+
+def seed_recent_audits(random: Random) -> None:
+    """Add up to two audits a day, on equipment that no other demo scenario depends on."""
+    engineers = list(User.objects.filter(role=Role.SERVICE_ENGINEER).order_by("name"))
+    scenario_serial_numbers = [
+        *LATEST_VALUES_BY_SERIAL_NUMBER,
+        *LATEST_FINDING_BY_SERIAL_NUMBER,
+        *STATUS_BY_SERIAL_NUMBER,
+    ]
+    audited = Equipment.objects.exclude(serial_no__in=scenario_serial_numbers).order_by("serial_no")
+    for day_offset in range(-AUDIT_PERIOD_DAYS, 0):
+        scheduled_at = get_local_time(day_offset, random.randint(9, 15))
+        candidates = list(audited.filter(hours_recorded_at__lt=scheduled_at - MIN_VISIT_INTERVAL))
+        random.shuffle(candidates)
+        auditors = random.sample(engineers, random.choice([1, 1, 2]))
+        for engineer, equipment in zip(auditors, candidates, strict=False):
+            job = create_demo_job(
+                equipment=equipment,
+                engineer=engineer,
+                job_type=JobType.AUDIT,
+                scheduled_at=scheduled_at,
+                status=JobStatus.SUBMITTED,
+            )
+            create_report(job, engineer, AUDIT_HOURS_PER_DAY, random)
 
 
 def plan_visits(equipment: Equipment, random: Random) -> list[tuple[int, JobType]]:

@@ -12,7 +12,7 @@ from dev.demo.onboarding import seed_onboarding
 from dev.demo.people import seed_people
 from dev.demo.planning import seed_planning
 from dev.demo.queries import seed_queries
-from dev.demo.reports import seed_reports
+from dev.demo.reports import seed_recent_audits, seed_reports
 from dev.demo.sales import seed_sales
 
 
@@ -24,6 +24,7 @@ def seed_demo_data() -> None:
     seed_people()
     seed_equipment(random)
     seed_reports(random)
+    seed_recent_audits(random)
     seed_open_jobs()
     seed_onboarding()
     seed_queries()
