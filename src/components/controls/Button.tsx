@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Touchable } from './Touchable';
+import { useDialogStore } from '../../context/dialogStore';
 import { colors, type IconName, radius, sizes, spacing, tones } from '../../theme';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
@@ -38,10 +39,12 @@ export function Button({
   isFlexible,
 }: Props): ReactNode {
   const { backgroundColor, color } = isDisabled ? DISABLED_VARIANT : VARIANTS[variant];
+  // An action that waits for its confirmation dialog has no work in progress.
+  const hasSpinner = useDialogStore(({ dialog }) => !!isLoading && dialog === null);
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isLoading}
+      aria-busy={hasSpinner}
       disabled={isLoading || isDisabled}
       onPress={onPress}
       style={[
@@ -51,7 +54,7 @@ export function Button({
         isFlexible && styles.flexible,
       ]}
     >
-      {isLoading ? (
+      {hasSpinner ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
         icon && <Icon name={icon} color={color} />

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 
 import { useImageFailure, useRemoteSource } from '../../hooks/attachment/useImageSource';
@@ -8,21 +8,26 @@ import { Icon } from '../display/Icon';
 
 type Props = { photoUrl: string | null; height: number; width?: DimensionValue };
 
+/** Shows an icon until the photo has loaded. */
 export function ProductPhoto({ photoUrl, height, width = height }: Props): ReactNode {
   const source = useRemoteSource(photoUrl);
   const { hasFailed, onError } = useImageFailure();
+  const [isLoaded, setIsLoaded] = useState(false);
+  const hasPhoto = source !== null && !hasFailed;
   return (
     <View aria-hidden style={[styles.tile, { width, height }]}>
-      {source && !hasFailed ? (
+      {!(hasPhoto && isLoaded) && (
+        <Icon name="cube-outline" size={height * 0.45} color={colors.primary} />
+      )}
+      {hasPhoto && (
         <Image
           source={source}
           alt=""
+          onLoad={() => setIsLoaded(true)}
           onError={onError}
           contentFit="contain"
           style={StyleSheet.absoluteFill}
         />
-      ) : (
-        <Icon name="cube-outline" size={height * 0.45} color={colors.primary} />
       )}
     </View>
   );
