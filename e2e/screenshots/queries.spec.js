@@ -69,6 +69,10 @@ test("the coordinator's queries", async ({ page }) => {
   await openTab(page, 'Queries');
   await getButton(page, /Vayu S22 is down/).waitFor();
   await captureScreen(page, 'list-coordinator');
+  await page.getByRole('searchbox', { name: /^Subject/ }).fill('turbine');
+  await getText(page, 'No matches').waitFor();
+  await captureScreen(page, 'list-no-results');
+  await getButton(page, 'Clear filters').click();
   await getButton(page, /Vayu S22 is down/).click();
   await getButton(page, 'Create job').waitFor();
   await captureScreen(page, 'thread-coordinator');

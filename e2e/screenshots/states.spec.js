@@ -1,0 +1,126 @@
+import { API_URL } from '../support/addresses';
+import { ACCOUNTS } from '../support/api';
+import {
+  buildApiPattern,
+  refetchQueries,
+  respondWithEmptyPage,
+  respondWithLongText,
+  respondWithServerError,
+} from '../support/apiResponses';
+import { getButton, getText, launchApp, openTab, test } from '../support/app';
+import { captureScreen } from '../support/capture';
+
+const ID = '[0-9a-f-]{36}';
+
+// Each row is a screen: its name, the API path that it reads, its tab and the buttons that open it.
+// A screen has no loading state once its data is cached, so a row precedes those that pass through
+// its screen, and each account's first row is the screen that the app opens on.
+const SCREENS_BY_ACCOUNT = {
+  visitor: [
+    ['products', '/products', 'Products'],
+    ['product', `/products/${ID}`, 'Products', /Vayu S22/],
+    ['visitor-queries', '/queries', 'Queries'],
+    ['thread', `/queries/${ID}`, 'Queries', /Sizing for two/],
+  ],
+  customer: [
+    ['equipment', '/equipment', 'Equipment'],
+    ['customer-dashboard', '/dashboard', 'Dashboard'],
+    ['reports', '/reports', 'Dashboard', 'View all: Latest reports'],
+    ['report', `/reports/${ID}`, 'Dashboard', /Preventive/],
+  ],
+  engineer: [
+    ['my-jobs', '/assignments', 'My Jobs'],
+    ['engineer-equipment', '/equipment', 'Equipment'],
+    ['notifications', '/notifications', 'My Jobs', /^Notifications/],
+  ],
+  salesEngineer: [
+    ['meetings', '/meetings', 'Meetings'],
+    ['enquiries', '/enquiries', 'Enquiries'],
+    ['enquiry', `/enquiries/${ID}`, 'Enquiries', /Indus Polymers/],
+  ],
+  coordinator: [
+    ['onboarding', '/onboarding', 'Onboarding'],
+    ['applicant', `/onboarding/${ID}`, 'Onboarding', 'Review'],
+    ['jobs', '/jobs', 'Jobs'],
+    ['job', `/jobs/${ID}`, 'Jobs', /Job \d+/],
+    ['unit', `/equipment/${ID}`, 'Jobs', /Job \d+/, /^Vayu/],
+    ['coordinator-queries', '/queries', 'Queries'],
+    ['coordinator-dashboard', '/dashboard', 'Dashboard'],
+    ['customers', '/customers', 'Dashboard', 'Customers'],
+    ['customer', `/customers/${ID}`, 'Dashboard', 'Customers', /Deccan Forge/],
+    ['due-soon', '/planning/due-sites', 'Dashboard', 'Due soon'],
+    ['needs-attention', '/planning/findings', 'Dashboard', /Needs attention/],
+    ['meeting', `/meetings/${ID}`, 'Dashboard', /^Open pipeline/, /Indus Polymers/, /moulding/],
+  ],
+};
+
+function isListPath(path) {
+  return path !== '/dashboard' && !path.endsWith(ID);
+}
+
+async function openScreen(page, tab, buttonNames) {
+  await openTab(page, tab);
+  for (const name of buttonNames) await getButton(page, name).first().click();
+}
+
+async function captureFailureStates(page, name, heldRoutes) {
+  await Promise.all(heldRoutes.map(respondWithServerError));
+  await getText(page, "Couldn't load this").waitFor();
+  await getButton(page, 'Retry').scrollIntoViewIfNeeded();
+  await captureScreen(page, `${name}-error`);
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await getButton(page, 'Retry').click();
+  await getText(page, "You're offline").waitFor();
+  await captureScreen(page, `${name}-offline`);
+  await page.unroute(`${API_URL}/**`);
+}
+
+async function captureEmptyState(page, name, pattern) {
+  await page.route(pattern, respondWithEmptyPage);
+  await refetchScreen(page, pattern);
+  await getButton(page, 'Retry').waitFor({ state: 'hidden' });
+  await captureScreen(page, `${name}-empty`);
+}
+
+/** Captures the screen with long text, and the same content from the cache while offline. */
+async function captureCachedState(page, name, pattern) {
+  await page.route(pattern, respondWithLongText);
+  await refetchScreen(page, pattern);
+  await getButton(page, 'Retry').waitFor({ state: 'hidden' });
+  await captureScreen(page, `${name}-long-text`);
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await refetchQueries(page);
+  // Earlier tabs stay rendered behind the current one, each with its own banner.
+  await getText(page, /^Offline\./)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, `${name}-offline-cached`);
+  await page.unroute(`${API_URL}/**`);
+}
+
+function refetchScreen(page, pattern) {
+  return Promise.all([page.waitForResponse(pattern), refetchQueries(page)]);
+}
+
+for (const [account, screens] of Object.entries(SCREENS_BY_ACCOUNT)) {
+  test(`${account} screens in each data state`, async ({ page }) => {
+    test.setTimeout(screens.length * 60_000);
+    for (const [index, [name, path, tab, ...buttonNames]] of screens.entries()) {
+      const pattern = buildApiPattern(path);
+      const heldRoutes = [];
+      await page.route(pattern, (route) => heldRoutes.push(route));
+      if (index === 0) await launchApp(page, ACCOUNTS[account]);
+      await openScreen(page, tab, buttonNames);
+      await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+      await captureScreen(page, `${name}-loading`);
+      await page.route(pattern, respondWithServerError);
+      await captureFailureStates(page, name, heldRoutes);
+      if (isListPath(path)) await captureEmptyState(page, name, pattern);
+      await captureCachedState(page, name, pattern);
+      await page.unroute(pattern);
+      await refetchScreen(page, pattern);
+      for (let depth = buttonNames.length; depth > 0; depth--)
+        await getButton(page, 'Go back').click();
+    }
+  });
+}
