@@ -11,13 +11,7 @@ import {
   test,
 } from '../support/app';
 import { captureScreen } from '../support/capture';
-import {
-  buildUniqueSubject,
-  createVisitor,
-  fillQueryForm,
-  openThread,
-  sendReply,
-} from '../support/queries';
+import { buildUniqueSubject, createVisitor, fillQueryForm, sendReply } from '../support/queries';
 import { PHOTO_PATHS } from '../support/reportEditor';
 
 test('products', async ({ page }) => {

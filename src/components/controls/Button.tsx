@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     backgroundColor: colors.transparent,
   },
-  flexible: { flexGrow: 1, flexShrink: 1 },
+  flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1, textAlign: 'center' },
 });

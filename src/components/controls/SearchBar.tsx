@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from './IconButton';
+import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
 import { colors, radius, sizes, spacing } from '../../theme';
 import { Icon } from '../display/Icon';
 import { BareInput } from '../fields/BareInput';
@@ -15,6 +16,7 @@ type Props = {
 };
 
 export function SearchBar({ value, onChange, placeholder, trailing }: Props): ReactNode {
+  const isNarrow = useIsNarrowScreen();
   return (
     <Row style={styles.bar}>
       <Icon name="search" />
@@ -28,6 +30,7 @@ export function SearchBar({ value, onChange, placeholder, trailing }: Props): Re
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
+        style={isNarrow && styles.narrowInput}
       />
       {value ? (
         <IconButton
@@ -52,4 +55,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
+  narrowInput: { fontSize: 14 },
 });

@@ -44,5 +44,5 @@ export function StatisticRow({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   card: { flex: 1, padding: 0 },
-  content: { flexGrow: 1, gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: { flexGrow: 1, gap: 2, padding: spacing.md, paddingLeft: spacing.lg },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
 import {
   fonts,
   radius,
@@ -15,10 +16,15 @@ import {
 
 export function Badge({ label, icon, tone }: StatusAppearance): ReactNode {
   const { text, tint } = tones[tone];
+  const isNarrow = useIsNarrowScreen();
   return (
-    <View style={[styles.badge, { backgroundColor: tint }]}>
+    <View style={[styles.badge, isNarrow && styles.narrowBadge, { backgroundColor: tint }]}>
       <Icon name={icon} size={14} color={text} />
-      <AppText variant="caption" color={text} style={styles.label}>
+      <AppText
+        variant="caption"
+        color={text}
+        style={[styles.label, isNarrow && styles.narrowLabel]}
+      >
         {label}
       </AppText>
     </View>
@@ -38,5 +44,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.chip,
   },
+  narrowBadge: { paddingHorizontal: spacing.sm },
   label: { fontFamily: fonts.semiBold },
+  narrowLabel: { fontSize: 12 },
 });

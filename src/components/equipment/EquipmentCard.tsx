@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ServiceLine } from './ServiceLine';
 import { useCurrentUser } from '../../context/UserContext';
+import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
 import { colors, spacing } from '../../theme';
 import type { EquipmentListItem } from '../../types/api';
 import { AppText } from '../display/AppText';
@@ -15,11 +16,12 @@ import { ProductPhoto } from '../product/ProductPhoto';
 export function EquipmentCard({ equipment }: { equipment: EquipmentListItem }): ReactNode {
   const navigation = useNavigation();
   const { role } = useCurrentUser();
+  const photoSize = useIsNarrowScreen() ? 48 : 64;
   const { id, product, site, serialNo, status, customerName } = equipment;
   return (
     <Card onPress={() => navigation.navigate('EquipmentDetail', { equipmentId: id })}>
       <Row gap={spacing.md}>
-        <ProductPhoto photoUrl={product.photoUrl} height={64} />
+        <ProductPhoto photoUrl={product.photoUrl} height={photoSize} />
         <Column gap={0} isFlexible>
           <SplitRow>
             <AppText variant="heading">{product.model}</AppText>

@@ -29,7 +29,7 @@ export function EquipmentFields({ equipment }: { equipment?: Equipment }): React
           <LocationFields isCustomerEditable={!equipment} />
         </Card>
       </Section>
-      <Section title="Machine">
+      <Section title="Unit">
         <Card>
           <FormSelectField
             name="productId"

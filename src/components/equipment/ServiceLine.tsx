@@ -34,6 +34,7 @@ function describeSchedule({ status, nextVisit, nextServiceDate }: Schedule): {
   if (dayCount < 0)
     return { text: `Service overdue by ${formatCount(-dayCount, 'day')}`, color: colors.danger };
   if (dayCount === 0) return { text: 'Service due today', color: colors.warning };
+  if (dayCount === 1) return { text: 'Service due tomorrow', color: colors.warning };
   if (dayCount <= DUE_SOON_DAY_COUNT)
     return { text: `Service due in ${formatCount(dayCount, 'day')}`, color: colors.warning };
   return { text: `Next service ${formatDate(nextServiceDate)}` };

@@ -10,11 +10,7 @@ export function ConnectionBanner({ error, onRetry }: Props): ReactNode {
   const isOnline = useIsOnline();
   if (!isOnline)
     return (
-      <Banner
-        tone="warning"
-        icon="cloud-offline-outline"
-        message="Offline. Showing what's saved on this phone."
-      />
+      <Banner tone="warning" icon="cloud-offline-outline" message="Offline. Showing saved data." />
     );
   if (error)
     return (

@@ -18,15 +18,22 @@ export type EmptyStateProps = {
 };
 
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactNode {
-  const iconSize = useIsNarrowScreen() ? 72 : 112;
+  const isNarrow = useIsNarrowScreen();
   return (
-    <Column gap={spacing.gutter} style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={iconSize} isRound />
+    <Column
+      gap={isNarrow ? spacing.lg : spacing.gutter}
+      style={[styles.container, isNarrow && styles.narrowContainer]}
+    >
+      <IconTile icon={icon} tone={tone} size={isNarrow ? 72 : 112} isRound />
       <Column gap={spacing.sm}>
-        <AppText variant="title" role="heading" style={styles.text}>
+        <AppText variant={isNarrow ? 'heading' : 'title'} role="heading" style={styles.text}>
           {title}
         </AppText>
-        <AppText color={colors.textSecondary} style={styles.text}>
+        <AppText
+          variant={isNarrow ? 'bodySmall' : 'body'}
+          color={colors.textSecondary}
+          style={styles.text}
+        >
           {message}
         </AppText>
       </Column>
@@ -54,6 +61,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): unkn
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  narrowContainer: { padding: spacing.lg },
   action: { minWidth: 140 },
   text: { textAlign: 'center' },
 });

@@ -11,13 +11,9 @@ type Props = { header: ReactNode; query: { error: Error | null; refetch(): unkno
 export function PendingScreen({ header, query }: Props): ReactNode {
   return (
     <Screen header={header}>
-      {query.error ? (
-        <ErrorState error={query.error} onRetry={query.refetch} />
-      ) : (
-        <ScrollContent>
-          <Skeleton />
-        </ScrollContent>
-      )}
+      <ScrollContent>
+        {query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Skeleton />}
+      </ScrollContent>
     </Screen>
   );
 }

@@ -26,11 +26,16 @@ export function DetailHeader({
   figures,
 }: Props): ReactNode {
   const isNarrow = useIsNarrowScreen();
+  // On a narrow screen, a badge beside the title would wrap onto a line of its own.
+  const isBadgeInToolbar = isNarrow && !image;
   return (
     <GradientHeader>
       <SplitRow style={styles.toolbar}>
         <BackButton color={colors.textInverse} />
-        <Row gap={0}>{actions}</Row>
+        <Row gap={0}>
+          {isBadgeInToolbar && <Row style={styles.toolbarBadge}>{badge}</Row>}
+          {actions}
+        </Row>
       </SplitRow>
       <Row gap={spacing.lg}>
         {image}
@@ -44,7 +49,7 @@ export function DetailHeader({
             >
               {title}
             </AppText>
-            {!image && badge}
+            {!image && !isBadgeInToolbar && badge}
           </SplitRow>
           {!!subtitle && (
             <AppText variant="bodySmall" color={colors.textInverse} numberOfLines={2}>
@@ -74,6 +79,7 @@ export function DetailHeader({
 
 const styles = StyleSheet.create({
   toolbar: { marginRight: -spacing.md, marginBottom: -spacing.md },
+  toolbarBadge: { marginRight: spacing.md },
   badge: { marginTop: spacing.xs },
   figure: { flexGrow: 1 },
 });

@@ -7,6 +7,7 @@ import { GradientHeader } from './GradientHeader';
 import { NotificationBell } from './NotificationBell';
 import { useCurrentUser } from '../../context/UserContext';
 import { useIsInsideTabs } from '../../hooks/layout/useBottomInset';
+import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
 import { colors, spacing } from '../../theme';
 import { formatGreeting } from '../../utils/dates';
 import { Touchable } from '../controls/Touchable';
@@ -27,7 +28,10 @@ export function ListHeader({ title, overline, actions, children }: Props): React
   const navigation = useNavigation();
   const user = useCurrentUser();
   const isTab = useIsInsideTabs();
-  const overlineText = overline ?? (isTab ? (user.customerName ?? formatGreeting(user.name)) : '');
+  const isNarrow = useIsNarrowScreen();
+  // Three buttons leave no room for the greeting on a narrow screen.
+  const greeting = isNarrow && actions ? user.name : formatGreeting(user.name);
+  const overlineText = overline ?? (isTab ? (user.customerName ?? greeting) : '');
   return (
     <GradientHeader>
       <Row gap={0} style={styles.titleRow}>
@@ -66,6 +70,6 @@ export function ListHeader({ title, overline, actions, children }: Props): React
 }
 
 const styles = StyleSheet.create({
-  titleRow: { marginTop: spacing.sm },
-  avatar: { padding: spacing.xs, marginRight: -spacing.xs },
+  titleRow: { marginTop: spacing.sm, marginRight: -spacing.xs },
+  avatar: { padding: spacing.xs },
 });

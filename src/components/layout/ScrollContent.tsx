@@ -67,7 +67,12 @@ export function ScrollContent({
   }, [scrollToTopmost]);
 
   return (
-    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.container}
+    >
       <View
         ref={contentRef}
         collapsable={false}
@@ -102,5 +107,11 @@ function measureOffset(view: HostInstance, ancestor: HostInstance): Promise<numb
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingTop: spacing.lg, paddingHorizontal: spacing.gutter },
+  container: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+  },
 });

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Overlay } from './Overlay';
 import { type Dialog, useDialogStore } from '../../context/dialogStore';
+import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
 import { colors, radius, spacing } from '../../theme';
 import { Button } from '../controls/Button';
 import { AppText } from '../display/AppText';
@@ -24,6 +25,7 @@ function DialogView({ dialog }: { dialog: Dialog }): ReactNode {
     tone = 'warning',
     cancelLabel = 'Cancel',
   } = dialog;
+  const messageVariant = useIsNarrowScreen() ? 'bodySmall' : 'body';
   // Undefined while the dialog is open, and null after cancellation.
   const [actionIndex, setActionIndex] = useState<number | null>();
   return (
@@ -40,7 +42,7 @@ function DialogView({ dialog }: { dialog: Dialog }): ReactNode {
           <AppText variant="heading" role="heading" style={styles.text}>
             {title}
           </AppText>
-          <AppText color={colors.textSecondary} style={styles.text}>
+          <AppText variant={messageVariant} color={colors.textSecondary} style={styles.text}>
             {message}
           </AppText>
         </Column>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsInsideTabs } from '../../hooks/layout/useBottomInset';
+import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
 import { colors, spacing } from '../../theme';
 import type { User } from '../../types/api';
 import { ROLE_LABELS } from '../../utils/roles';
@@ -16,13 +17,19 @@ import { Column, Row } from '../layout/Stack';
 export function ProfileHeader({ user }: { user: User }): ReactNode {
   const navigation = useNavigation();
   const isTab = useIsInsideTabs();
+  const isNarrow = useIsNarrowScreen();
   return (
     <GradientHeader>
       <Row gap={0} style={styles.row}>
         {!isTab && <BackButton color={colors.textInverse} />}
-        <Avatar name={user.name || user.authSubject} size={64} />
+        <Avatar name={user.name || user.authSubject} size={isNarrow ? 48 : 64} />
         <Column gap={0} isFlexible style={styles.identity}>
-          <AppText variant="title" role="heading" color={colors.textInverse} numberOfLines={2}>
+          <AppText
+            variant={isNarrow ? 'heading' : 'title'}
+            role="heading"
+            color={colors.textInverse}
+            numberOfLines={2}
+          >
             {user.name || 'Your profile'}
           </AppText>
           <AppText variant="bodySmall" color={colors.textInverse}>
@@ -42,5 +49,5 @@ export function ProfileHeader({ user }: { user: User }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { marginTop: spacing.lg, marginRight: -spacing.md },
-  identity: { marginLeft: spacing.lg },
+  identity: { marginLeft: spacing.md },
 });

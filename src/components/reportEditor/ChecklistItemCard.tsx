@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useReportEditor } from '../../context/reportEditorStore';
+import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
 import { colors, radius, sizes, spacing, statuses, tones } from '../../theme';
 import type { ChecklistEntry, ChecklistResult, TemplateItem } from '../../types/api';
 import type { ChecklistAnswer } from '../../types/draft';
@@ -113,13 +114,15 @@ type OptionProps = {
 function ResultOption({ itemLabel, result, isSelected, onPress }: OptionProps): ReactNode {
   const { label, icon, tone } = statuses[result];
   const color = isSelected ? colors.textInverse : colors.textSecondary;
+  // Options are equally wide unless a quarter of the row is too narrow for "Attention".
+  const flexBasis = useIsNarrowScreen() ? 'auto' : 0;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       aria-label={`${itemLabel}: ${label}`}
       onPress={onPress}
-      style={[styles.option, isSelected && { backgroundColor: tones[tone].solid }]}
+      style={[styles.option, { flexBasis }, isSelected && { backgroundColor: tones[tone].solid }]}
     >
       <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
       <AppText variant="caption" color={color} maxFontSizeMultiplier={1.2}>
@@ -142,7 +145,7 @@ const styles = StyleSheet.create({
   comment: { minHeight: sizes.touchTarget },
   option: {
     flexGrow: 1,
-    minWidth: sizes.largeTouchTarget,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.largeTouchTarget,
     alignItems: 'center',
     justifyContent: 'center',

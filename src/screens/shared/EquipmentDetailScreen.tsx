@@ -20,6 +20,7 @@ import { TrendCard } from '../../components/trend/TrendCard';
 import { useCurrentUser } from '../../context/UserContext';
 import { useEquipment } from '../../hooks/equipment/useEquipment';
 import { useEquipmentHistory } from '../../hooks/equipment/useEquipmentHistory';
+import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
 import { colors } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import { formatDate, formatShortDate } from '../../utils/dates';
@@ -33,7 +34,7 @@ const EMPTY_HISTORY: EmptyStateProps = {
 
 const LOCKED_HISTORY: EmptyStateProps = {
   icon: 'lock-closed-outline',
-  title: 'Awaiting confirmation',
+  title: 'Waiting for confirmation',
   message: 'History and edits open once your coordinator confirms your account.',
 };
 
@@ -45,6 +46,7 @@ export function EquipmentDetailScreen({
   const { role, isLinkConfirmed } = useCurrentUser();
   const query = useEquipment(equipmentId);
   const history = useEquipmentHistory(equipmentId);
+  const photoSize = useIsNarrowScreen() ? 64 : 84;
   const equipment = query.data;
   if (!equipment)
     return <PendingScreen header={<DetailHeader title="Equipment" />} query={query} />;
@@ -67,7 +69,7 @@ export function EquipmentDetailScreen({
         <DetailHeader
           title={product.model}
           subtitle={`${serialNo} · ${site.label}`}
-          image={<ProductPhoto photoUrl={product.photoUrl} height={84} />}
+          image={<ProductPhoto photoUrl={product.photoUrl} height={photoSize} />}
           badge={<StatusBadge status={status} />}
           actions={
             canEdit && (

@@ -46,7 +46,7 @@ export function ProductListScreen(): ReactNode {
           <SearchBar
             value={search.text}
             onChange={search.setText}
-            placeholder="Search model or category"
+            placeholder="Model or category"
           />
         </ListHeader>
       }

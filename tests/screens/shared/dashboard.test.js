@@ -46,6 +46,6 @@ test('cached figures are shown under a banner after an offline restart', async (
   await restartApp();
   await pressTab('Dashboard');
 
-  expect(screen.getByText("Offline. Showing what's saved on this phone.")).toBeOnTheScreen();
+  expect(screen.getByText('Offline. Showing saved data.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Units down: 1' })).toBeOnTheScreen();
 });

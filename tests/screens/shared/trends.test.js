@@ -118,7 +118,7 @@ test('a tap loads trends after a server error', async () => {
 test('an unconfirmed customer is not told that the unit has no readings', async () => {
   await openEquipment({ user: buildCustomerUser({ isLinkConfirmed: false }), trends: [] });
 
-  expect(screen.getByText('Awaiting confirmation')).toBeOnTheScreen();
+  expect(screen.getByText('Waiting for confirmation')).toBeOnTheScreen();
   expect(screen.queryByText('No readings yet')).toBeNull();
 });
 

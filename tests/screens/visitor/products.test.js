@@ -7,7 +7,7 @@ import { pressButton, pressRadio, typeText } from '../../support/renderApp';
 test('search and category are sent to the server', async () => {
   const { network } = await renderQueryApp({ user: VISITOR });
 
-  await typeText('Search model or category', ' vayu ');
+  await typeText('Model or category', ' vayu ');
   await pressRadio('Piston');
 
   expect(network.getRequests('GET /products').at(-1).params).toEqual({
