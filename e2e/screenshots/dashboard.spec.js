@@ -58,7 +58,8 @@ test('customer', async ({ page }) => {
   await captureScreen(page, 'report-list');
   await getButton(page, 'Go back').click();
   await getButton(page, /^Due within 30 days/).click();
-  await getButton(page, /Vayu/).first().waitFor();
+  await page.getByRole('heading', { name: 'Due within 30 days' }).waitFor();
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor({ state: 'hidden' });
   await captureScreen(page, 'due-equipment');
 });
 

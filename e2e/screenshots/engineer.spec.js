@@ -43,7 +43,7 @@ test('sign-in', async ({ page }) => {
 });
 
 test('report', async ({ page }) => {
-  const job = await createJob('VS22-10482', {
+  const job = await createJob((await registerEquipment(ACCOUNTS.customer)).serialNo, {
     scheduledAt: new Date().toISOString(),
     description: 'Quarterly service. Carry an oil filter.',
   });

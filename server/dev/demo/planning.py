@@ -84,5 +84,5 @@ def seed_dismissal(coordinator: User) -> None:
         equipment_id=findings.equipment_id,
         report_id=findings.report_id,
         down_since=None,
-        note="The dew point sensor was faulty. The plant's own meter reads -41 °C.",
+        note="The dew point sensor was faulty. The plant's own meter reads −41 °C.",
     )

@@ -79,7 +79,11 @@ def seed_recent_audits(random: Random) -> None:
         *LATEST_FINDING_BY_SERIAL_NUMBER,
         *STATUS_BY_SERIAL_NUMBER,
     ]
-    audited = Equipment.objects.exclude(serial_no__in=scenario_serial_numbers).order_by("serial_no")
+    audited = (
+        Equipment.objects.exclude(serial_no__in=scenario_serial_numbers)
+        .exclude(customer__company_name="Kaveri Textiles")
+        .order_by("serial_no")
+    )
     for day_offset in range(-AUDIT_PERIOD_DAYS, 0):
         scheduled_at = get_local_time(day_offset, random.randint(9, 15))
         candidates = list(audited.filter(hours_recorded_at__lt=scheduled_at - MIN_VISIT_INTERVAL))

@@ -113,7 +113,9 @@ def seed_sales() -> None:
 
 def create_enquiry(meeting: Meeting, model: str, status: str, random: Random) -> None:
     path = STATUS_PATHS[status]
-    interval = min((timezone.now() - meeting.created_at) / len(path), timedelta(days=7))
+    # Whole days keep each status change within working hours.
+    interval_days = min((timezone.now() - meeting.created_at).days // len(path), 7)
+    interval = timedelta(days=interval_days, minutes=10)
     closed_at = meeting.created_at + interval * (len(path) - 1)
     quantity = random.choice([1, 1, 2, 2, 3])
     enquiry = meeting.enquiries.create(

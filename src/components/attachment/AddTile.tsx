@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: 96,
-    padding: spacing.sm,
+    paddingVertical: spacing.sm,
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderColor: colors.chartSeries,

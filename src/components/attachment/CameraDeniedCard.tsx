@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext';
-import { colors, spacing } from '../../theme';
+import { colors, spacing, tones } from '../../theme';
 import { Button } from '../controls/Button';
 import { AppText } from '../display/AppText';
 import { Card } from '../display/Card';
@@ -11,16 +12,16 @@ import { Column, Row } from '../layout/Stack';
 export function CameraDeniedCard({ onPickFiles }: { onPickFiles(): unknown }): ReactNode {
   const { externalApps } = useDevice();
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row gap={spacing.md}>
         <IconTile icon="camera" tone="warning" />
-        <Column gap={0} isFlexible>
+        <Column isFlexible>
           <AppText variant="bodyStrong">Camera access is off</AppText>
-          <AppText variant="bodySmall" color={colors.textSecondary}>
-            Allow the camera in Settings, or attach a file that is already on this phone.
-          </AppText>
         </Column>
       </Row>
+      <AppText variant="bodySmall" color={colors.textSecondary}>
+        Allow the camera in Settings, or attach a file that is already on this phone.
+      </AppText>
       <Row isWrapping>
         <Button label="Pick from files" variant="secondary" isFlexible onPress={onPickFiles} />
         <Button label="Open settings" isFlexible onPress={externalApps.openSettings} />
@@ -28,3 +29,7 @@ export function CameraDeniedCard({ onPickFiles }: { onPickFiles(): unknown }): R
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 1, borderColor: tones.warning.tint, backgroundColor: colors.warningSurface },
+});

@@ -66,7 +66,7 @@ export function DetailHeader({
               <AppText variant={isNarrow ? 'label' : 'heading'} color={colors.textInverse}>
                 {value}
               </AppText>
-              <AppText variant="caption" color={colors.textInverse}>
+              <AppText variant="caption" color={colors.textInverse} numberOfLines={1}>
                 {label}
               </AppText>
             </Column>
@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   toolbar: { marginRight: -spacing.md, marginBottom: -spacing.md },
   toolbarBadge: { marginRight: spacing.md },
   badge: { marginTop: spacing.xs },
-  figure: { flexGrow: 1 },
+  figure: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, SplitRow } from './Stack';
 import { spacing } from '../../theme';
@@ -14,7 +14,7 @@ export function Section({ title, trailing, children }: Props): ReactNode {
         <AppText variant="heading" role="heading">
           {title}
         </AppText>
-        {trailing}
+        {!!trailing && <View style={styles.trailing}>{trailing}</View>}
       </SplitRow>
       {children}
     </Column>
@@ -23,4 +23,6 @@ export function Section({ title, trailing, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   section: { marginTop: spacing.xs },
+  // A button's touch target extends into the gaps, so that every heading is equally spaced.
+  trailing: { marginVertical: -spacing.md },
 });

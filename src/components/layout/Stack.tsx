@@ -10,7 +10,12 @@ type Props = ViewProps & {
 };
 
 export function Column({ gap = spacing.md, isFlexible, style, ...viewProps }: Props): ReactNode {
-  return <View style={[{ gap }, isFlexible && styles.flexible, style]} {...viewProps} />;
+  return (
+    <View
+      style={[{ rowGap: gap, columnGap: gap }, isFlexible && styles.flexible, style]}
+      {...viewProps}
+    />
+  );
 }
 
 export function Row({

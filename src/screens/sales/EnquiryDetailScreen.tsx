@@ -97,7 +97,7 @@ function EnquiryHeader({ enquiry }: { enquiry: Enquiry }): ReactNode {
         />
       }
       figures={[
-        { value: formatCount(quantity, 'unit'), label: product?.model ?? 'Any model' },
+        { value: formatCount(quantity, 'unit'), label: product?.model ?? 'Quantity' },
         { value: budget === null ? 'Not set' : formatCompactMoney(budget), label: 'Budget' },
         {
           value: closeDate ? formatShortDate(closeDate) : 'Not set',
