@@ -48,5 +48,5 @@ export async function openDashboardEntry(page, name) {
 }
 
 export function getSearchBox(page) {
-  return page.getByRole('searchbox', { name: 'Customer, serial or model' });
+  return page.getByRole('searchbox', { name: 'Serial, model or customer' });
 }

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 
-from dev.demo.dates import get_local_time
+from dev.demo.dates import get_local_time, get_past_working_time
 from dev.demo.equipment import HISTORY_DAYS
 from plenum.accounts.models import OnboardingStatus, User
 from plenum.core.roles import Role
@@ -101,6 +101,7 @@ def seed_people() -> None:
         name="Rohan Shah",
         mobile="+919822030001",
         company_name="Shree Packaging",
+        requested_at=get_past_working_time(20.6),
     )
 
 

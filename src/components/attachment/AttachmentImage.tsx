@@ -37,6 +37,7 @@ export function AttachmentImage({ image, label, isThumbnail, style }: Props): Re
         <Icon name="cloud-offline-outline" size={28} color={colors.inputBorder} />
       ) : (
         <Image
+          aria-hidden
           source={localUri ?? remoteSource}
           alt=""
           contentFit={isThumbnail ? 'cover' : 'contain'}

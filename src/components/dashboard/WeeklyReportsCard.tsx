@@ -31,6 +31,7 @@ export function WeeklyReportsCard({ weeks }: { weeks: WeekCount[] }): ReactNode 
             {...week}
             maxCount={maxCount}
             isCurrent={index === weeks.length - 1}
+            dateLabel={formatDateLabel(week, weeks[index - 1])}
           />
         ))}
       </View>
@@ -38,9 +39,16 @@ export function WeeklyReportsCard({ weeks }: { weeks: WeekCount[] }): ReactNode 
   );
 }
 
-type WeekBarProps = WeekCount & { maxCount: number; isCurrent: boolean };
+/** Names each month once, under its first week. */
+function formatDateLabel({ weekStart }: WeekCount, previousWeek: WeekCount | undefined): string {
+  const isSameMonth =
+    previousWeek && formatPattern(previousWeek.weekStart, 'M') === formatPattern(weekStart, 'M');
+  return formatPattern(weekStart, isSameMonth ? 'D' : 'D\nMMM');
+}
 
-function WeekBar({ weekStart, count, maxCount, isCurrent }: WeekBarProps): ReactNode {
+type WeekBarProps = WeekCount & { maxCount: number; isCurrent: boolean; dateLabel: string };
+
+function WeekBar({ weekStart, count, maxCount, isCurrent, dateLabel }: WeekBarProps): ReactNode {
   const navigation = useNavigation();
   const getBarHeight = (value: number): number =>
     Math.max(MIN_BAR_HEIGHT, (value / Math.max(maxCount, 1)) * MAX_BAR_HEIGHT);
@@ -77,7 +85,7 @@ function WeekBar({ weekStart, count, maxCount, isCurrent }: WeekBarProps): React
         </Svg>
       </View>
       <AppText variant="caption" color={textColor} maxFontSizeMultiplier={1.15} style={styles.date}>
-        {formatPattern(weekStart, 'D\nMMM')}
+        {dateLabel}
       </AppText>
     </Touchable>
   );

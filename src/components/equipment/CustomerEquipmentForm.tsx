@@ -39,8 +39,8 @@ export function CustomerEquipmentForm({ equipment }: { equipment: Equipment }): 
       <Card>
         <FormTextField
           name="siteLabel"
-          label="Site label"
-          hint="Every unit at this site shows this label."
+          label="Site name"
+          hint="Every unit at this site shows this name."
           maxLength={120}
         />
         <NotesField />

@@ -65,7 +65,7 @@ export function PendingFindingsList({ searchTerm, ...layoutProps }: FindingsList
           title: 'Nothing needs attention',
           message:
             'A unit with no open job appears here when it goes down or a report finds a problem.',
-          action: { label: 'See services due', onPress: () => navigation.navigate('DueSoon') },
+          action: { label: 'View services due', onPress: () => navigation.navigate('DueSoon') },
         }}
       />
       {target && (

@@ -48,7 +48,7 @@ export function TrendCard({ equipmentId }: { equipmentId: string }): ReactNode {
           onPress={() => setIsSheetVisible(true)}
           style={styles.header}
         >
-          <Column gap={0} isFlexible>
+          <Column gap={0} style={styles.title}>
             <Row gap={spacing.xs}>
               <AppText variant="bodyStrong" style={styles.title}>
                 {trend.label}
@@ -86,7 +86,10 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.md },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
   },

@@ -36,7 +36,7 @@ export function CustomerListScreen({ navigation }: ScreenProps<'CustomerList'>):
           icon: 'business-outline',
           title: 'No customers yet',
           message: 'Add a company with its site and contacts, then register its equipment.',
-          action: { label: 'Add your first customer', onPress: openForm },
+          action: { label: 'Add a customer', onPress: openForm },
         }}
       />
       <FloatingButton label="Add customer" onPress={openForm} />

@@ -52,7 +52,7 @@ export function DueSoonScreen({ navigation, route }: ScreenProps<'DueSoon'>): Re
           <SearchBar
             value={search.text}
             onChange={search.setText}
-            placeholder="Customer, serial or model"
+            placeholder="Serial, model or customer"
           />
         </ListHeader>
       }
@@ -83,7 +83,7 @@ export function DueSoonScreen({ navigation, route }: ScreenProps<'DueSoon'>): Re
           title: 'Nothing to schedule',
           message: 'A unit appears here 30 days before its service, until it has a preventive job.',
           action: {
-            label: 'See open jobs',
+            label: 'View open jobs',
             onPress: () => navigation.navigate('JobList', { group: 'open' }),
           },
         }}

@@ -76,6 +76,7 @@ export function JobListScreen(): ReactNode {
     search.clearText();
     setEngineer(null);
   };
+  const openJobForm = (): void => navigation.navigate('JobForm', {});
 
   const filters = (
     <ChipRow>
@@ -152,9 +153,10 @@ export function JobListScreen(): ReactNode {
           icon: 'construct-outline',
           title: `No ${title.toLowerCase()}`,
           message: emptyMessage,
+          action: { label: 'Create a job', onPress: openJobForm },
         }}
       />
-      <FloatingButton label="New job" onPress={() => navigation.navigate('JobForm', {})} />
+      <FloatingButton label="New job" onPress={openJobForm} />
     </Screen>
   );
 }

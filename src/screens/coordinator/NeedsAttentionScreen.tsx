@@ -16,7 +16,7 @@ export function NeedsAttentionScreen(): ReactNode {
     <Screen
       header={
         <ListHeader title="Needs attention">
-          <SearchBar value={text} onChange={setText} placeholder="Customer, serial or model" />
+          <SearchBar value={text} onChange={setText} placeholder="Serial, model or customer" />
         </ListHeader>
       }
     >

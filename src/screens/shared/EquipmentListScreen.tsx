@@ -57,7 +57,7 @@ export function EquipmentListScreen(): ReactNode {
     if (role === 'coordinator')
       return {
         message: 'Add a unit to plan its jobs and keep its history.',
-        action: { label: 'Add the first unit', onPress: openForm },
+        action: { label: 'Add a unit', onPress: openForm },
       };
     return {
       message: 'Units appear here once you have a job on them.',

@@ -47,7 +47,7 @@ export function QueryListScreen({ route }: Props): ReactNode {
   const emptyGuidance: Pick<EmptyStateProps, 'message' | 'action'> = canRaiseQuery(user)
     ? {
         message: 'Ask us about a product, a price or a service. Our replies appear here.',
-        action: { label: 'Ask a question', onPress: openQueryForm },
+        action: { label: 'Raise a query', onPress: openQueryForm },
       }
     : {
         message: 'Questions and service requests from visitors and customers appear here.',

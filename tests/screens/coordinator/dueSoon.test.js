@@ -43,7 +43,7 @@ describe('list', () => {
     const { network } = await renderDueSoon();
 
     await pressRadio('Overdue');
-    await typeText('Customer, serial or model', ' mula ');
+    await typeText('Serial, model or customer', ' mula ');
 
     expect(network.getRequests(LIST_ROUTE).at(-1).params).toEqual({
       search: 'mula',
@@ -90,7 +90,7 @@ describe('selection', () => {
     await renderDueSoon();
     await pressByRole('checkbox', /SN-101/);
 
-    await typeText('Customer, serial or model', 'mula');
+    await typeText('Serial, model or customer', 'mula');
 
     expect(screen.getByRole('button', { name: 'Schedule 1 unit' })).toBeOnTheScreen();
   });

@@ -63,7 +63,7 @@ test('a customer edits the site label', async () => {
   const { network } = await renderEquipmentList();
   await pressButton(/VS22-10482/);
   await pressButton('Edit unit');
-  await typeText('Site label', 'Dye house');
+  await typeText('Site name', 'Dye house');
 
   await pressButton('Save changes');
 
