@@ -47,9 +47,9 @@ QUERIES = [
         "joseph@mulapharma.example",
         "Vayu S22 is down",
         0.8,
-        ["It stopped on full load and shows a motor overload alarm."],
+        ["It stopped on full load and shows a high temperature alarm."],
         serial_no="VS22-10851",
-        photo_names=["controller"],
+        photo_names=["cooler"],
         is_urgent=True,
     ),
     DemoQuery(

@@ -60,7 +60,11 @@ export function ReportListScreen({ navigation, route }: ScreenProps<'ReportList'
           </Card>
         )}
         onClearFilters={search.term ? search.clearText : undefined}
-        empty={weekStart ? emptyWeek : NO_REPORTS}
+        empty={
+          weekStart
+            ? emptyWeek
+            : { ...NO_REPORTS, action: { label: 'Check again', onPress: query.refetch } }
+        }
       />
     </Screen>
   );
