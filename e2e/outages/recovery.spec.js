@@ -8,6 +8,7 @@ import { requestSignInCode } from '../../src/services/auth';
 import { ACCOUNTS } from '../support/api';
 
 const test = baseTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern
   phone: async ({}, runTest) => {
     const phone = await createPhone();
     await runTest(phone);
