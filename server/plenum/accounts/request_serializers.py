@@ -1,8 +1,10 @@
 from rest_framework import serializers
 
+from plenum.core.serializers import LowercaseEmailField
+
 
 class SignInStartSerializer(serializers.Serializer):
-    email = serializers.EmailField(max_length=254)
+    email = LowercaseEmailField(max_length=254)
 
 
 class SignInVerifySerializer(serializers.Serializer):

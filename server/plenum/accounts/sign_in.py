@@ -25,7 +25,7 @@ MAX_FAILURES_PER_DAY = 20
 
 def start_sign_in(*, email: str, ip_address: str) -> SignInChallenge:
     code = f"{secrets.randbelow(1_000_000):06d}"
-    challenge = SignInChallenge(email=email.lower(), ip_address=ip_address)
+    challenge = SignInChallenge(email=email, ip_address=ip_address)
     challenge.code_hash = hash_code(challenge.id, code)
     with assume_system_role():
         enforce_failure_limit(challenge.email)

@@ -15,7 +15,7 @@ MAX_IMAGE_SIZE = (2400, 2400)
 THUMBNAIL_SIZE = (400, 400)
 JPEG_QUALITY = 80
 
-# Scaling an image of MAX_IMAGE_PIXELS takes up to 500 MB, so a process scales one at a time.
+# Scaling an image of MAX_IMAGE_PIXELS takes about 600 MB, so a process scales one at a time.
 scaling_executor = ThreadPoolExecutor(max_workers=1)
 
 
