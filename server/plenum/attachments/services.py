@@ -1,4 +1,5 @@
 from collections.abc import Iterable
+from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID, uuid4
 
 from django.core.files.base import ContentFile
@@ -10,11 +11,15 @@ from plenum.attachments.processing import ProcessedFile, process_file
 from plenum.core.errors import InvalidInputError
 from plenum.core.transactions import run_after_commit
 
+# Every request has its own thread, and glibc keeps the memory that a thread frees in that thread's
+# arena. Decoding on request threads would therefore retain a photo's 8 MB in each arena.
+processing_executor = ThreadPoolExecutor(max_workers=2)
+
 
 def create_attachment(
     *, uploaded_by: User, id: UUID, parent_type: str, parent_id: UUID, kind: str, content: bytes
 ) -> Attachment:
-    file = process_file(content)
+    file = processing_executor.submit(process_file, content).result()
     if kind == AttachmentKind.PHOTO and not file.mime.startswith("image/"):
         raise InvalidInputError("unsupported_file", "A photo must be a JPEG or PNG.", field="file")
     if kind == AttachmentKind.SIGNATURE and file.mime != "image/png":

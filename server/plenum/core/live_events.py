@@ -48,9 +48,10 @@ def send_after_commit(users: Iterable[AbstractBaseUser], message: dict[str, Any]
     group_names = {get_group_name(user.pk) for user in users}
 
     async def send_to_groups() -> None:
-        for group_name in group_names:
-            async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
-                await get_channel_layer().group_send(group_name, message)
+        # Concurrently, because each group takes four round trips to Redis.
+        async with asyncio.timeout(SEND_TIMEOUT_SECONDS), asyncio.TaskGroup() as tasks:
+            for group_name in group_names:
+                tasks.create_task(get_channel_layer().group_send(group_name, message))
 
     if group_names:
         dispatch_after_commit(async_to_sync(send_to_groups))
