@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { confirmAction } from '../../context/dialogStore';
-import { useReportEditor } from '../../context/reportEditorStore';
+import { useReportEditor, useReportEditorStore } from '../../context/reportEditorStore';
 import { colors, radius, spacing, tones } from '../../theme';
 import { PDF_MIME } from '../../utils/attachments';
 import { AttachmentImage } from '../attachment/AttachmentImage';
@@ -16,22 +16,13 @@ import { Column, Row } from '../layout/Stack';
 
 const THUMBNAIL_SIZE = 78;
 
-export function AttachmentCard({ attachmentId }: { attachmentId: string }): ReactNode {
-  const index = useReportEditor(({ draft }) =>
-    draft.content.attachments.findIndex(({ id }) => id === attachmentId),
-  );
-  const attachment = useReportEditor(({ draft }) => draft.content.attachments[index]);
-  const editContent = useReportEditor((state) => state.editContent);
+export function AttachmentCard({ index }: { index: number }): ReactNode {
+  // Only an attachment's caption changes, and CaptionField subscribes to that.
+  const { draft, editContent } = useReportEditorStore().getState();
+  const attachment = draft.content.attachments[index];
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   if (!attachment) return null;
   const label = `${attachment.kind === 'photo' ? 'Photo' : 'Document'} ${index + 1}`;
-
-  const setCaption = (caption: string): void =>
-    void editContent(({ attachments }) => ({
-      attachments: attachments.map((item) =>
-        item.id === attachmentId ? { ...item, caption } : item,
-      ),
-    }));
 
   const removeAttachment = async (): Promise<void> => {
     const isConfirmed = await confirmAction({
@@ -42,7 +33,7 @@ export function AttachmentCard({ attachmentId }: { attachmentId: string }): Reac
     });
     if (isConfirmed)
       await editContent(({ attachments }) => ({
-        attachments: attachments.filter(({ id }) => id !== attachmentId),
+        attachments: attachments.filter(({ id }) => id !== attachment.id),
       }));
   };
 
@@ -62,15 +53,7 @@ export function AttachmentCard({ attachmentId }: { attachmentId: string }): Reac
           </Touchable>
         )}
         <Column isFlexible style={styles.caption}>
-          <TextField
-            label={label}
-            aria-label={`Caption for ${label}`}
-            placeholder="Add a caption"
-            maxLength={200}
-            enterKeyHint="done"
-            value={attachment.caption}
-            onChangeText={setCaption}
-          />
+          <CaptionField index={index} label={label} />
         </Column>
         <IconButton
           icon="trash-outline"
@@ -81,6 +64,31 @@ export function AttachmentCard({ attachmentId }: { attachmentId: string }): Reac
       </Row>
       <PhotoViewer images={[attachment]} index={viewerIndex} onChangeIndex={setViewerIndex} />
     </Card>
+  );
+}
+
+function CaptionField({ index, label }: { index: number; label: string }): ReactNode {
+  const attachment = useReportEditor(({ draft }) => draft.content.attachments[index]);
+  const editContent = useReportEditor((state) => state.editContent);
+  if (!attachment) return null;
+
+  const setCaption = (caption: string): void =>
+    void editContent(({ attachments }) => ({
+      attachments: attachments.map((item) =>
+        item.id === attachment.id ? { ...item, caption } : item,
+      ),
+    }));
+
+  return (
+    <TextField
+      label={label}
+      aria-label={`Caption for ${label}`}
+      placeholder="Add a caption"
+      maxLength={200}
+      enterKeyHint="done"
+      value={attachment.caption}
+      onChangeText={setCaption}
+    />
   );
 }
 

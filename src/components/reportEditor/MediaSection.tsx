@@ -67,9 +67,7 @@ export function MediaSection(): ReactNode {
         </AppText>
       )}
       {isAttaching && <ActivityIndicator aria-label="Attaching" color={colors.primary} />}
-      {[...attachmentIds].reverse().map((id) => (
-        <AttachmentCard key={id} attachmentId={id} />
-      ))}
+      {attachmentIds.map((id, index) => <AttachmentCard key={id} index={index} />).reverse()}
       {attachmentIds.length === 0 && !isAttaching && !isCameraDenied && (
         <EmptyState
           icon="images-outline"
