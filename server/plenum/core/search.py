@@ -13,6 +13,7 @@ from rest_framework.filters import SearchFilter
 from rest_framework.request import Request
 
 from plenum.core.roles import Role
+from plenum.core.serializers import parse_parameters
 
 MAX_SEARCH_LENGTH = 200
 MAX_TERM_COUNT = 8
@@ -31,9 +32,8 @@ class SearchParametersSerializer(serializers.Serializer):
 
 class BoundedSearchFilter(SearchFilter):
     def get_search_terms(self, request: Request) -> list[str]:
-        parameters = SearchParametersSerializer(data=request.query_params)
-        parameters.is_valid(raise_exception=True)
-        return str(parameters.validated_data["search"]).replace(",", " ").split()[:MAX_TERM_COUNT]
+        parameters = parse_parameters(SearchParametersSerializer, request)
+        return str(parameters["search"]).replace(",", " ").split()[:MAX_TERM_COUNT]
 
 
 class IndexedSearchFilter(BoundedSearchFilter):

@@ -1,11 +1,22 @@
 import math
-from datetime import datetime
+from datetime import date, datetime
 from typing import Any
 
 from rest_framework import serializers
 from rest_framework.request import Request
 
 from plenum.core.mobile import normalize_mobile_number
+
+MIN_YEAR = 1950
+MAX_YEAR = 2100
+
+
+def validate_year(value: date) -> None:
+    """Reject mistyped years, including those that would overflow date arithmetic."""
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise serializers.ValidationError(
+            f"Choose a date between {MIN_YEAR} and {MAX_YEAR}.", code="year_out_of_range"
+        )
 
 
 class MobileNumberField(serializers.CharField):
@@ -65,5 +76,14 @@ class ErrorResponseSerializer(serializers.Serializer):
 def parse_body(serializer_class: type[serializers.Serializer], request: Request) -> dict[str, Any]:
     """Return the validated body of request, or raise a 400 error."""
     serializer = serializer_class(data=request.data, partial=request.method == "PATCH")
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)
+
+
+def parse_parameters(
+    serializer_class: type[serializers.Serializer], request: Request
+) -> dict[str, Any]:
+    """Return the validated query parameters of request, or raise a 400 error."""
+    serializer = serializer_class(data=request.query_params)
     serializer.is_valid(raise_exception=True)
     return dict(serializer.validated_data)

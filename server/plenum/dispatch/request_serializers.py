@@ -2,8 +2,7 @@ from uuid import uuid4
 
 from rest_framework import serializers
 
-from plenum.core.serializers import TimestampField
-from plenum.equipment.serializers import validate_year
+from plenum.core.serializers import TimestampField, validate_year
 from plenum.jobs.models import JobType
 
 

@@ -11,7 +11,7 @@ from rest_framework.response import Response
 from plenum.accounts.authentication import get_request_user
 from plenum.accounts.models import User
 from plenum.core.roles import SERVICE_ROLES, Role
-from plenum.core.serializers import parse_body
+from plenum.core.serializers import parse_body, parse_parameters
 from plenum.core.views import RowSecurityViewSet
 from plenum.dispatch import services
 from plenum.dispatch.filters import JobFilter, JobSearchFilter
@@ -123,10 +123,9 @@ class EngineerViewSet(ListModelMixin, RowSecurityViewSet[User]):
     roles_by_action = {"list": [Role.COORDINATOR]}
 
     def get_queryset(self) -> QuerySet[User]:
-        parameters = EngineerParametersSerializer(data=self.request.query_params)
-        parameters.is_valid(raise_exception=True)
+        parameters = parse_parameters(EngineerParametersSerializer, self.request)
         jobs = Job.objects.filter(engineer=OuterRef("pk"))
-        if day := parameters.validated_data.get("day"):
+        if day := parameters.get("day"):
             jobs = jobs.filter(
                 build_scheduled_day_condition(day),
                 status__in=[*OPEN_JOB_STATUSES, JobStatus.SUBMITTED],

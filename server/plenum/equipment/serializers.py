@@ -1,4 +1,3 @@
-from datetime import date
 from decimal import Decimal
 from typing import Any
 
@@ -8,17 +7,6 @@ from plenum.core.row_serializers import RowSerializer, select_json_row
 from plenum.customers.serializers import SiteSerializer
 from plenum.equipment.models import Equipment
 from plenum.products.serializers import ProductSummarySerializer
-
-MIN_YEAR = 1950
-MAX_YEAR = 2100
-
-
-def validate_year(value: date) -> None:
-    """Reject mistyped years, including those that would overflow date arithmetic."""
-    if not MIN_YEAR <= value.year <= MAX_YEAR:
-        raise serializers.ValidationError(
-            f"Choose a date between {MIN_YEAR} and {MAX_YEAR}.", code="year_out_of_range"
-        )
 
 
 class RunningHoursField(serializers.DecimalField):

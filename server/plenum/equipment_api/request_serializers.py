@@ -2,8 +2,9 @@ from uuid import uuid4
 
 from rest_framework import serializers
 
+from plenum.core.serializers import validate_year
 from plenum.equipment.models import OPERATING_STATUS_CHOICES
-from plenum.equipment.serializers import RunningHoursField, validate_year
+from plenum.equipment.serializers import RunningHoursField
 
 
 class OptionalDateField(serializers.DateField):

@@ -2,8 +2,7 @@ from uuid import UUID, uuid4
 
 from rest_framework import serializers
 
-from plenum.core.serializers import TimestampField
-from plenum.equipment.serializers import validate_year
+from plenum.core.serializers import TimestampField, validate_year
 
 MAX_BATCH_SIZE = 500
 

@@ -6,13 +6,12 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.mixins import ListModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.serializers import Serializer
 
 from plenum.accounts.authentication import get_request_user
 from plenum.core.pagination import ForwardCursorPagination
 from plenum.core.roles import Role
 from plenum.core.search import IndexedSearchFilter
-from plenum.core.serializers import parse_body
+from plenum.core.serializers import parse_body, parse_parameters
 from plenum.core.views import RowSecurityViewSet
 from plenum.customers.models import Site
 from plenum.equipment.conditions import (
@@ -115,9 +114,3 @@ class DismissalViewSet(ListModelMixin, RowSecurityViewSet[Dismissal]):
         dismissal, is_created = dismiss_findings(coordinator=get_request_user(request), **body)
         serializer = DismissalSerializer(self.get_queryset().get(id=dismissal.id))
         return Response(serializer.data, status=201 if is_created else 200)
-
-
-def parse_parameters(serializer_class: type[Serializer], request: Request) -> dict[str, Any]:
-    serializer = serializer_class(data=request.query_params)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)

@@ -3,7 +3,7 @@ from datetime import date
 from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 
-from plenum.equipment.serializers import validate_year
+from plenum.core.serializers import validate_year
 from plenum.reports.conditions import build_submitted_week_condition
 from plenum.reports.models import ServiceReport
 

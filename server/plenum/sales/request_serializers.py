@@ -1,19 +1,12 @@
-from datetime import date
-
 from rest_framework import serializers
 
-from plenum.core.serializers import CoordinatesSerializer, MobileNumberField, TimestampField
+from plenum.core.serializers import (
+    CoordinatesSerializer,
+    MobileNumberField,
+    TimestampField,
+    validate_year,
+)
 from plenum.sales.models import EnquiryStatus
-
-MIN_YEAR = 2000
-MAX_YEAR = 2100
-
-
-def validate_year(value: date) -> None:
-    if not MIN_YEAR <= value.year <= MAX_YEAR:
-        raise serializers.ValidationError(
-            f"Choose a date between {MIN_YEAR} and {MAX_YEAR}.", code="out_of_range"
-        )
 
 
 class EnquiryInputSerializer(serializers.Serializer):

@@ -54,6 +54,7 @@ def test_exported_sample_imports_unchanged():
         {"running_hours": "5200.25", "status": "decommissioned"},
         {"notes": " Line 1\r\nLine 2\x0b\x1b "},
         {"product__active": False},
+        {"next_service_date": date(2100, 12, 31)},
         {"site__label": "-", "site__address": "N/A"},
     ],
 )

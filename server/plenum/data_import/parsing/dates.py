@@ -6,6 +6,7 @@ from datetime import date, timedelta
 from django.core.exceptions import ValidationError
 from django.utils import timezone
 
+from plenum.core.serializers import MAX_YEAR, MIN_YEAR
 from plenum.data_import.parsing.cells import Cell, parse_text
 
 # Formats apply after every separator has become a space.
@@ -22,7 +23,6 @@ COMPACT_ISO_DATE = re.compile(r"^((?:19|20)\d\d)([01]\d)([0-3]\d)$")
 # A date cell that lost its format shows the number of days since SPREADSHEET_EPOCH.
 DAY_NUMBER = re.compile(r"([2-5]\d{4})(\.\d+)?")
 SPREADSHEET_EPOCH = date(1899, 12, 30)
-YEAR_RANGE = range(1950, 2100)
 
 
 def parse_date(cell: Cell) -> date:
@@ -30,7 +30,7 @@ def parse_date(cell: Cell) -> date:
     if day_number := DAY_NUMBER.fullmatch(text):
         return SPREADSHEET_EPOCH + timedelta(days=int(day_number[1]))
     parsed_date = match_date_formats(text, DATE_FORMATS)
-    if parsed_date and parsed_date.year in YEAR_RANGE:
+    if parsed_date and MIN_YEAR <= parsed_date.year <= MAX_YEAR:
         return parsed_date
     if not parsed_date and match_date_formats(text, MONTH_FIRST_FORMATS):
         raise ValidationError(
