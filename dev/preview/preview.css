@@ -36,10 +36,9 @@
   width: 100%;
   height: 100%;
   border: 0;
-  background: white;
 }
 .preview aside {
-  width: 400px;
+  flex: 0 1 600px;
   overflow: auto;
 }
 .preview h2 {
@@ -48,19 +47,29 @@
 }
 .preview .options {
   display: grid;
-  grid-template-columns: 1fr 1fr;
-  align-items: center;
+  grid-template-columns: repeat(auto-fill, minmax(180px, 1fr));
   gap: 6px;
 }
 .preview button,
+.preview label,
 .preview details {
   padding: 8px 12px;
   border: 0;
   border-radius: 10px;
   background: white;
+  color: inherit;
   font: inherit;
   text-align: left;
   cursor: pointer;
+}
+.preview label {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  accent-color: #005a8d;
+}
+.preview button {
+  font-weight: 600;
 }
 .preview button:hover {
   background: #e6f3ff;
@@ -72,4 +81,5 @@
 .preview small {
   display: block;
   color: #4b5563;
+  font-weight: 400;
 }

@@ -145,7 +145,7 @@ const styles = StyleSheet.create({
   comment: { minHeight: sizes.touchTarget },
   option: {
     flexGrow: 1,
-    minWidth: sizes.touchTarget,
+    minWidth: sizes.largeTouchTarget,
     minHeight: sizes.largeTouchTarget,
     alignItems: 'center',
     justifyContent: 'center',

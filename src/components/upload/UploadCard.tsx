@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
 import { colors, type IconName, spacing } from '../../theme';
 import type { QueueRow } from '../../types/sync';
 import { isBlocked } from '../../utils/queue';
@@ -19,11 +20,12 @@ type Props = {
 };
 
 export function UploadCard({ icon, title, subtitle, row, children }: Props): ReactNode {
+  const isNarrow = useIsNarrowScreen();
   const isRetrying = !isBlocked(row) && (row.attemptCount > 0 || row.error !== null);
   return (
     <Card>
       <Row gap={spacing.md}>
-        <IconTile icon={icon} tone={isBlocked(row) ? 'danger' : 'info'} />
+        {!isNarrow && <IconTile icon={icon} tone={isBlocked(row) ? 'danger' : 'info'} />}
         <Column gap={0} isFlexible>
           <SplitRow>
             <AppText variant="bodyStrong">{title}</AppText>
