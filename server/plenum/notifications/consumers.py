@@ -6,6 +6,7 @@ from datetime import timedelta
 from enum import IntEnum
 from typing import Any
 
+from channels.consumer import get_handler_name
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.utils import timezone
@@ -63,6 +64,10 @@ class LiveConsumer(AsyncWebsocketConsumer):
         if self.token is not None:
             group_name = get_group_name(self.token.user.id)
             await self.channel_layer.group_discard(group_name, self.channel_name)
+
+    async def handle_batch(self, envelope: dict[str, Any]) -> None:
+        for message in envelope["messages"]:
+            await getattr(self, get_handler_name(message))(message)
 
     async def send_event(self, message: dict[str, Any]) -> None:
         await self.send_message({"type": "event", "topic": message["topic"], "id": message["id"]})

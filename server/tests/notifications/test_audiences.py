@@ -83,9 +83,10 @@ class Recipients:
 def recipients(monkeypatch, mailoutbox):
     events = []
 
-    async def record_message(layer, group_name, message):
-        if message["type"] == "send.event":
-            events.append((group_name.removeprefix("user."), message["topic"]))
+    async def record_message(layer, group_name, envelope):
+        for message in envelope["messages"]:
+            if message["type"] == "send.event":
+                events.append((group_name.removeprefix("user."), message["topic"]))
 
     monkeypatch.setattr(InMemoryChannelLayer, "group_send", record_message)
     return Recipients(events, mailoutbox)

@@ -110,6 +110,7 @@ MIDDLEWARE = [
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "plenum.core.middleware.disable_caching_by_default",
     "plenum.core.middleware.DatabaseOutageMiddleware",
+    "plenum.core.live_events.batch_messages_by_request",
     "plenum.back_office.middleware.BackOfficeMiddleware",
     # Sessions, users and messages load lazily, so they cost an API request no SQL statement.
     "django.contrib.sessions.middleware.SessionMiddleware",
