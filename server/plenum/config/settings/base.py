@@ -61,7 +61,8 @@ def build_channel_layer_settings(redis_url: str, *, prefix: str) -> dict[str, An
     }
     return {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
-        "CONFIG": {"hosts": [host], "prefix": prefix},
+        # All sockets of a process share one queue, which drops messages beyond its capacity.
+        "CONFIG": {"hosts": [host], "prefix": prefix, "capacity": 10_000},
     }
 
 
