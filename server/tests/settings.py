@@ -9,7 +9,7 @@ from plenum.config.settings import base
 SIGN_IN_CODES_PER_ADDRESS_PER_HOUR = base.SIGN_IN_CODES_PER_ADDRESS_PER_HOUR
 SIGN_IN_CODES_PER_IP_PER_HOUR = base.SIGN_IN_CODES_PER_IP_PER_HOUR
 
-CELERY_BROKER_URL = "memory://"
+CELERY_BROKER_URL = "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = True
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 # One test's simulated outage must not affect the next test.

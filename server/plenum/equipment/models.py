@@ -47,6 +47,9 @@ class Equipment(BaseModel):
         max_length=20, choices=EquipmentStatus, default=EquipmentStatus.RUNNING
     )
     next_service_date = models.DateField(null=True, blank=True, db_index=True)
+    # When a coordinator last changed each value. A report submitted earlier does not overwrite it.
+    status_edited_at = models.DateTimeField(null=True, editable=False)
+    service_date_edited_at = models.DateTimeField(null=True, editable=False)
     notes = models.TextField(max_length=2000, blank=True)
     sort_key = models.GeneratedField(
         expression=RawSQL(SORT_KEY_SQL, []), output_field=models.TextField(), db_persist=True

@@ -12,6 +12,7 @@ from django.utils import timezone
 
 from plenum.accounts.models import User
 from plenum.core.errors import ConflictError, ForbiddenError, InvalidInputError
+from plenum.core.replays import require_same_values
 from plenum.customers.models import Customer, Site
 from plenum.dispatch.services import cancel_job
 from plenum.equipment.hours import record_reading, record_registered_hours
@@ -26,6 +27,8 @@ from plenum.equipment.service_dates import calculate_first_service_date
 from plenum.jobs.announcements import announce_equipment_change
 from plenum.jobs.models import OPEN_JOB_STATUSES
 from plenum.products.models import Product
+
+EDIT_TIME_FIELDS = {"status": "status_edited_at", "next_service_date": "service_date_edited_at"}
 
 
 def register_equipment(
@@ -42,17 +45,27 @@ def register_equipment(
     notes: str,
 ) -> tuple[Equipment, bool]:
     """Return the equipment and whether this call created it. A replay returns the stored row."""
+    next_service_date = next_service_date or calculate_first_service_date(
+        last_service_date=last_service_date, install_date=install_date
+    )
     stored_equipment = Equipment.objects.filter(id=id).first()
     if stored_equipment is not None:
+        require_same_values(
+            stored_equipment,
+            site_id=site_id,
+            product_id=product_id,
+            serial_no=serial_no,
+            running_hours=running_hours,
+            install_date=install_date,
+            next_service_date=next_service_date,
+            notes=notes,
+        )
         return stored_equipment, False
     validate_references(customer_id=customer_id, site_id=site_id, product_id=product_id)
     if last_service_date and last_service_date > timezone.localdate():
         raise InvalidInputError(
             "future_date", "The last service can't be in the future.", field="lastServiceDate"
         )
-    first_service_date = calculate_first_service_date(
-        last_service_date=last_service_date, install_date=install_date
-    )
     with reject_duplicate_serial_no(serial_no):
         equipment, is_created = Equipment.objects.get_or_create(
             id=id,
@@ -64,7 +77,7 @@ def register_equipment(
                 "running_hours": running_hours,
                 "hours_recorded_at": timezone.now(),
                 "install_date": install_date,
-                "next_service_date": next_service_date or first_service_date,
+                "next_service_date": next_service_date,
                 "notes": notes,
             },
         )
@@ -82,6 +95,9 @@ def edit_equipment(*, equipment: Equipment, site_label: str | None = None, **cha
             "equipment_decommissioned",
             "This unit has been decommissioned. Return it to service to change its status.",
         )
+    for field_name, time_field_name in EDIT_TIME_FIELDS.items():
+        if field_name in changes and changes[field_name] != getattr(equipment, field_name):
+            changes[time_field_name] = timezone.now()
     for field_name, value in changes.items():
         setattr(equipment, field_name, value)
     validate_references(
@@ -118,7 +134,9 @@ def correct_running_hours(
 ) -> None:
     """Replace the running hours of equipment. A replay of id changes nothing."""
     equipment = lock_editable_equipment(equipment.id)
-    if HoursReading.objects.filter(id=id).exists():
+    stored_reading = HoursReading.objects.filter(id=id).first()
+    if stored_reading is not None:
+        require_same_values(stored_reading, running_hours=running_hours, reason=reason)
         return
     if running_hours == equipment.running_hours:
         raise InvalidInputError(

@@ -7,6 +7,7 @@ from django.utils import timezone
 
 from plenum.accounts.models import User
 from plenum.core.errors import ConflictError, InvalidInputError
+from plenum.core.replays import require_same_values
 from plenum.core.roles import Role
 from plenum.equipment.models import Equipment, EquipmentStatus
 from plenum.jobs.announcements import announce_created_jobs
@@ -31,6 +32,14 @@ def create_job(
     equipment = lock_equipment(equipment_id)
     stored_job = Job.objects.filter(id=id).first()
     if stored_job is not None:
+        require_same_values(
+            stored_job,
+            equipment_id=equipment_id,
+            type=type,
+            scheduled_at=scheduled_at,
+            engineer_id=engineer_id,
+            description=description,
+        )
         return stored_job, False
 
     require_serviceable(equipment)

@@ -8,6 +8,7 @@ from django.db import IntegrityError, transaction
 from plenum.accounts.models import User
 from plenum.core.errors import ConflictError, InvalidInputError, NotFoundError
 from plenum.core.identity import assume_system_role
+from plenum.core.replays import require_same_values
 from plenum.customers.models import Customer, CustomerContact, Site
 from plenum.onboarding.announcements import announce_customer_change
 from plenum.onboarding.linking import acquire_linking_lock, link_pending_visitor
@@ -28,6 +29,7 @@ def create_customer(
         id=id, defaults={"company_name": company_name, "tax_id": tax_id, "created_by": coordinator}
     )
     if not is_created:
+        require_same_values(customer, company_name=company_name, tax_id=tax_id)
         return customer
     for site_fields in sites:
         get_or_create_site(customer, **site_fields)
@@ -45,6 +47,7 @@ def update_customer(*, customer: Customer, **changes: str) -> None:
 
 def create_site(*, customer: Customer, id: UUID, label: str, address: str) -> Site:
     site = get_or_create_site(customer, id=id, label=label, address=address)
+    require_same_values(site, label=label, address=address)
     announce_customer_change(customer=customer)
     return site
 

@@ -123,7 +123,7 @@ def finalize_attachments(uploads: list[Attachment], submission: Submission) -> N
 def update_equipment(
     equipment: Equipment, job: Job, submission: Submission, submitted_at: datetime
 ) -> None:
-    """Apply the report to equipment without overwriting the values of a later report."""
+    """Apply the report to equipment without overwriting the values of a later report or edit."""
     record_reading(
         HoursReading(
             equipment=equipment,
@@ -134,12 +134,20 @@ def update_equipment(
     )
     later_reports = equipment.reports.filter(submitted_at__gt=submitted_at)
     later_job_types = set(later_reports.values_list("job_type", flat=True))
-    if job.type == JobType.PREVENTIVE and JobType.PREVENTIVE not in later_job_types:
+    has_later_date = JobType.PREVENTIVE in later_job_types or is_after(
+        equipment.service_date_edited_at, submitted_at
+    )
+    if job.type == JobType.PREVENTIVE and not has_later_date:
         equipment.next_service_date = calculate_next_service_date(submitted_at)
-    is_status_editable = not later_job_types and equipment.status != EquipmentStatus.DECOMMISSIONED
+    has_later_status = bool(later_job_types) or is_after(equipment.status_edited_at, submitted_at)
+    is_status_editable = not has_later_status and equipment.status != EquipmentStatus.DECOMMISSIONED
     if submission.equipment_status and is_status_editable:
         equipment.status = submission.equipment_status
     equipment.save(update_fields=["next_service_date", "status"])
+
+
+def is_after(edited_at: datetime | None, submitted_at: datetime) -> bool:
+    return edited_at is not None and edited_at > submitted_at
 
 
 def calculate_next_service_date(submitted_at: datetime) -> date:

@@ -12,6 +12,7 @@ from plenum.accounts.models import User
 from plenum.core.counts import count_rows_by_status
 from plenum.core.errors import ConflictError, InvalidInputError
 from plenum.core.lookup import find_visible_object, get_visible_object
+from plenum.core.replays import require_same_values
 from plenum.core.transactions import acquire_transaction_lock
 from plenum.customers.models import Customer
 from plenum.products.models import Product
@@ -106,6 +107,13 @@ def create_enquiry(
     if stored_enquiry is not None:
         if stored_enquiry.meeting_id != meeting_id:
             raise ConflictError("id_in_use", "This enquiry belongs to another meeting.", field="id")
+        require_same_values(
+            stored_enquiry,
+            product_id=product_id,
+            quantity=quantity,
+            budget=budget,
+            expected_close=expected_close,
+        )
         return False
     # An inactive product is accepted: it may have been withdrawn while the phone was offline.
     if product_id and not Product.objects.filter(id=product_id).exists():

@@ -1,7 +1,6 @@
 from uuid import uuid4
 
 import pytest
-from django.utils import timezone
 
 from plenum.jobs.models import Job
 from tests.api import authenticate_client, get_errors, send_concurrently
@@ -18,7 +17,7 @@ from tests.queries.helpers import EquipmentQueryFactory, QueryFactory
 
 
 def post_job(client, equipment, **overrides):
-    body = {"equipmentId": equipment.id, "type": "audit", "scheduledAt": timezone.now()}
+    body = {"equipmentId": equipment.id, "type": "audit", "scheduledAt": "2027-01-11T10:00Z"}
     return client.post("/jobs", body | overrides)
 
 

@@ -15,12 +15,12 @@ export function useOpenNotification(): (notification: Notification) => void {
     else navigation.navigate('JobList', { group: 'unassigned' });
   };
 
-  const openSubject = ({ kind, subjectType, subjectId }: Notification): void => {
+  const openSubject = ({ subjectType, subjectId }: Notification): void => {
     if (subjectType === 'account') return navigation.navigate('Profile');
     if (subjectId === null) return openJobList();
     switch (subjectType) {
       case 'job':
-        return isEngineer && kind !== 'job_cancelled'
+        return isEngineer
           ? navigation.navigate('ReportEditor', { jobId: subjectId })
           : navigation.navigate('JobDetail', { jobId: subjectId });
       case 'onboarding':
