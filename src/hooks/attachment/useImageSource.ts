@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { useDevice } from '../../context/DeviceContext';
-import { useIsOnline } from '../../context/connectivityStore';
+import { useConnectivityStore, useIsOnline } from '../../context/connectivityStore';
 import { getRemoteSource } from '../../services/apiClient';
 import type { RemoteSource } from '../../types/device';
 
@@ -14,7 +14,11 @@ export function useImageFailure(): { hasFailed: boolean; onError(): void } {
   const isOnline = useIsOnline();
   const [failure, setFailure] = useState<{ isOnline: boolean } | null>(null);
   if (failure && failure.isOnline !== isOnline) setFailure(null);
-  return { hasFailed: failure !== null, onError: () => setFailure({ isOnline }) };
+  // Connectivity is read when the request fails, because it can change during the request.
+  return {
+    hasFailed: failure !== null,
+    onError: () => setFailure(useConnectivityStore.getState()),
+  };
 }
 
 export function useLocalUri(path: string | undefined): string | null {
