@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAssignment, buildCustomerUser, buildUser } from '../../support/builders';
+import { buildAssignment, buildCustomerUser } from '../../support/builders';
 import { buildPage, buildResponse } from '../../support/fakeNetwork';
 import { getLatestSocket } from '../../support/fakeWebSocket';
 import { buildQuery, COORDINATOR, openThread } from '../../support/queries';
