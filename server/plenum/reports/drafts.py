@@ -96,8 +96,9 @@ def delete_draft(*, report_id: UUID) -> None:
     report = find_visible_object(ServiceReport.objects.all(), report_id)
     if report is None:
         return
-    require_draft_status(report)
     job = lock_open_job(report.job_id)
+    # Read again: a concurrent request may have submitted the report while this one waited.
+    require_draft_status(ServiceReport.objects.filter(id=report_id).first() or report)
     if job is not None and lock_draft(report_id) is not None:
         discard_job_draft(job)
         set_job_status(job, JobStatus.ASSIGNED)
