@@ -21,6 +21,7 @@ export function EmailSettingCard(): ReactNode {
         subtitle={role === 'customer' ? 'Updates and report PDFs' : 'Sent to your sign-in email'}
         trailing={
           <Switch
+            accessible
             aria-label="Email notifications"
             value={isEnabled}
             onValueChange={setEnabled}
