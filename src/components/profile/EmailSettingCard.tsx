@@ -23,6 +23,7 @@ export function EmailSettingCard(): ReactNode {
           <Switch
             accessible
             aria-label="Email notifications"
+            aria-checked={isEnabled}
             value={isEnabled}
             onValueChange={setEnabled}
             trackColor={TRACK_COLORS}
