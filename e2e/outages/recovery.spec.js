@@ -41,6 +41,13 @@ function expectOneEmail({ job }) {
   return expect.poll(countEmails).toBe(1);
 }
 
+/** Runs the periodic task now, in place of the scheduler. */
+function sendMissedEmails() {
+  return runPython(
+    '-m celery --app plenum.config call plenum.report_pdf.tasks.send_missed_report_emails',
+  );
+}
+
 /** Throttles the next upload, and resolves when it has sent part of its body. */
 function waitForPartialUpload() {
   return new Promise((resolve) => {
@@ -98,9 +105,19 @@ test('a report is stored without Redis, and emailed by the next periodic run', a
   await expectReportStored(phone);
 
   await services.redis.startService();
-  await runPython(
-    '-m celery --app plenum.config call plenum.report_pdf.tasks.send_missed_report_emails',
-  );
+  await sendMissedEmails();
+
+  await expectOneEmail(phone);
+});
+
+test('the worker keeps running if Redis stops during an unfinished task', async ({ phone }) => {
+  await services.smtp.stopService();
+  await phone.worker.processQueue();
+  await services.smtp.startService();
+
+  await services.redis.stopService();
+  await services.redis.startService();
+  await sendMissedEmails();
 
   await expectOneEmail(phone);
 });
