@@ -74,11 +74,12 @@ export async function chooseFiles(page, buttonName, files) {
   await (await fileChooser).setFiles(files);
 }
 
-/** Waits until the phone's database file contains `text`; the cache is written once a second. */
+/** Waits until the signed-in user's database contains `text`; it is written once a second. */
 export function waitForStoredText(page, text) {
-  const readDatabases = async () => {
-    const responses = await (await caches.open('databases')).matchAll();
-    return (await Promise.all(responses.map((response) => response.text()))).join();
+  const readDatabase = async () => {
+    const { user } = JSON.parse(localStorage.getItem('session'));
+    const response = await (await caches.open('databases')).match(`/${user.id}.db`);
+    return response ? response.text() : '';
   };
-  return expect.poll(async () => (await page.evaluate(readDatabases)).includes(text)).toBe(true);
+  return expect.poll(async () => (await page.evaluate(readDatabase)).includes(text)).toBe(true);
 }
