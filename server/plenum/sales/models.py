@@ -6,6 +6,7 @@ from django.utils import timezone
 from plenum.accounts.models import User
 from plenum.core.indexes import build_search_index
 from plenum.core.models import BaseModel, CoordinatesModel
+from plenum.core.row_security import RowSecurity
 from plenum.customers.models import Customer
 from plenum.products.models import Product
 from plenum.sales import policies
@@ -57,6 +58,16 @@ class Meeting(BaseModel, CoordinatesModel):
     def outcome(self) -> str | None:
         """The status of the newest enquiry, or None if the meeting has no enquiry."""
         return next((enquiry.status for enquiry in self.enquiries.all()), None)
+
+
+class MeetingDeletion(BaseModel):
+    """Has the id of a deleted meeting, so that a delayed request cannot create it again."""
+
+    class Meta:
+        constraints = [RowSecurity(name="meeting_deletion_system_only")]
+
+    def __str__(self) -> str:
+        return f"Deletion of meeting {self.id}"
 
 
 class Enquiry(BaseModel):

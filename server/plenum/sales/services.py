@@ -11,13 +11,14 @@ from django.utils import timezone
 from plenum.accounts.models import User
 from plenum.core.counts import count_rows_by_status
 from plenum.core.errors import ConflictError, InvalidInputError
+from plenum.core.identity import assume_system_role
 from plenum.core.lookup import find_visible_object, get_visible_object
 from plenum.core.replays import require_same_values
 from plenum.core.transactions import acquire_transaction_lock
 from plenum.customers.models import Customer
 from plenum.products.models import Product
 from plenum.sales.announcements import announce_meeting_change
-from plenum.sales.models import FINAL_ENQUIRY_STATUSES, Enquiry, Meeting
+from plenum.sales.models import FINAL_ENQUIRY_STATUSES, Enquiry, Meeting, MeetingDeletion
 from plenum.sales.policies import MEETING_DELETION_DAYS
 
 
@@ -48,6 +49,9 @@ def create_meeting(
     lock_meeting(id)
     if find_visible_object(Meeting.objects.all(), id) is not None:
         return False
+    with assume_system_role():
+        if MeetingDeletion.objects.filter(id=id).exists():
+            raise ConflictError("meeting_deleted", "You already deleted this meeting.")
     if customer_id and not Customer.objects.filter(id=customer_id).exists():
         raise InvalidInputError(
             "unknown_customer",
@@ -75,16 +79,18 @@ def create_meeting(
 
 
 def delete_meeting(*, meeting_id: UUID) -> None:
-    """Delete the meeting with its enquiries. A missing meeting is a replay and succeeds."""
+    """Delete the meeting with its enquiries. A missing meeting can no longer be created."""
     lock_meeting(meeting_id)
     meeting = find_visible_object(Meeting.objects.all(), meeting_id)
-    if meeting is None:
-        return
-    if timezone.now() >= meeting.deletable_until:
+    if meeting and timezone.now() >= meeting.deletable_until:
         raise ConflictError(
             "deletion_period_over",
             f"A meeting can be deleted only within {MEETING_DELETION_DAYS} days of saving it.",
         )
+    with assume_system_role():
+        MeetingDeletion.objects.get_or_create(id=meeting_id)
+    if meeting is None:
+        return
     meeting.delete()
     announce_meeting_change(meeting_id=meeting_id, sales_engineer_id=meeting.sales_engineer_id)
 

@@ -27,6 +27,7 @@ SYSTEM_TABLES = {
     "django_migrations",
     "django_session",
     "queries_querydeletion",
+    "sales_meetingdeletion",
 }
 PROFILE_COLUMNS = "company_name email is_email_enabled mobile name"
 

@@ -157,3 +157,29 @@ def test_delete_is_limited_to_seven_days(
 
 def test_delete_of_missing_meeting_succeeds(client):
     assert client.delete(f"/meetings/{uuid4()}").status_code == 204
+
+
+def test_create_that_arrives_after_its_deletion_is_rejected(client):
+    body = build_meeting_body()
+    client.delete(f"/meetings/{body['id']}")
+
+    response = client.post("/meetings", body)
+
+    assert (response.status_code, Meeting.objects.count()) == (409, 0)
+
+
+def test_replay_does_not_restore_deleted_meeting(client):
+    body = build_meeting_body()
+    client.post("/meetings", body)
+    client.delete(f"/meetings/{body['id']}")
+
+    response = client.post("/meetings", body)
+
+    assert (response.status_code, Meeting.objects.count()) == (409, 0)
+
+
+def test_repeated_delete_succeeds(client, sales_engineer):
+    meeting = MeetingFactory(sales_engineer=sales_engineer)
+    client.delete(f"/meetings/{meeting.id}")
+
+    assert client.delete(f"/meetings/{meeting.id}").status_code == 204

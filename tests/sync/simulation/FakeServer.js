@@ -11,6 +11,7 @@ export class FakeServer {
   reports = new Map();
   attachments = new Map();
   meetings = new Map();
+  deletedMeetingIds = new Set();
   /** One id for each submission or meeting that the server accepted as new. */
   arrivals = [];
 
@@ -103,6 +104,7 @@ export class FakeServer {
     if (!/^\+91\d{10}$/.test(contactMobile))
       return buildRejection(400, 'invalid_mobile', 'contactMobile');
     if (this.meetings.has(id)) return { id };
+    if (this.deletedMeetingIds.has(id)) return buildRejection(409, 'meeting_deleted');
     this.meetings.set(id, { body, isDeletable: true });
     this.arrivals.push(id);
     return buildResponse(201, { id });
@@ -112,6 +114,7 @@ export class FakeServer {
     if (this.meetings.get(id)?.isDeletable === false)
       return buildRejection(409, 'deletion_period_over');
     this.meetings.delete(id);
+    this.deletedMeetingIds.add(id);
     return buildResponse(204, '');
   }
 
