@@ -57,6 +57,26 @@ test('acceptance check 4: a product query is rejected with 8 characters and save
   expect(results).toMatchObject([{ status: 'open', product: { model: 'Vayu S22' } }]);
 });
 
+test('an unsent query and its photo are sent after a restart', async ({ page }) => {
+  const subject = buildUniqueSubject('Price');
+  await launchApp(page, ACCOUNTS.visitor);
+  await getButton(page, /Vayu S22/).click();
+  await getButton(page, 'Raise query').click();
+  await chooseFiles(page, 'Gallery', PHOTO_PATHS[0]);
+  await getText(page, '1 of 3 added').waitFor();
+  await fillQueryForm(page, subject, 'Please quote for two units.');
+  await waitForStoredText(page, 'Please quote for two units.');
+
+  await page.reload();
+  await openTab(page, 'Queries');
+  await getButton(page, 'Raise query').click();
+  await getButton(page, 'Send query').click();
+
+  await getButton(page, 'Delete query').waitFor();
+  await expect(getText(page, subject)).toBeVisible();
+  await expect.poll(() => countLoadedPhotos(page)).toBe(1);
+});
+
 test("a coordinator's reply and its photo reach the visitor", async ({ page }) => {
   const { subject } = await createVisitorQuery();
   await openThread(page, ACCOUNTS.coordinator, subject);

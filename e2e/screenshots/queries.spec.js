@@ -9,6 +9,7 @@ import {
   openTab,
   setCondition,
   test,
+  waitForStoredText,
 } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { buildUniqueSubject, createVisitor, fillQueryForm, sendReply } from '../support/queries';
@@ -70,6 +71,19 @@ test("the coordinator's queries", async ({ page }) => {
   await getButton(page, /Vayu S22 is down/).click();
   await getButton(page, 'Create job').waitFor();
   await captureScreen(page, 'thread-coordinator');
+});
+
+test('a restored query', async ({ page }) => {
+  await launchApp(page, ACCOUNTS.visitor);
+  await getButton(page, /Vayu S22/).click();
+  await getButton(page, 'Raise query').click();
+  await fillQueryForm(page, 'Price and delivery', 'Please quote for two units.');
+  await waitForStoredText(page, 'Please quote for two units.');
+  await page.reload();
+  await openTab(page, 'Queries');
+  await getButton(page, 'Raise query').click();
+  await getText(page, 'Draft restored').waitFor();
+  await captureScreen(page, 'form-restored');
 });
 
 test("the engineer's complaint", async ({ page }) => {

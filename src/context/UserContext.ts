@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 
 import { useRequiredContext } from './useRequiredContext';
+import type { FormDraftStore } from '../storage/FormDraftStore';
 import type { UserStorage } from '../storage/userStorage';
 import type { SyncWorker } from '../sync/SyncWorker';
 import type { User } from '../types/api';
@@ -10,6 +11,7 @@ export type ActiveSession = {
   token: string;
   user: User;
   storage: UserStorage;
+  formDrafts: FormDraftStore;
   syncWorker: SyncWorker;
 };
 

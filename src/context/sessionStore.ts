@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import type { ActiveSession } from './UserContext';
 import { setApiToken } from '../services/apiClient';
 import type { Session } from '../services/auth';
+import { FormDraftStore } from '../storage/FormDraftStore';
 import { clearComplaintPhotos } from '../storage/complaintPhotos';
 import { clearQueryCache } from '../storage/queryPersister';
 import { openUserStorage } from '../storage/userStorage';
@@ -88,10 +89,14 @@ export function deactivateSession(status: Exclude<SessionState['status'], 'signe
 
 async function activateSession(device: DeviceAdapters, { token, user }: Session): Promise<void> {
   const storage = await openUserStorage(device, user.id);
+  const formDrafts = await FormDraftStore.loadDrafts(storage);
   const syncWorker = new SyncWorker(storage, device.crashReporter.captureException);
   useSessionStore.getState().session?.syncWorker.stop();
   setApiToken(token);
   setDealerTimeZone(user.timeZone);
   device.crashReporter.setUserId(user.id);
-  useSessionStore.setState({ status: 'signedIn', session: { token, user, storage, syncWorker } });
+  useSessionStore.setState({
+    status: 'signedIn',
+    session: { token, user, storage, formDrafts, syncWorker },
+  });
 }

@@ -21,4 +21,5 @@ export const MIGRATIONS = [
   );
   CREATE TABLE query_cache (key TEXT PRIMARY KEY, value TEXT NOT NULL);
   `,
+  'CREATE TABLE form_drafts (key TEXT PRIMARY KEY, draft TEXT NOT NULL);',
 ];

@@ -1,4 +1,5 @@
 /** Changes to a local meeting, which is stored in its queue row until the server acknowledges it. */
+import { deleteFormDraftRow, NEW_MEETING_DRAFT_KEY } from '../storage/FormDraftStore';
 import {
   deleteSubjectRows,
   insertQueueRow,
@@ -16,14 +17,16 @@ const LOCATION_TIMEOUT_MS = 60_000;
 /** Stores a new meeting. It is due after `setMeetingLocation`, or else after LOCATION_TIMEOUT_MS. */
 export function enqueueMeeting({ database }: UserStorage, meeting: LocalMeeting): Promise<void> {
   const locationDeadlineMs = Date.now() + LOCATION_TIMEOUT_MS;
-  return database.runTransaction((connection) =>
-    insertQueueRow(
+  return database.runTransaction(async (connection) => {
+    await insertQueueRow(
       connection,
       meeting.body.id,
       { type: 'createMeeting', locationDeadlineMs, ...meeting },
       locationDeadlineMs,
-    ),
-  );
+    );
+    // In this transaction, so that a crash cannot leave a draft of the saved meeting.
+    await deleteFormDraftRow(connection, NEW_MEETING_DRAFT_KEY);
+  });
 }
 
 /** Stores the result of the location fix, unless the meeting no longer waits for it. */

@@ -40,3 +40,18 @@ export type Draft = {
   startedAt: string;
   submittedAt: string | null;
 };
+
+export type MessagePhoto = LocalAttachment & { isUploaded: boolean };
+
+/** Unsent input of a form. Only a query or a reply uses the fields after `values`. */
+export type FormDraft<Values> = {
+  /** Names the directory of `photos`, and is the id under which a message is sent. */
+  id: string;
+  /** Null while nothing is entered. */
+  values: Values | null;
+  photos: MessagePhoto[];
+  /** The server has the text, and the photos are still uploading or have failed. */
+  isTextSent: boolean;
+  /** Each edit of the text that was sent as a message of its own, so that a retry repeats its id. */
+  followUps: { id: string; body: string }[];
+};

@@ -34,6 +34,23 @@ export function buildCustomerUser(overrides) {
   });
 }
 
+export function buildVisitor(overrides) {
+  return buildUser({
+    id: 'visitor-1',
+    authSubject: 'rohan@shree.test',
+    name: 'Rohan Shah',
+    mobile: '+919800000001',
+    companyName: 'Shree Packaging',
+    role: 'visitor',
+    onboardingStatus: 'pending',
+    ...overrides,
+  });
+}
+
+export function buildCoordinator() {
+  return buildUser({ id: 'user-4', name: 'Priya Nair', role: 'coordinator' });
+}
+
 export function buildProduct(overrides) {
   return {
     id: 'product-1',
@@ -92,11 +109,7 @@ export function buildParameterItem(overrides) {
   };
 }
 
-export function buildAssignment({
-  parameterItems = [buildParameterItem()],
-  checklistItems = [{ key: 'air_filter', label: 'Air filter' }],
-  ...overrides
-} = {}) {
+function buildJobBase() {
   return {
     id: 'job-1',
     number: 1001,
@@ -105,6 +118,31 @@ export function buildAssignment({
     scheduledAt: '2027-01-11T10:30:00+05:30',
     description: 'Quarterly service.',
     equipment: buildEquipment(),
+  };
+}
+
+export function buildJob(overrides) {
+  return {
+    ...buildJobBase(),
+    equipmentId: 'equipment-1',
+    engineerId: 'engineer-1',
+    engineerName: 'Arjun Kale',
+    engineerMobile: '+919800000010',
+    sourceQueryId: null,
+    followUpReportId: null,
+    reportId: null,
+    version: 3,
+    ...overrides,
+  };
+}
+
+export function buildAssignment({
+  parameterItems = [buildParameterItem()],
+  checklistItems = [{ key: 'air_filter', label: 'Air filter' }],
+  ...overrides
+} = {}) {
+  return {
+    ...buildJobBase(),
     contacts: [
       { id: 'contact-1', name: 'Meera Iyer', mobile: '+919800000001', role: '', email: '' },
     ],

@@ -1,32 +1,11 @@
-import { buildEquipment, buildProduct, buildSite, buildUser } from './builders';
+import { buildCoordinator, buildEquipment, buildProduct, buildSite } from './builders';
 import { buildPage } from './fakeNetwork';
 import { pressTab, renderApp } from './renderApp';
-
-export function buildJob(overrides) {
-  return {
-    id: 'job-1',
-    number: 1001,
-    type: 'preventive',
-    status: 'assigned',
-    scheduledAt: '2027-01-11T10:30:00+05:30',
-    description: 'Quarterly service.',
-    equipmentId: 'equipment-1',
-    equipment: buildEquipment(),
-    engineerId: 'engineer-1',
-    engineerName: 'Arjun Kale',
-    engineerMobile: '+919800000010',
-    sourceQueryId: null,
-    followUpReportId: null,
-    reportId: null,
-    version: 3,
-    ...overrides,
-  };
-}
 
 /** Launches the app as a coordinator and opens `tabName`. */
 export async function renderCoordinatorTab(tabName, routes) {
   const app = await renderApp({
-    user: buildUser({ name: 'Priya Nair', role: 'coordinator' }),
+    user: buildCoordinator(),
     routes: {
       'GET /customer-names': buildPage([
         { id: 'customer-1', companyName: 'Kaveri Textiles' },

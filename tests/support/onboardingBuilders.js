@@ -1,17 +1,4 @@
-import { buildSite, buildUser } from './builders';
-
-export function buildVisitor(overrides) {
-  return buildUser({
-    id: 'visitor-1',
-    authSubject: 'rohan@shree.test',
-    name: 'Rohan Shah',
-    mobile: '+919800000001',
-    companyName: 'Shree Packaging',
-    role: 'visitor',
-    onboardingStatus: 'pending',
-    ...overrides,
-  });
-}
+import { buildSite, buildVisitor } from './builders';
 
 export const UNCONFIRMED_LINK = {
   role: 'customer',

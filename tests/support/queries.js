@@ -1,14 +1,6 @@
-import { buildCustomerUser, buildEquipment, buildProduct, buildUser } from './builders';
+import { buildCustomerUser, buildEquipment, buildProduct, buildVisitor } from './builders';
 import { buildPage, buildResponse } from './fakeNetwork';
-import { pressButton, pressTab, renderApp } from './renderApp';
-
-export const VISITOR = buildUser({
-  id: 'user-3',
-  name: 'Rohan Shah',
-  role: 'visitor',
-  onboardingStatus: 'pending',
-});
-export const COORDINATOR = buildUser({ id: 'user-4', name: 'Priya Nair', role: 'coordinator' });
+import { pressButton, pressTab, renderApp, typeText } from './renderApp';
 
 export function buildMessage(overrides) {
   return {
@@ -66,9 +58,10 @@ function buildQueryRoutes(initialQuery) {
   };
 }
 
-export function renderQueryApp({ user = buildCustomerUser(), query, routes } = {}) {
+export function renderQueryApp({ user = buildCustomerUser(), query, routes, device } = {}) {
   return renderApp({
     user,
+    device,
     routes: {
       ...buildQueryRoutes(query),
       'POST /attachments': ({ body }) => ({ id: body.id }),
@@ -86,5 +79,14 @@ export async function openThread({ query = buildQuery(), ...options } = {}) {
   const app = await renderQueryApp({ query, ...options });
   await pressTab('Queries');
   await pressButton(new RegExp(query.subject));
+  return app;
+}
+
+export async function fillQueryForm(message = 'Please send a quote.') {
+  const app = await renderQueryApp({ user: buildVisitor() });
+  await pressButton(/Vayu S22/);
+  await pressButton('Raise query');
+  await typeText('Subject', 'Price');
+  await typeText('Message', message);
   return app;
 }

@@ -7,6 +7,7 @@ import { useActiveSession } from '../../context/UserContext';
 import { confirmAction } from '../../context/dialogStore';
 import { showToast } from '../../context/toastStore';
 import { deleteMeeting } from '../../services/meetings';
+import { NEW_MEETING_DRAFT_KEY } from '../../storage/FormDraftStore';
 import {
   discardMeeting,
   enqueueMeeting,
@@ -18,6 +19,14 @@ import { buildLocalMeeting, type MeetingValues } from '../../utils/meetingForm';
 import { formatCount } from '../../utils/numbers';
 import { type Action, STORAGE_FAILURE_MESSAGE, useAction } from '../data/useAction';
 import { useApiMutation } from '../data/useApiMutation';
+import { type FormDraftHandle, useFormDraft } from '../data/useFormDraft';
+
+/** The unsaved input of a new meeting, or of the correction of `rejectedUpload`. */
+export function useMeetingDraft(
+  rejectedUpload: MeetingUpload | undefined,
+): FormDraftHandle<MeetingValues> {
+  return useFormDraft(rejectedUpload ? `correction:${rejectedUpload.id}` : NEW_MEETING_DRAFT_KEY);
+}
 
 /** Queues a new meeting, or the correction of `rejectedUpload`, which keeps its id and location. */
 export function useMeetingSave(

@@ -2,15 +2,25 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
 import { confirmAction, type ConfirmationOptions } from '../../context/dialogStore';
 
-/** While `isActive`, shows `warning` before the screen is removed, unless `canLeave` returns true. */
+type Options = {
+  /** Returns true to skip the warning. */
+  canLeave?(): boolean;
+  /** Called when the user leaves despite the warning. */
+  onConfirm?(): void;
+};
+
+/** While `isActive`, shows `warning` before the screen is removed. */
 export function useLeaveGuard(
   isActive: boolean,
   warning: ConfirmationOptions,
-  canLeave?: () => boolean,
+  { canLeave, onConfirm }: Options,
 ): void {
   const navigation = useNavigation();
   usePreventRemove(isActive, async ({ data }) => {
-    if (canLeave?.() || (await confirmAction({ ...warning, isDestructive: true })))
-      navigation.dispatch(data.action);
+    if (!canLeave?.()) {
+      if (!(await confirmAction({ ...warning, isDestructive: true }))) return;
+      onConfirm?.();
+    }
+    navigation.dispatch(data.action);
   });
 }

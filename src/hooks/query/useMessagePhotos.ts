@@ -1,19 +1,16 @@
-import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useDevice } from '../../context/DeviceContext';
 import { useActiveSession } from '../../context/UserContext';
 import { uploadAttachment } from '../../services/attachments';
 import { storeAttachment } from '../../storage/attachments';
-import { getMediaDirectory } from '../../storage/userStorage';
 import type { CaptureResult, PickedFile } from '../../types/device';
-import type { LocalAttachment } from '../../types/draft';
+import type { MessagePhoto } from '../../types/draft';
 import { MAX_PHOTOS_PER_MESSAGE } from '../../utils/queries';
 import { useAction } from '../data/useAction';
+import type { FormDraftHandle } from '../data/useFormDraft';
 
 type PhotoSource = 'camera' | 'gallery' | 'files';
-
-type MessagePhoto = LocalAttachment & { isUploaded: boolean };
 
 export type MessagePhotos = {
   items: MessagePhoto[];
@@ -22,25 +19,22 @@ export type MessagePhotos = {
   errorMessage: string | undefined;
   addPhotos(source: PhotoSource): Promise<void>;
   removePhoto(photoId: string): void;
-  clearPhotos(): void;
+  clearError(): void;
   /** Uploads the photos that the server does not have yet. */
-  uploadPhotos(messageId: string): Promise<void>;
+  uploadPhotos(): Promise<void>;
 };
 
-/** The photos of the message being written. Their files are deleted on unmount. */
-export function useMessagePhotos(): MessagePhotos {
+/** Adds, removes and uploads the photos of `draft`. */
+export function useMessagePhotos<Values>(draft: FormDraftHandle<Values>): MessagePhotos {
   const { camera } = useDevice();
   const { storage } = useActiveSession();
-  const [directoryId] = useState(() => randomUUID());
-  const [items, setItems] = useState<MessagePhoto[]>([]);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
+  const items = draft.photos;
   const freeSlotCount = MAX_PHOTOS_PER_MESSAGE - items.length;
 
-  useEffect(
-    () => () => void storage.files.deleteDirectory(getMediaDirectory(storage, directoryId)),
-    [storage, directoryId],
-  );
+  const updatePhotos = (update: (photos: MessagePhoto[]) => MessagePhoto[]): void =>
+    draft.updateDraft(({ photos }) => ({ photos: update(photos) }));
 
   const acquireFiles = (source: PhotoSource): Promise<CaptureResult> => {
     if (source === 'camera') return camera.takePhoto();
@@ -56,8 +50,8 @@ export function useMessagePhotos(): MessagePhotos {
       );
     for (const { uri } of images.slice(0, freeSlotCount)) {
       const file = await camera.compressImage(uri);
-      const photo = await storeAttachment(storage, directoryId, 'photo', file);
-      setItems((photos) => [...photos, { ...photo, isUploaded: false }]);
+      const photo = await storeAttachment(storage, draft.id, 'photo', file);
+      updatePhotos((photos) => [...photos, { ...photo, isUploaded: false }]);
     }
   };
 
@@ -68,12 +62,12 @@ export function useMessagePhotos(): MessagePhotos {
     if (result !== 'denied') await attachFiles(result);
   }, "Couldn't add the photo. It may be damaged, or this phone's storage may be full.");
 
-  const uploadPhotos = async (messageId: string): Promise<void> => {
+  const uploadPhotos = async (): Promise<void> => {
     for (const { id, path, mime } of items.filter(({ isUploaded }) => !isUploaded)) {
       const file = await storage.files.getUploadPart(path, mime);
       if (!file) throw new Error(`Photo file is missing: ${path}`);
-      await uploadAttachment({ id, parentType: 'query', parentId: messageId, kind: 'photo' }, file);
-      setItems((photos) =>
+      await uploadAttachment({ id, parentType: 'query', parentId: draft.id, kind: 'photo' }, file);
+      updatePhotos((photos) =>
         photos.map((photo) => (photo.id === id ? { ...photo, isUploaded: true } : photo)),
       );
     }
@@ -81,12 +75,7 @@ export function useMessagePhotos(): MessagePhotos {
 
   const removePhoto = (photoId: string): void => {
     setErrorMessage(undefined);
-    setItems((photos) => photos.filter(({ id }) => id !== photoId));
-  };
-
-  const clearPhotos = (): void => {
-    setErrorMessage(undefined);
-    setItems([]);
+    updatePhotos((photos) => photos.filter(({ id }) => id !== photoId));
   };
 
   return {
@@ -96,7 +85,7 @@ export function useMessagePhotos(): MessagePhotos {
     errorMessage,
     addPhotos,
     removePhoto,
-    clearPhotos,
+    clearError: () => setErrorMessage(undefined),
     uploadPhotos,
   };
 }

@@ -1,56 +1,49 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 
 import { type MessagePhotos, useMessagePhotos } from './useMessagePhotos';
 import { raiseQuery, replyToQuery } from '../../services/queries';
 import type { Query, QueryCreateRequest } from '../../types/api';
 import { useApiMutation } from '../data/useApiMutation';
-
-type TextRequest = (messageId: string) => Promise<Query>;
+import type { FormDraftHandle } from '../data/useFormDraft';
 
 type MessageSender = {
   photos: MessagePhotos;
-  /** The server has the text, and the photos are still uploading or have failed. */
-  isTextSent: boolean;
   sendQuery(fields: Omit<QueryCreateRequest, 'id'>): Promise<Query>;
   sendReply(queryId: string, body: string): Promise<Query>;
 };
 
-/** Sends a message's text, then its photos. A call after a failure resumes that message. */
-export function useMessageSender(): MessageSender {
+/**
+ * Sends a message's text under `draft.id`, then its photos. A call after a failure or a restart
+ * resumes that message. The caller clears `draft` after a success.
+ */
+export function useMessageSender<Values>(draft: FormDraftHandle<Values>): MessageSender {
   const queryClient = useQueryClient();
-  const photos = useMessagePhotos();
-  const [messageId, setMessageId] = useState(() => randomUUID());
-  const [followUpIdsByText] = useState(() => new Map<string, string>());
-  const [isTextSent, setIsTextSent] = useState(false);
+  const photos = useMessagePhotos(draft);
 
   const sendFollowUp = (queryId: string, body: string): Promise<Query> => {
-    const id = followUpIdsByText.get(body) ?? randomUUID();
-    followUpIdsByText.set(body, id);
-    return replyToQuery(queryId, { id, body });
+    const attemptedFollowUp = draft.followUps.find((followUp) => followUp.body === body);
+    if (attemptedFollowUp) return replyToQuery(queryId, attemptedFollowUp);
+    const followUp = { id: randomUUID(), body };
+    draft.updateDraft(({ followUps }) => ({ followUps: [...followUps, followUp] }));
+    return replyToQuery(queryId, followUp);
   };
 
-  const sendMessage = useApiMutation(async (text: string, postText: TextRequest) => {
-    let query = await postText(messageId);
+  const sendMessage = useApiMutation(async (text: string, postText: () => Promise<Query>) => {
+    let query = await postText();
     // A replay keeps the first attempt's text, so text edited since then becomes a new message.
-    const storedText = query.messages.find(({ id }) => id === messageId)?.body;
+    const storedText = query.messages.find(({ id }) => id === draft.id)?.body;
     if (storedText !== text) query = await sendFollowUp(query.id, text);
-    setIsTextSent(true);
+    draft.updateDraft(() => ({ isTextSent: true }));
     queryClient.setQueryData(['queries', query.id], query);
-    await photos.uploadPhotos(messageId);
-
-    photos.clearPhotos();
-    followUpIdsByText.clear();
-    setMessageId(randomUUID());
-    setIsTextSent(false);
+    await photos.uploadPhotos();
     return query;
   });
 
+  const { id } = draft;
   return {
     photos,
-    isTextSent,
-    sendQuery: (fields) => sendMessage(fields.message, (id) => raiseQuery({ id, ...fields })),
-    sendReply: (queryId, body) => sendMessage(body, (id) => replyToQuery(queryId, { id, body })),
+    sendQuery: (fields) => sendMessage(fields.message, () => raiseQuery({ id, ...fields })),
+    sendReply: (queryId, body) => sendMessage(body, () => replyToQuery(queryId, { id, body })),
   };
 }

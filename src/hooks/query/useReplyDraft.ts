@@ -5,6 +5,7 @@ import { useMessageSender } from './useMessageSender';
 import { ApiError, getErrorMessage } from '../../utils/apiError';
 import { countCharacters, MAX_MESSAGE_LENGTH, MESSAGE_TOO_LONG_ERROR } from '../../utils/queries';
 import { useAction } from '../data/useAction';
+import { useFormDraft } from '../data/useFormDraft';
 import { useLeaveGuard } from '../navigation/useLeaveGuard';
 
 type ReplyDraft = {
@@ -18,19 +19,22 @@ type ReplyDraft = {
 };
 
 export function useReplyDraft(queryId: string, onSent: () => void): ReplyDraft {
-  const sender = useMessageSender();
-  const { photos, isTextSent } = sender;
-  const [text, setText] = useState('');
+  const draft = useFormDraft<string>(`reply:${queryId}`);
+  const sender = useMessageSender(draft);
+  const { photos } = sender;
+  const { isTextSent } = draft;
+  const text = draft.values ?? '';
   const [failureReason, setFailureReason] = useState<string>();
   const body = text.trim();
   const isEmpty = body === '' && photos.items.length === 0;
 
-  useLeaveGuard(!isEmpty, {
+  const warning = {
     title: isTextSent ? 'Discard the unsent photos?' : 'Discard your reply?',
     message: isTextSent ? 'Your text was sent without them.' : "It hasn't been sent.",
     confirmLabel: 'Discard',
     cancelLabel: 'Keep writing',
-  });
+  };
+  useLeaveGuard(!isEmpty, warning, { onConfirm: draft.clearDraft });
 
   const [sendReply, isSending] = useAction(async () => {
     if (body === '') return setFailureReason('Add a few words to go with your photos.');
@@ -38,7 +42,8 @@ export function useReplyDraft(queryId: string, onSent: () => void): ReplyDraft {
     setFailureReason(undefined);
     try {
       await sender.sendReply(queryId, body);
-      setText('');
+      draft.clearDraft();
+      photos.clearError();
       onSent();
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
@@ -47,13 +52,14 @@ export function useReplyDraft(queryId: string, onSent: () => void): ReplyDraft {
   });
 
   const changeText = (nextText: string): void => {
-    setText(nextText);
+    draft.updateDraft(() => ({ values: nextText === '' ? null : nextText }));
     setFailureReason(undefined);
   };
 
+  const hasUnsentPhoto = photos.items.some(({ isUploaded }) => !isUploaded);
   const errorMessage =
-    failureReason && isTextSent
-      ? `Your text was sent, but a photo wasn't. ${failureReason}`
+    isTextSent && hasUnsentPhoto && !isSending
+      ? `Your text was sent, but a photo wasn't. ${failureReason ?? 'Send again to add it.'}`
       : failureReason;
   return { text, photos, isEmpty, isSending, errorMessage, changeText, sendReply };
 }

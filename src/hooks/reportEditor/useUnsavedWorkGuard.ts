@@ -16,5 +16,5 @@ export function useUnsavedWorkGuard(store: ReportEditorStore): void {
     store,
     (state) => state.saveStatus === 'failed' || state.isAttaching,
   );
-  useLeaveGuard(hasUnsavedWork, WARNING, () => store.getState().isClosed);
+  useLeaveGuard(hasUnsavedWork, WARNING, { canLeave: () => store.getState().isClosed });
 }

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useDevice } from '../../context/DeviceContext';
-import { useCurrentUser } from '../../context/UserContext';
+import { useActiveSession, useCurrentUser } from '../../context/UserContext';
 import { confirmAction } from '../../context/dialogStore';
 import { endSession, setLinkNoticeVisible, updateSessionUser } from '../../context/sessionStore';
 import { showToast } from '../../context/toastStore';
@@ -30,6 +30,7 @@ export function useProfileRefresh(): () => Promise<void> {
 
 export function useAccountDeletion(): Action {
   const device = useDevice();
+  const { formDrafts } = useActiveSession();
   return useAction(async () => {
     const isConfirmed = await confirmAction({
       title: 'Delete your account?',
@@ -40,7 +41,7 @@ export function useAccountDeletion(): Action {
     });
     if (!isConfirmed) return;
     await deleteAccount();
-    await endSession(device, 'signedOut');
+    await Promise.all([endSession(device, 'signedOut'), formDrafts.deleteAllDrafts()]);
     showToast('Your account was deleted');
   });
 }

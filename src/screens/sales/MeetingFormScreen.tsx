@@ -10,7 +10,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { Section } from '../../components/layout/Section';
 import { CompanyField } from '../../components/meeting/CompanyField';
 import { useCurrentUser } from '../../context/UserContext';
-import { useMeetingSave } from '../../hooks/meeting/useMeetingActions';
+import { useMeetingDraft, useMeetingSave } from '../../hooks/meeting/useMeetingActions';
 import { useSalesCatalogPrefetch } from '../../hooks/meeting/useSalesCatalog';
 import type { ScreenProps } from '../../types/navigation';
 import {
@@ -25,6 +25,7 @@ export function MeetingFormScreen({ route }: ScreenProps<'MeetingForm'>): ReactN
   const [initialValues] = useState(() =>
     rejectedUpload ? toMeetingValues(rejectedUpload) : buildEmptyMeetingValues(),
   );
+  const draft = useMeetingDraft(rejectedUpload);
   const [saveMeeting] = useMeetingSave(rejectedUpload);
   useSalesCatalogPrefetch();
 
@@ -34,6 +35,7 @@ export function MeetingFormScreen({ route }: ScreenProps<'MeetingForm'>): ReactN
       title={rejectedUpload ? 'Edit meeting' : 'New meeting'}
       submitLabel="Save meeting"
       initialValues={initialValues}
+      draft={draft}
       validationSchema={buildMeetingSchema(phoneRegion)}
       onSubmit={saveMeeting}
     >

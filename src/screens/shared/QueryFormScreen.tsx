@@ -11,6 +11,7 @@ import { PhotoField } from '../../components/query/PhotoField';
 import { useCurrentUser } from '../../context/UserContext';
 import { showToast } from '../../context/toastStore';
 import { getEquipmentOptions, productOptions } from '../../hooks/data/optionSources';
+import { useFormDraft } from '../../hooks/data/useFormDraft';
 import type { ExitScreen } from '../../hooks/navigation/useScreenExit';
 import { useMessageSender } from '../../hooks/query/useMessageSender';
 import type { SelectOption } from '../../types/list';
@@ -49,7 +50,9 @@ const validationSchema = object({
 export function QueryFormScreen({ navigation, route }: ScreenProps<'QueryForm'>): ReactNode {
   const { product = null, equipment = null } = route.params;
   const { role } = useCurrentUser();
-  const { photos, isTextSent, sendQuery } = useMessageSender();
+  const draft = useFormDraft<Values>('query');
+  const { photos, sendQuery } = useMessageSender(draft);
+  const { isTextSent } = draft;
 
   const handleSubmit = async (values: Values, exitForm: ExitScreen): Promise<void> => {
     if (photos.isAdding)
@@ -76,6 +79,7 @@ export function QueryFormScreen({ navigation, route }: ScreenProps<'QueryForm'>)
         equipmentId: equipment,
         photoCount: 0,
       }}
+      draft={draft}
       validationSchema={validationSchema}
       onSubmit={handleSubmit}
     >
@@ -91,7 +95,8 @@ export function QueryFormScreen({ navigation, route }: ScreenProps<'QueryForm'>)
             </ErrorScrollTarget>
           )}
           <Card>
-            {!isTextSent && role === 'customer' && !values.productId && (
+            {/* A restored draft can name equipment after its author was unlinked. */}
+            {!isTextSent && (role === 'customer' || values.equipmentId) && !values.productId && (
               <FormSelectField
                 name="equipmentId"
                 label="Equipment"

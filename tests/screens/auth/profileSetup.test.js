@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildVisitor } from '../../support/builders';
 import { buildErrorResponse, NETWORK_FAILURE } from '../../support/fakeNetwork';
-import { buildVisitor, UNCONFIRMED_LINK } from '../../support/onboardingBuilders';
+import { UNCONFIRMED_LINK } from '../../support/onboardingBuilders';
 import { pressButton, renderApp, typeText } from '../../support/renderApp';
 
 async function submitProfile({ savedUser = buildVisitor(), failure, mobile = '98000 00001' } = {}) {

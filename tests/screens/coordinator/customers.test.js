@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildEquipment, buildUser } from '../../support/builders';
+import { buildCoordinator, buildEquipment } from '../../support/builders';
 import {
   buildErrorResponse,
   buildPage,
   buildResponse,
+  getLastParams,
   NETWORK_FAILURE,
 } from '../../support/fakeNetwork';
 import { buildCustomer } from '../../support/onboardingBuilders';
@@ -12,7 +13,7 @@ import { pressButton, pressTab, renderApp, typeText } from '../../support/render
 
 async function openCustomerList(routes) {
   const app = await renderApp({
-    user: buildUser({ role: 'coordinator' }),
+    user: buildCoordinator(),
     routes: {
       'GET /customers': buildPage([buildCustomer()]),
       'GET /customers/*': buildCustomer(),
@@ -47,13 +48,13 @@ test('search runs on the server', async () => {
 
   await typeText('Company, contact or mobile', ' meera ');
 
-  expect(network.getRequests('GET /customers').at(-1).params.search).toBe('meera');
+  expect(getLastParams(network, '/customers').search).toBe('meera');
 });
 
 test("the detail screen lists that customer's equipment", async () => {
   const { network } = await openCustomer();
 
-  expect(network.getRequests('GET /equipment').at(-1).params.customerId).toBe('customer-1');
+  expect(getLastParams(network, '/equipment').customerId).toBe('customer-1');
   expect(screen.getByText('VS22-10482')).toBeOnTheScreen();
 });
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildEquipment } from '../../support/builders';
 import { renderCoordinatorTab } from '../../support/dispatch';
-import { buildErrorResponse } from '../../support/fakeNetwork';
+import { buildErrorResponse, getLastParams } from '../../support/fakeNetwork';
 import { openRoute, pressButton, pressRadio, typeText } from '../../support/renderApp';
 
 async function renderEquipmentList(routes) {
@@ -44,7 +44,7 @@ test.each([
 
   await openRoute('EquipmentList', routeParams);
 
-  expect(network.getRequests('GET /equipment').at(-1).params).toEqual(expectedParams);
+  expect(getLastParams(network, '/equipment')).toEqual(expectedParams);
 });
 
 test('registration sends normalised input', async () => {

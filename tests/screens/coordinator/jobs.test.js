@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildEquipment, buildReport } from '../../support/builders';
-import { buildJob, renderCoordinatorTab } from '../../support/dispatch';
-import { buildErrorResponse, buildPage, NETWORK_FAILURE } from '../../support/fakeNetwork';
+import { buildEquipment, buildJob, buildReport } from '../../support/builders';
+import { renderCoordinatorTab } from '../../support/dispatch';
+import {
+  buildErrorResponse,
+  buildPage,
+  getLastParams,
+  NETWORK_FAILURE,
+} from '../../support/fakeNetwork';
 import { openRoute, pressButton, pressRadio, typeText } from '../../support/renderApp';
 
 function renderJobs(job = buildJob(), routes) {
@@ -60,7 +65,7 @@ describe('list', () => {
     await pressButton('Everyone');
     await pressButton(/Imran Shaikh/);
 
-    expect(network.getRequests('GET /jobs').at(-1).params).toEqual({
+    expect(getLastParams(network, '/jobs')).toEqual({
       search: 'kaveri',
       group: 'submitted',
       engineerId: 'engineer-2',
@@ -87,7 +92,7 @@ describe('list', () => {
 
     await openRoute('JobList', { group });
 
-    expect(network.getRequests('GET /jobs').at(-1).params).toEqual(expectedParams);
+    expect(getLastParams(network, '/jobs')).toEqual(expectedParams);
   });
 
   test('Show older removes the 30-day limit', async () => {
@@ -96,7 +101,7 @@ describe('list', () => {
 
     await pressButton('Show older');
 
-    expect(network.getRequests('GET /jobs').at(-1).params).toEqual({ group: 'cancelled' });
+    expect(getLastParams(network, '/jobs')).toEqual({ group: 'cancelled' });
   });
 });
 

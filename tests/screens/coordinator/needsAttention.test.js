@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildJob, renderCoordinatorTab } from '../../support/dispatch';
+import { buildJob } from '../../support/builders';
+import { renderCoordinatorTab } from '../../support/dispatch';
 import { buildErrorResponse, buildPage, NETWORK_FAILURE } from '../../support/fakeNetwork';
 import { buildFindings, buildFlaggedReading } from '../../support/planning';
 import { openRoute, pressButton, pressRadio, typeText } from '../../support/renderApp';

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildUser } from '../../support/builders';
-import { buildErrorResponse, buildPage, buildResponse } from '../../support/fakeNetwork';
+import { buildCoordinator } from '../../support/builders';
+import {
+  buildErrorResponse,
+  buildPage,
+  buildResponse,
+  getLastParams,
+} from '../../support/fakeNetwork';
 import { buildApplicant, UNCONFIRMED_LINK } from '../../support/onboardingBuilders';
 import { pressButton, pressRadio, renderApp, typeText } from '../../support/renderApp';
 
@@ -9,7 +14,7 @@ const SIMILAR_CUSTOMERS = [{ id: 'customer-1', companyName: 'Kaveri Textiles' }]
 
 function renderOnboarding(applicant = buildApplicant(), routes = {}) {
   return renderApp({
-    user: buildUser({ role: 'coordinator' }),
+    user: buildCoordinator(),
     routes: {
       'GET /onboarding': buildPage([applicant]),
       'GET /onboarding/counts': { approvalCount: 1, confirmationCount: 0 },
@@ -58,7 +63,7 @@ test('the "To confirm" chip requests linked users', async () => {
 
   await pressRadio(/To confirm/);
 
-  expect(network.getRequests('GET /onboarding').at(-1).params.isLinked).toBe(true);
+  expect(getLastParams(network, '/onboarding').isLinked).toBe(true);
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPage } from '../../support/fakeNetwork';
+import { buildPage, getLastParams } from '../../support/fakeNetwork';
 import { pressButton, pressRadio, pressTab, typeText } from '../../support/renderApp';
 import { buildEnquiry, buildMeeting, renderSalesApp } from '../../support/sales';
 
@@ -42,7 +42,7 @@ test('a status chip filters the list and its total', async () => {
 
   await pressRadio(/Won/);
 
-  expect(network.getRequests('GET /enquiries').at(-1).params.status).toBe('won');
+  expect(getLastParams(network, '/enquiries').status).toBe('won');
   expect(screen.getByText('₹90 lakh')).toBeOnTheScreen();
 });
 

@@ -6,7 +6,7 @@ import { DeviceContext } from '../../../src/context/DeviceContext';
 import { UserContext } from '../../../src/context/UserContext';
 import { MainStack } from '../../../src/navigation/MainStack';
 import { salesRoutes } from '../../../src/navigation/routes/sales';
-import { buildUser } from '../../support/builders';
+import { buildCoordinator } from '../../support/builders';
 import { createFakeDevice } from '../../support/fakeDevice';
 import { buildPage, installFakeNetwork } from '../../support/fakeNetwork';
 import { advanceTime } from '../../support/renderApp';
@@ -16,7 +16,7 @@ async function openAsCoordinator(params) {
   const network = installFakeNetwork({ 'GET /enquiries': buildPage([buildEnquiry()]) });
   render(
     <DeviceContext value={createFakeDevice()}>
-      <UserContext value={{ user: buildUser({ id: 'user-3', role: 'coordinator' }) }}>
+      <UserContext value={{ user: buildCoordinator() }}>
         <QueryClientProvider client={new QueryClient()}>
           <NavigationContainer initialState={{ routes: [{ name: 'EnquiryList', params }] }}>
             <MainStack.Navigator>{salesRoutes}</MainStack.Navigator>

@@ -122,6 +122,29 @@ test('a restart during the location fix does not lose the meeting', async () => 
   expect(getSentMeetings(network)).toMatchObject([{ companyName: 'Bhima Castings' }]);
 });
 
+test('a meeting restored after a restart keeps its input and its time', async () => {
+  const { network, restartApp } = await renderSalesApp();
+  await fillNewMeeting('Bhima Castings');
+  jest.setSystemTime(new Date('2027-01-11T17:00:00+05:30'));
+  await restartApp();
+  await pressButton('New meeting');
+
+  await pressButton('Save meeting');
+
+  expect(getSentMeetings(network)).toMatchObject([
+    { companyName: 'Bhima Castings', at: '2027-01-11T03:30:00.000Z' },
+  ]);
+});
+
+test('the form is empty after a meeting is saved', async () => {
+  await renderSalesApp();
+  await saveNewMeeting();
+
+  await pressButton('New meeting');
+
+  expect(screen.getByLabelText('Company')).toHaveDisplayValue('');
+});
+
 test('a denied location shows the note', async () => {
   const { device } = await renderSalesApp({ isOffline: true });
   device.location.getCoordinates.mockResolvedValue(null);

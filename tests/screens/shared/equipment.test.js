@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCustomerUser, buildEquipment, buildReport, buildSite } from '../../support/builders';
-import { buildPage, buildResponse } from '../../support/fakeNetwork';
+import { buildPage, buildResponse, getLastParams } from '../../support/fakeNetwork';
 import { pressButton, pressRadio, renderApp, typeText } from '../../support/renderApp';
 
 function renderEquipmentList({
@@ -34,7 +34,7 @@ test('search and filters are sent to the server', async () => {
   await pressButton('All sites');
   await pressButton(/Workshop/);
 
-  expect(network.getRequests('GET /equipment').at(-1).params).toEqual({
+  expect(getLastParams(network, '/equipment')).toEqual({
     search: 'vs22',
     status: 'down',
     siteId: 'site-2',

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildJob, renderCoordinatorTab } from '../../support/dispatch';
+import { buildJob } from '../../support/builders';
+import { renderCoordinatorTab } from '../../support/dispatch';
 import { buildErrorResponse, NETWORK_FAILURE } from '../../support/fakeNetwork';
 import { advanceTime, openRoute, pressButton, typeText } from '../../support/renderApp';
 

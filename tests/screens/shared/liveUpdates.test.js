@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { buildCustomerUser } from '../../support/builders';
+import { buildCustomerUser, buildVisitor } from '../../support/builders';
 import { buildErrorResponse } from '../../support/fakeNetwork';
 import { FakeWebSocket, getLatestSocket } from '../../support/fakeWebSocket';
-import { buildMessage, buildQuery, openThread, VISITOR } from '../../support/queries';
+import { buildMessage, buildQuery, openThread } from '../../support/queries';
 import { advanceTime, renderApp } from '../../support/renderApp';
 
 const REPLY = buildMessage({ id: 'message-2', body: 'We will visit tomorrow.' });
@@ -48,8 +48,8 @@ test('reconnecting shows a reply whose event was missed', async () => {
 });
 
 test('a changed role switches the tabs', async () => {
-  const { network } = await renderApp({ user: VISITOR });
-  network.routes['GET /me'] = buildCustomerUser({ id: VISITOR.id });
+  const { network } = await renderApp({ user: buildVisitor() });
+  network.routes['GET /me'] = buildCustomerUser({ id: 'visitor-1' });
 
   getLatestSocket().close(4409);
   await advanceTime(1200);

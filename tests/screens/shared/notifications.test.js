@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAssignment, buildCustomerUser } from '../../support/builders';
+import { buildAssignment, buildCoordinator, buildCustomerUser } from '../../support/builders';
 import { buildPage, buildResponse } from '../../support/fakeNetwork';
 import { getLatestSocket } from '../../support/fakeWebSocket';
-import { buildQuery, COORDINATOR, openThread } from '../../support/queries';
+import { buildQuery, openThread } from '../../support/queries';
 import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
 
 function buildNotification(overrides) {
@@ -71,7 +71,7 @@ test('groups notifications by day', async () => {
 test.each([
   ['query_replied', 'query', buildCustomerUser(), 'GET /queries/subject-1'],
   ['report_submitted', 'report', buildCustomerUser(), 'GET /reports/subject-1'],
-  ['onboarding_requested', 'onboarding', COORDINATOR, 'GET /onboarding/subject-1'],
+  ['onboarding_requested', 'onboarding', buildCoordinator(), 'GET /onboarding/subject-1'],
 ])('a %s row opens its %s', async (kind, subjectType, user, expectedRoute) => {
   const notification = buildNotification({
     kind,

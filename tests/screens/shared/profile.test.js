@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildEquipment, buildUser } from '../../support/builders';
+import { buildEquipment, buildUser, buildVisitor } from '../../support/builders';
 import { buildPage, buildResponse, NETWORK_FAILURE } from '../../support/fakeNetwork';
-import { buildVisitor, UNCONFIRMED_LINK } from '../../support/onboardingBuilders';
+import { UNCONFIRMED_LINK } from '../../support/onboardingBuilders';
 import { advanceTime, pressButton, renderApp, typeText } from '../../support/renderApp';
 
 async function openProfile(user, routes) {

@@ -1,15 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCustomerUser, buildEquipment } from '../../support/builders';
-import { buildPage, loseNextResponse } from '../../support/fakeNetwork';
-import {
-  buildMessage,
-  buildQuery,
-  COORDINATOR,
-  openThread,
-  renderQueryApp,
-} from '../../support/queries';
-import { pressButton, pressRadio, pressTab, typeText } from '../../support/renderApp';
+import { buildCoordinator, buildCustomerUser, buildEquipment } from '../../support/builders';
+import { buildPage, getLastParams, loseNextResponse } from '../../support/fakeNetwork';
+import { buildMessage, buildQuery, openThread, renderQueryApp } from '../../support/queries';
+import { openRoute, pressButton, pressRadio, pressTab, typeText } from '../../support/renderApp';
 
 async function sendReply(text) {
   await typeText('Reply', text);
@@ -28,7 +22,7 @@ test('search and status are sent to the server', async () => {
   await typeText('Subject or model', 'trip');
   await pressRadio(/Answered/);
 
-  expect(network.getRequests('GET /queries').at(-1).params).toEqual({
+  expect(getLastParams(network, '/queries')).toEqual({
     search: 'trip',
     status: 'answered',
   });
@@ -74,6 +68,57 @@ test('a failed reply keeps its text and photo', async () => {
   expect(screen.getByRole('button', { name: 'Remove Photo 1' })).toBeOnTheScreen();
 });
 
+test('an unsent reply and its photo are restored after a restart', async () => {
+  const { restartApp } = await openThread();
+  await pressButton('Add photos');
+  await pressButton('Camera');
+  await typeText('Reply', 'Here it is');
+
+  await restartApp();
+
+  await openRoute('QueryThread', { queryId: 'query-1' });
+  expect(screen.getByLabelText('Reply')).toHaveDisplayValue('Here it is');
+  expect(screen.getByRole('button', { name: 'Remove Photo 1' })).toBeOnTheScreen();
+});
+
+test('an unsent reply is not restored in another thread', async () => {
+  const { network, restartApp } = await openThread();
+  network.routes['GET /queries/query-2'] = buildQuery({ id: 'query-2' });
+  await typeText('Reply', 'Here it is');
+
+  await restartApp();
+
+  await openRoute('QueryThread', { queryId: 'query-2' });
+  expect(screen.getByLabelText('Reply')).toHaveDisplayValue('');
+});
+
+test('a restored reply says that only its photo is unsent', async () => {
+  const { network, restartApp } = await openThread();
+  await pressButton('Add photos');
+  await pressButton('Camera');
+  loseNextResponse(network, 'POST /attachments');
+  await sendReply('Here it is');
+
+  await restartApp();
+
+  await openRoute('QueryThread', { queryId: 'query-1' });
+  expect(screen.getByText(/Your text was sent, but a photo wasn't/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['sent', ['Send reply']],
+  ['discarded', ['Go back', 'Discard']],
+])('a %s reply is not restored', async (_state, buttonNames) => {
+  const { restartApp } = await openThread();
+  await typeText('Reply', 'Here it is');
+  for (const name of buttonNames) await pressButton(name);
+
+  await restartApp();
+
+  await openRoute('QueryThread', { queryId: 'query-1' });
+  expect(screen.getByLabelText('Reply')).toHaveDisplayValue('');
+});
+
 test('leaving with an unsent reply asks first', async () => {
   await openThread();
   await typeText('Reply', 'One more thing');
@@ -107,7 +152,7 @@ test('a query with a reply offers no deletion', async () => {
 });
 
 test('a coordinator closes a query after confirming', async () => {
-  await openThread({ user: COORDINATOR });
+  await openThread({ user: buildCoordinator() });
 
   await pressButton('Close query');
   await pressButton('Close query');

@@ -1,23 +1,24 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPage } from '../../support/fakeNetwork';
-import { renderQueryApp, VISITOR } from '../../support/queries';
+import { buildVisitor } from '../../support/builders';
+import { buildPage, getLastParams } from '../../support/fakeNetwork';
+import { renderQueryApp } from '../../support/queries';
 import { pressButton, pressRadio, typeText } from '../../support/renderApp';
 
 test('search and category are sent to the server', async () => {
-  const { network } = await renderQueryApp({ user: VISITOR });
+  const { network } = await renderQueryApp({ user: buildVisitor() });
 
   await typeText('Model or category', ' vayu ');
   await pressRadio('Piston');
 
-  expect(network.getRequests('GET /products').at(-1).params).toEqual({
+  expect(getLastParams(network, '/products')).toEqual({
     search: 'vayu',
     category: 'Piston',
   });
 });
 
 test('the detail shows the specifications', async () => {
-  await renderQueryApp({ user: VISITOR });
+  await renderQueryApp({ user: buildVisitor() });
 
   await pressButton(/Vayu S22/);
 
@@ -25,7 +26,7 @@ test('the detail shows the specifications', async () => {
 });
 
 test('an empty catalogue shows guidance', async () => {
-  await renderQueryApp({ user: VISITOR, routes: { 'GET /products': buildPage([]) } });
+  await renderQueryApp({ user: buildVisitor(), routes: { 'GET /products': buildPage([]) } });
 
   expect(screen.getByText('No products yet')).toBeOnTheScreen();
 });

@@ -1,17 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildVisitor } from '../../support/builders';
 import { loseNextResponse } from '../../support/fakeNetwork';
-import { renderQueryApp, VISITOR } from '../../support/queries';
+import { fillQueryForm, renderQueryApp } from '../../support/queries';
 import { pressButton, typeText } from '../../support/renderApp';
-
-async function fillQueryForm(message = 'Please send a quote.') {
-  const app = await renderQueryApp({ user: VISITOR });
-  await pressButton(/Vayu S22/);
-  await pressButton('Raise query');
-  await typeText('Subject', 'Price');
-  await typeText('Message', message);
-  return app;
-}
 
 test.each([
   ['Write at least 10 characters.', '  12345678  '],
@@ -112,7 +104,7 @@ test('sent photos are deleted from the phone', async () => {
 });
 
 test('leaving a form that has only a photo asks first', async () => {
-  await renderQueryApp({ user: VISITOR });
+  await renderQueryApp({ user: buildVisitor() });
   await pressButton(/Vayu S22/);
   await pressButton('Raise query');
   await pressButton('Camera');
