@@ -9,11 +9,13 @@ from plenum.accounts.models import OnboardingStatus, User
 from plenum.accounts.sign_in import revoke_token
 from plenum.core.live_events import Topic, publish_event
 from plenum.core.tasks import enqueue_email
+from plenum.core.transactions import acquire_transaction_lock
 from plenum.dealer.models import get_dealer
 from plenum.dispatch.services import assign_job, cancel_job
 from plenum.equipment.models import Equipment, EquipmentStatus
 from plenum.jobs.announcements import announce_engineer_removal, find_job_readers
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job
+from plenum.jobs.services import STAFF_LOCK_KEY
 from plenum.onboarding.announcements import announce_user_change, delete_request_notifications
 
 
@@ -30,6 +32,7 @@ def add_staff_member(*, member: User) -> None:
 
 def update_staff_member(*, member: User) -> int:
     """Save member and return the number of open jobs that were taken from them."""
+    acquire_transaction_lock(STAFF_LOCK_KEY)
     stored = User.objects.select_for_update(no_key=True).get(id=member.id)
     member.save(update_fields=["name", "mobile", "role", "is_staff", "is_active"])
     announce_user_change(user=member)

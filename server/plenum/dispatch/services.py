@@ -8,9 +8,11 @@ from datetime import datetime
 from uuid import UUID
 
 from plenum.core.errors import ConflictError
+from plenum.core.transactions import acquire_shared_transaction_lock
 from plenum.jobs.announcements import announce_job_change, announce_unassignment, format_schedule
 from plenum.jobs.models import Job, JobStatus
 from plenum.jobs.services import (
+    STAFF_LOCK_KEY,
     get_engineer,
     lock_equipment,
     require_serviceable,
@@ -23,6 +25,7 @@ from plenum.reports.drafts import discard_job_draft
 
 def assign_job(*, job: Job, engineer_id: UUID | None, version: int | None = None) -> None:
     """Assign job to an engineer, or to nobody. Assigning a cancelled job reopens it."""
+    acquire_shared_transaction_lock(STAFF_LOCK_KEY)
     require_serviceable(lock_equipment(job.equipment_id))
     job = lock_unsubmitted_job(job.id)
     if job.engineer_id == engineer_id and job.status != JobStatus.CANCELLED:

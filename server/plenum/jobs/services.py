@@ -9,10 +9,15 @@ from plenum.accounts.models import User
 from plenum.core.errors import ConflictError, InvalidInputError
 from plenum.core.replays import require_same_values
 from plenum.core.roles import Role
+from plenum.core.transactions import acquire_shared_transaction_lock
 from plenum.equipment.models import Equipment, EquipmentStatus
 from plenum.jobs.announcements import announce_created_jobs
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job, JobStatus
 from plenum.queries.models import Query
+
+# Assignments share this lock and a change to a staff member holds it exclusively, so no job goes
+# to an engineer whose deactivation is not yet committed. It precedes every row lock.
+STAFF_LOCK_KEY = "staff"
 
 
 def create_job(
@@ -28,6 +33,7 @@ def create_job(
     follow_up_report_id: UUID | None = None,
 ) -> tuple[Job, bool]:
     """Return the job and whether this call created it. A replay returns the stored job."""
+    acquire_shared_transaction_lock(STAFF_LOCK_KEY)
     # The lock makes a concurrent replay wait until the first request has committed.
     equipment = lock_equipment(equipment_id)
     stored_job = Job.objects.filter(id=id).first()
@@ -118,6 +124,7 @@ def save_job(job: Job, changed_fields: Sequence[str]) -> None:
 
 
 def get_engineer(engineer_id: UUID) -> User:
+    """Return the active engineer with engineer_id. The caller holds STAFF_LOCK_KEY."""
     engineers = User.objects.filter(role=Role.SERVICE_ENGINEER, is_active=True)
     engineer = engineers.filter(id=engineer_id).first()
     if engineer is None:

@@ -7,11 +7,12 @@ from django.db.models import Exists, OuterRef, QuerySet
 
 from plenum.accounts.models import User
 from plenum.core.errors import InvalidInputError
+from plenum.core.transactions import acquire_shared_transaction_lock
 from plenum.equipment.conditions import build_due_soon_condition
 from plenum.equipment.models import Equipment
 from plenum.jobs.announcements import announce_created_jobs
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job, JobType
-from plenum.jobs.services import build_related_fields, get_engineer
+from plenum.jobs.services import STAFF_LOCK_KEY, build_related_fields, get_engineer
 
 
 def get_unscheduled_due_equipment() -> QuerySet[Equipment]:
@@ -31,6 +32,7 @@ def schedule_preventive_jobs(
     description: str,
 ) -> list[Job]:
     """Create a job for each of equipment_ids that is still due and unscheduled; skip the rest."""
+    acquire_shared_transaction_lock(STAFF_LOCK_KEY)
     engineer = get_engineer(engineer_id) if engineer_id else None
     lock_equipment_batch(equipment_ids)
     # A statement after the lock sees the jobs that a concurrent request has just committed.

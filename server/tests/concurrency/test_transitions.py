@@ -1,8 +1,10 @@
 """Two conflicting transitions end in a state that one of their two orders would give."""
 
+import time
 from functools import partial
 
 import pytest
+from django.db import transaction
 from django.utils import timezone
 
 from plenum.accounts.models import SignInChallenge
@@ -12,18 +14,23 @@ from plenum.queries.models import Query
 from plenum.reports.models import ServiceReport
 from plenum.sales.models import Enquiry
 from tests.api import ApiClient, authenticate_client
+from tests.back_office.admin_client import authenticate_admin_client
 from tests.concurrency.helpers import collect_statuses
 from tests.factories import (
     CoordinatorFactory,
     CustomerUserFactory,
     DraftFactory,
+    EngineerFactory,
     EquipmentFactory,
     JobFactory,
 )
 from tests.onboarding.helpers import MOBILE, get_link
+from tests.planning.helpers import create_due_equipment
 from tests.queries.helpers import QueryFactory, post_reply
 from tests.reports.helpers import build_submission, start_report, upload_file
 from tests.sales.factories import EnquiryFactory, MeetingFactory, build_enquiry_body
+
+COMMIT_DELAY_SECONDS = 1
 
 
 @pytest.fixture
@@ -117,6 +124,34 @@ def test_equipment_decommissioned_during_job_creation_has_no_open_job(client):
 
     assert statuses in [[201, 200], [400, 200]]
     assert not Job.objects.filter(status__in=OPEN_JOB_STATUSES).exists()
+
+
+@pytest.mark.parametrize("path", ["/jobs", "/jobs/{job_id}/assign", "/planning/job-batches"])
+def test_engineer_deactivated_during_assignment_has_no_job(client, path):
+    engineer = EngineerFactory()
+    job = JobFactory(equipment=create_due_equipment(), type="audit")
+    body = {
+        "engineerId": engineer.id,
+        "equipmentId": job.equipment_id,
+        "equipmentIds": [job.equipment_id],
+        "type": "audit",
+        "scheduledAt": timezone.now(),
+    }
+    deactivation = {"action": "deactivate_members", "_selected_action": engineer.id}
+
+    def assign_with_delayed_commit():
+        with transaction.atomic():
+            response = client.post(path.format(job_id=job.id), body)
+            time.sleep(COMMIT_DELAY_SECONDS)
+        return response
+
+    statuses = collect_statuses(
+        assign_with_delayed_commit,
+        partial(authenticate_admin_client().post, "/admin/back_office/staffmember/", deactivation),
+    )
+
+    assert statuses in [[200, 302], [201, 302], [400, 302]]
+    assert not Job.objects.filter(engineer=engineer).exists()
 
 
 def test_reply_does_not_reopen_closed_query(client):
