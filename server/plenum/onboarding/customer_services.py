@@ -8,7 +8,7 @@ from django.db import IntegrityError, transaction
 from plenum.accounts.models import User
 from plenum.core.errors import ConflictError, InvalidInputError, NotFoundError
 from plenum.core.identity import assume_system_role
-from plenum.core.replays import require_same_values
+from plenum.core.replays import require_same_rows, require_same_values
 from plenum.customers.models import Customer, CustomerContact, Site
 from plenum.onboarding.announcements import announce_customer_change
 from plenum.onboarding.linking import acquire_linking_lock, link_pending_visitor
@@ -30,6 +30,8 @@ def create_customer(
     )
     if not is_created:
         require_same_values(customer, company_name=company_name, tax_id=tax_id)
+        require_same_rows(customer.sites.all(), sites, "label", "address")
+        require_same_rows(customer.contacts.all(), contacts, "name", "mobile", "role", "email")
         return customer
     for site_fields in sites:
         get_or_create_site(customer, **site_fields)

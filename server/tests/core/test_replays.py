@@ -32,7 +32,7 @@ def build_requests(equipment):
             {
                 "companyName": "Kaveri",
                 "sites": [{"label": "Mill", "address": "Pune"}],
-                "contacts": [],
+                "contacts": [{"name": "Meera Iyer", "mobile": "9800000001"}],
             },
         ),
         "site": (f"/customers/{equipment.customer_id}/sites", {"label": "Mill", "address": "Pune"}),
@@ -46,6 +46,9 @@ def build_requests(equipment):
         ("equipment", {"serialNo": "NEW-2"}),
         ("correction", {"runningHours": 20}),
         ("customer", {"companyName": "Kaveri Textiles"}),
+        ("customer", {"sites": [{"label": "Mill", "address": "Nashik"}]}),
+        ("customer", {"sites": []}),
+        ("customer", {"contacts": [{"name": "Meera Iyer", "mobile": "9800000002"}]}),
         ("site", {"address": "Nashik"}),
     ],
 )
