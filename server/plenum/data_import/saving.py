@@ -1,11 +1,13 @@
 from collections.abc import Iterable
 
+from django.utils import timezone
+
 from plenum.accounts.models import AWAITING_APPROVAL, User
 from plenum.customers.models import Customer, CustomerContact, Site
 from plenum.data_import.models import ImportedRecord
 from plenum.data_import.planning.plan import ImportPlan
 from plenum.equipment.hours import record_registered_hours
-from plenum.equipment.models import Equipment
+from plenum.equipment.models import EDIT_TIME_FIELDS, Equipment
 from plenum.onboarding.linking import acquire_linking_lock, link_pending_visitor
 
 BATCH_SIZE = 500
@@ -23,6 +25,7 @@ def save_plan(plan: ImportPlan) -> None:
         records = plan.get_changed_records(model, field_name)
         model._default_manager.bulk_update(records, [field_name], BATCH_SIZE)
     clear_coordinates(plan.get_changed_records(Site, "address"))
+    record_edit_times(plan)
     record_registered_hours(
         [*plan.get_new_records(Equipment), *plan.get_changed_records(Equipment, "running_hours")]
     )
@@ -35,6 +38,13 @@ def save_plan(plan: ImportPlan) -> None:
 def clear_coordinates(sites: Iterable[Site]) -> None:
     """Directions prefer coordinates, which would still lead to the previous address."""
     Site.objects.filter(id__in=[site.id for site in sites]).update(lat=None, lng=None)
+
+
+def record_edit_times(plan: ImportPlan) -> None:
+    """Stop an earlier report that arrives late from overwriting the imported values."""
+    for field_name, time_field_name in EDIT_TIME_FIELDS.items():
+        ids = [equipment.id for equipment in plan.get_changed_records(Equipment, field_name)]
+        Equipment.objects.filter(id__in=ids).update(**{time_field_name: timezone.now()})
 
 
 def link_visitors(contacts: list[CustomerContact]) -> None:

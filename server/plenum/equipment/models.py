@@ -12,6 +12,7 @@ SERVICE_INTERVAL_DAYS = 90
 
 # Serial numbers that differ only by case or surrounding spaces are duplicates.
 NORMALIZED_SERIAL_NO = Upper(Trim("serial_no"))
+EDIT_TIME_FIELDS = {"status": "status_edited_at", "next_service_date": "service_date_edited_at"}
 
 # Stopped equipment first, then by next service date. The serial number makes the key unique.
 SORT_KEY_SQL = (
@@ -47,7 +48,7 @@ class Equipment(BaseModel):
         max_length=20, choices=EquipmentStatus, default=EquipmentStatus.RUNNING
     )
     next_service_date = models.DateField(null=True, blank=True, db_index=True)
-    # When a coordinator last changed each value. A report submitted earlier does not overwrite it.
+    # The time of the last edit or import of each value. An earlier report does not overwrite it.
     status_edited_at = models.DateTimeField(null=True, editable=False)
     service_date_edited_at = models.DateTimeField(null=True, editable=False)
     notes = models.TextField(max_length=2000, blank=True)

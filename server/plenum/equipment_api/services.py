@@ -17,6 +17,7 @@ from plenum.customers.models import Customer, Site
 from plenum.dispatch.services import cancel_job
 from plenum.equipment.hours import record_reading, record_registered_hours
 from plenum.equipment.models import (
+    EDIT_TIME_FIELDS,
     NORMALIZED_SERIAL_NO,
     Equipment,
     EquipmentStatus,
@@ -27,8 +28,6 @@ from plenum.equipment.service_dates import calculate_first_service_date
 from plenum.jobs.announcements import announce_equipment_change
 from plenum.jobs.models import OPEN_JOB_STATUSES
 from plenum.products.models import Product
-
-EDIT_TIME_FIELDS = {"status": "status_edited_at", "next_service_date": "service_date_edited_at"}
 
 
 def register_equipment(
@@ -124,7 +123,7 @@ def decommission_equipment(*, equipment: Equipment) -> None:
 
 def recommission_equipment(*, equipment: Equipment) -> None:
     Equipment.objects.filter(id=equipment.id, status=EquipmentStatus.DECOMMISSIONED).update(
-        status=EquipmentStatus.RUNNING
+        status=EquipmentStatus.RUNNING, status_edited_at=timezone.now()
     )
     announce_equipment_change(equipment=equipment)
 

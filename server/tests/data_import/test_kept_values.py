@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, timedelta
 
 import pytest
 from django.utils import timezone
@@ -24,6 +24,29 @@ ROW = build_row(
 def submit_report(**overrides):
     response = submit_draft(DraftFactory(job__equipment=Equipment.objects.get()), **overrides)
     assert response.status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_status", "expected_date"),
+    [
+        ({"status": "Under service"}, "under_service", date(2027, 4, 5)),
+        ({"next_service_date": "01/05/2031"}, "down", date(2031, 5, 1)),
+    ],
+)
+def test_late_report_keeps_value_that_was_imported_after_it(
+    time_machine, changes, expected_status, expected_date
+):
+    time_machine.move_to("2027-01-05T06:00Z")
+    import_rows(ROW)
+    draft = DraftFactory(job__equipment=Equipment.objects.get(), job__type="preventive")
+    submitted_at = timezone.now()
+    time_machine.shift(timedelta(hours=1))
+    import_rows(ROW | changes)
+
+    submit_draft(draft, equipmentStatus="down", submittedAt=submitted_at)
+
+    equipment = Equipment.objects.get()
+    assert (equipment.status, equipment.next_service_date) == (expected_status, expected_date)
 
 
 def test_import_does_not_lower_reported_hours():

@@ -44,3 +44,12 @@ def test_edit_that_keeps_status_does_not_override_late_report():
     submit_draft(draft, equipmentStatus="down", submittedAt=timezone.now() - timedelta(hours=1))
 
     assert draft.equipment.status == "down"
+
+
+def test_late_report_keeps_status_of_equipment_that_was_recommissioned_after_it():
+    draft = DraftFactory(job__equipment__status="decommissioned")
+    authenticate_client(CoordinatorFactory()).post(f"/equipment/{draft.equipment_id}/recommission")
+
+    submit_draft(draft, equipmentStatus="down", submittedAt=timezone.now() - timedelta(hours=1))
+
+    assert draft.equipment.status == "running"
