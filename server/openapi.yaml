@@ -348,8 +348,8 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
-    put:
-      operationId: customers_update
+    patch:
+      operationId: customers_partial_update
       parameters:
       - in: path
         name: id
@@ -363,8 +363,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/CustomerUpdateRequest'
-        required: true
+              $ref: '#/components/schemas/PatchedCustomerUpdateRequest'
       security:
       - tokenAuth: []
       responses:
@@ -414,8 +413,8 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
   /customers/{id}/contacts/{contact_id}:
-    put:
-      operationId: customers_contacts_update
+    patch:
+      operationId: customers_contacts_partial_update
       parameters:
       - in: path
         name: contactId
@@ -435,8 +434,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/ContactWriteRequest'
-        required: true
+              $ref: '#/components/schemas/PatchedContactWriteRequest'
       security:
       - tokenAuth: []
       responses:
@@ -514,8 +512,8 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
   /customers/{id}/sites/{site_id}:
-    put:
-      operationId: customers_sites_update
+    patch:
+      operationId: customers_sites_partial_update
       parameters:
       - in: path
         name: id
@@ -535,8 +533,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/CustomerSiteUpdateRequest'
-        required: true
+              $ref: '#/components/schemas/PatchedCustomerSiteUpdateRequest'
       security:
       - tokenAuth: []
       responses:
@@ -3592,34 +3589,6 @@ components:
       required:
       - address
       - label
-    CustomerSiteUpdateRequest:
-      type: object
-      properties:
-        label:
-          type: string
-          minLength: 1
-          maxLength: 120
-        address:
-          type: string
-          minLength: 1
-          maxLength: 500
-      required:
-      - address
-      - label
-    CustomerUpdateRequest:
-      type: object
-      properties:
-        companyName:
-          type: string
-          minLength: 1
-          maxLength: 200
-        taxId:
-          type: string
-          nullable: true
-          default: ''
-          maxLength: 40
-      required:
-      - companyName
     Dashboard:
       oneOf:
       - $ref: '#/components/schemas/CustomerFigures'
@@ -5525,6 +5494,53 @@ components:
       required:
       - id
       - items
+    PatchedContactWriteRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        mobile:
+          type: string
+          minLength: 1
+        role:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 80
+        email:
+          nullable: true
+          oneOf:
+          - type: string
+            format: email
+            default: ''
+            maxLength: 254
+          - type: string
+            maxLength: 0
+    PatchedCustomerSiteUpdateRequest:
+      type: object
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 120
+        address:
+          type: string
+          minLength: 1
+          maxLength: 500
+    PatchedCustomerUpdateRequest:
+      type: object
+      properties:
+        companyName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        taxId:
+          type: string
+          nullable: true
+          default: ''
+          maxLength: 40
     PatchedEquipmentUpdateRequest:
       type: object
       description: A customer may send only `siteLabel` and `notes`.

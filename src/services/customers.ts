@@ -7,8 +7,9 @@ import type {
   CustomerListItem,
   CustomerName,
   CustomerSiteCreateRequest,
-  CustomerSiteUpdateRequest,
-  CustomerUpdateRequest,
+  PatchedContactWriteRequest,
+  PatchedCustomerSiteUpdateRequest,
+  PatchedCustomerUpdateRequest,
   Site,
 } from '../types/api';
 import type { Page } from '../types/list';
@@ -33,25 +34,31 @@ export function createCustomer(body: CustomerCreateRequest): Promise<Customer> {
 
 export async function updateCustomer(
   customerId: string,
-  body: CustomerUpdateRequest,
+  body: PatchedCustomerUpdateRequest,
 ): Promise<void> {
-  await apiClient.put(`/customers/${customerId}`, body);
+  await apiClient.patch(`/customers/${customerId}`, body);
 }
 
 export function createSite(customerId: string, body: CustomerSiteCreateRequest): Promise<Site> {
   return postJson(`/customers/${customerId}/sites`, body);
 }
 
-export async function updateSite(site: Site, body: CustomerSiteUpdateRequest): Promise<void> {
-  await apiClient.put(`/customers/${site.customerId}/sites/${site.id}`, body);
+export async function updateSite(
+  site: Site,
+  body: PatchedCustomerSiteUpdateRequest,
+): Promise<void> {
+  await apiClient.patch(`/customers/${site.customerId}/sites/${site.id}`, body);
 }
 
 export function createContact(customerId: string, body: ContactWriteRequest): Promise<Contact> {
   return postJson(`/customers/${customerId}/contacts`, body);
 }
 
-export async function updateContact(contact: Contact, body: ContactWriteRequest): Promise<void> {
-  await apiClient.put(`/customers/${contact.customerId}/contacts/${contact.id}`, body);
+export async function updateContact(
+  contact: Contact,
+  body: PatchedContactWriteRequest,
+): Promise<void> {
+  await apiClient.patch(`/customers/${contact.customerId}/contacts/${contact.id}`, body);
 }
 
 export async function deleteContact(contact: Contact): Promise<void> {

@@ -63,13 +63,12 @@ def get_or_create_site(customer: Customer, *, id: UUID, label: str, address: str
     return site
 
 
-def update_site(*, site: Site, label: str, address: str) -> None:
-    if address != site.address:
+def update_site(*, site: Site, **changes: str | None) -> None:
+    if changes.get("address", site.address) != site.address:
         # Directions prefer coordinates, which would still lead to the previous address.
-        site.lat = site.lng = None
-    site.label = label
-    site.address = address
-    site.save(update_fields=["label", "address", "lat", "lng"])
+        changes |= {"lat": None, "lng": None}
+    Site.objects.filter(id=site.id).update(**changes)
+    site.refresh_from_db()
     announce_customer_change(customer=site.customer)
 
 
@@ -84,18 +83,14 @@ def create_contact(*, customer: Customer, contact_fields: dict[str, Any]) -> Cus
     return contact
 
 
-def update_contact(
-    *, customer: Customer, contact_id: UUID, name: str, mobile: str, role: str, email: str
-) -> CustomerContact:
+def update_contact(*, customer: Customer, contact_id: UUID, **changes: str) -> CustomerContact:
     acquire_linking_lock()
     contact = customer.contacts.filter(id=contact_id).first()
     if contact is None:
         raise NotFoundError(message="This contact has been removed.")
-    contact.name = name
-    contact.mobile = mobile
-    contact.role = role
-    contact.email = email
-    save_contact(contact, update_fields=["name", "mobile", "role", "email"])
+    for field_name, value in changes.items():
+        setattr(contact, field_name, value)
+    save_contact(contact, update_fields=list(changes))
     announce_customer_change(customer=customer)
     return contact
 

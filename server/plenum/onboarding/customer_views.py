@@ -40,7 +40,7 @@ class CustomerViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Cus
         "list": [Role.COORDINATOR],
         "retrieve": [Role.COORDINATOR],
         "create": [Role.COORDINATOR],
-        "update": [Role.COORDINATOR],
+        "partial_update": [Role.COORDINATOR],
         "create_site": [Role.COORDINATOR],
         "update_site": [Role.COORDINATOR],
         "create_contact": [Role.COORDINATOR],
@@ -65,7 +65,7 @@ class CustomerViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Cus
         return Response(CustomerSerializer(customer).data, status=201)
 
     @extend_schema(request=CustomerUpdateSerializer)
-    def update(self, request: Request, pk: UUID) -> Response:
+    def partial_update(self, request: Request, pk: UUID) -> Response:
         body = parse_body(CustomerUpdateSerializer, request)
         customer = get_visible_object(Customer.objects.all(), pk)
         customer_services.update_customer(customer=customer, **body)
@@ -79,7 +79,7 @@ class CustomerViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Cus
         return Response(SiteSerializer(site).data, status=201)
 
     @extend_schema(request=CustomerSiteUpdateSerializer, responses=SiteSerializer)
-    @action(detail=True, methods=["put"], url_path="sites/<uuid:site_id>")
+    @action(detail=True, methods=["patch"], url_path="sites/<uuid:site_id>")
     def update_site(self, request: Request, pk: UUID, site_id: UUID) -> Response:
         body = parse_body(CustomerSiteUpdateSerializer, request)
         site = get_visible_object(Site.objects.filter(customer_id=pk), site_id)
@@ -94,7 +94,7 @@ class CustomerViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Cus
         return Response(ContactSerializer(contact).data, status=201)
 
     @extend_schema(request=ContactWriteSerializer, responses=ContactSerializer)
-    @action(detail=True, methods=["put"], url_path="contacts/<uuid:contact_id>")
+    @action(detail=True, methods=["patch"], url_path="contacts/<uuid:contact_id>")
     def update_contact(self, request: Request, pk: UUID, contact_id: UUID) -> Response:
         body = parse_body(ContactWriteSerializer, request)
         contact = customer_services.update_contact(

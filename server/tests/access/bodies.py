@@ -37,11 +37,11 @@ def build_account_bodies(ids):
         "POST /onboarding/{visitor}/approve-new-customer": NEW_COMPANY,
         "POST /onboarding/{visitor}/reject": {"reason": "Unknown company."},
         "POST /customers": NEW_COMPANY,
-        "PUT /customers/{company}": COMPANY,
+        "PATCH /customers/{company}": COMPANY,
         "POST /customers/{company}/contacts": CONTACT,
-        "PUT /customers/{company}/contacts/{contact}": CONTACT,
+        "PATCH /customers/{company}/contacts/{contact}": CONTACT,
         "POST /customers/{company}/sites": {**SITE, "id": NEW_ID},
-        "PUT /customers/{company}/sites/{site}": SITE,
+        "PATCH /customers/{company}/sites/{site}": SITE,
     }
 
 

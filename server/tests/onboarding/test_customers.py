@@ -99,7 +99,7 @@ def test_detail_lists_own_active_users(client):
 
 
 def test_update_renames_customer(client):
-    response = client.put(f"/customers/{CustomerFactory().id}", {"companyName": "कावेरी"})
+    response = client.patch(f"/customers/{CustomerFactory().id}", {"companyName": "कावेरी"})
 
     assert response.json()["companyName"] == "कावेरी"
 
@@ -124,17 +124,42 @@ def test_repeated_addition_stores_one_row(client, collection, body):
 def test_site_keeps_coordinates_only_with_its_address(client, address, expected_lat):
     site = SiteFactory(address="Pune", lat=18.6, lng=73.8)
 
-    client.put(f"/customers/{site.customer_id}/sites/{site.id}", {"label": "A", "address": address})
+    client.patch(
+        f"/customers/{site.customer_id}/sites/{site.id}", {"label": "A", "address": address}
+    )
 
     site.refresh_from_db()
     assert (site.label, site.address, site.lat) == ("A", address, expected_lat)
+
+
+@pytest.mark.parametrize(
+    ("path_template", "first_changes", "second_changes"),
+    [
+        ("", {"taxId": "1234"}, {"companyName": "Kaveri"}),
+        ("/sites/{site_id}", {"label": "Mill"}, {"address": "Nashik"}),
+        ("/contacts/{contact_id}", {"role": "Plant head"}, {"name": "Meera Iyer"}),
+        ("", {"taxId": "1234"}, {}),
+        ("/sites/{site_id}", {"label": "Mill"}, {}),
+        ("/contacts/{contact_id}", {"role": "Plant head"}, {}),
+    ],
+)
+def test_update_keeps_omitted_fields(client, path_template, first_changes, second_changes):
+    site = SiteFactory()
+    contact = ContactFactory(customer=site.customer)
+    suffix = path_template.format(site_id=site.id, contact_id=contact.id)
+    path = f"/customers/{site.customer_id}{suffix}"
+    client.patch(path, first_changes)
+
+    response = client.patch(path, second_changes)
+
+    assert response.json().items() >= (first_changes | second_changes).items()
 
 
 def test_contact_update_keeps_own_number(client):
     contact = ContactFactory(mobile=MOBILE)
     path = f"/customers/{contact.customer_id}/contacts/{contact.id}"
 
-    client.put(path, {"name": "Meera Iyer", "mobile": MOBILE, "role": "Plant head"})
+    client.patch(path, {"name": "Meera Iyer", "mobile": MOBILE, "role": "Plant head"})
 
     contact.refresh_from_db()
     assert (contact.name, contact.role) == ("Meera Iyer", "Plant head")
@@ -145,7 +170,7 @@ def test_contact_update_refuses_number_of_other_contact(client):
     contact = ContactFactory()
     path = f"/customers/{contact.customer_id}/contacts/{contact.id}"
 
-    response = client.put(path, {"name": "Meera Iyer", "mobile": MOBILE})
+    response = client.patch(path, {"name": "Meera Iyer", "mobile": MOBILE})
 
     assert get_errors(response) == [("mobile", "duplicate_mobile")]
 

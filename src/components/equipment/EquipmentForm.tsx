@@ -8,13 +8,13 @@ import { useCreateEquipment, useUpdateEquipment } from '../../hooks/equipment/us
 import type { ExitScreen } from '../../hooks/navigation/useScreenExit';
 import type { Equipment } from '../../types/api';
 import type { SelectOption } from '../../types/list';
+import { pickChangedFields } from '../../utils/changedFields';
 import {
   buildCreateRequest,
   buildUpdateRequest,
   EMPTY_EQUIPMENT_VALUES,
   type EquipmentFormValues,
   equipmentSchema,
-  pickChangedFields,
   toEquipmentFormValues,
 } from '../../utils/equipmentForm';
 import { FormScreen } from '../form/FormScreen';

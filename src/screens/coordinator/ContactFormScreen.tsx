@@ -15,6 +15,7 @@ import { useCustomerMutations } from '../../hooks/customer/useCustomers';
 import type { ExitScreen } from '../../hooks/navigation/useScreenExit';
 import type { Contact } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
+import { pickChangedFields } from '../../utils/changedFields';
 import { formatMobile } from '../../utils/mobile';
 
 function toFormValues({ name, mobile, role, email }: Contact): ContactValues {
@@ -25,9 +26,10 @@ export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>): ReactN
   const { customer, contact } = route.params;
   const { phoneRegion } = useCurrentUser();
   const { createContact, updateContact } = useCustomerMutations();
+  const initialValues = contact ? toFormValues(contact) : EMPTY_CONTACT;
 
   const handleSubmit = async (values: ContactValues, exitForm: ExitScreen): Promise<void> => {
-    if (contact) await updateContact(contact, values);
+    if (contact) await updateContact(contact, pickChangedFields(initialValues, values));
     else await createContact(customer.id, values);
     showToast('Contact saved');
     exitForm();
@@ -38,7 +40,7 @@ export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>): ReactN
       title={contact ? 'Edit contact' : 'New contact'}
       subtitle={customer.companyName}
       submitLabel="Save contact"
-      initialValues={contact ? toFormValues(contact) : EMPTY_CONTACT}
+      initialValues={initialValues}
       validationSchema={buildContactSchema(phoneRegion)}
       onSubmit={handleSubmit}
     >

@@ -19,6 +19,7 @@ import { useCustomerMutations } from '../../hooks/customer/useCustomers';
 import type { ExitScreen } from '../../hooks/navigation/useScreenExit';
 import { useRequestDecisions } from '../../hooks/onboarding/useDecisions';
 import type { MainStackParams, ScreenProps } from '../../types/navigation';
+import { pickChangedFields } from '../../utils/changedFields';
 import { formatMobile } from '../../utils/mobile';
 
 type Values = {
@@ -59,10 +60,12 @@ export function CustomerFormScreen({ navigation, route }: ScreenProps<'CustomerF
   const { createCustomer, updateCustomer } = useCustomerMutations();
   const { approveWithNewCustomer } = useRequestDecisions();
   const [id] = useState(randomUUID);
+  const initialValues = getInitialValues(route.params);
 
   const handleSubmit = async (values: Values, exitForm: ExitScreen): Promise<void> => {
     if (customer) {
-      await updateCustomer(customer.id, { companyName: values.companyName, taxId: values.taxId });
+      const { companyName, taxId } = pickChangedFields(initialValues, values);
+      await updateCustomer(customer.id, { companyName, taxId });
       showToast('Customer saved');
       exitForm();
     } else if (applicant) {
@@ -84,7 +87,7 @@ export function CustomerFormScreen({ navigation, route }: ScreenProps<'CustomerF
       title={customer ? 'Edit customer' : 'New customer'}
       subtitle={applicant && `For ${applicant.name}`}
       submitLabel={applicant ? 'Create and approve' : 'Save customer'}
-      initialValues={getInitialValues(route.params)}
+      initialValues={initialValues}
       validationSchema={buildSchema(phoneRegion)}
       onSubmit={handleSubmit}
     >
