@@ -1,12 +1,17 @@
+import logging
+
 from django.contrib import admin
 from django.contrib.auth.views import PasswordResetConfirmView
 from django.http import Http404, HttpRequest, HttpResponse
 from django.shortcuts import render
+from django.template.loader import render_to_string
 from django.urls import reverse_lazy
 
 from plenum.core.file_responses import build_file_response
 from plenum.dealer.models import Dealer
 from plenum.products.models import Product
+
+logger = logging.getLogger(__name__)
 
 
 class SetPasswordView(PasswordResetConfirmView):
@@ -30,3 +35,10 @@ def get_image(request: HttpRequest, file_key: str) -> HttpResponse:
 def render_error_page(request: HttpRequest, *, title: str, status: int) -> HttpResponse:
     context = admin.site.each_context(request) | {"title": title}
     return render(request, "back_office/error.html", context, status=status)
+
+
+def render_outage_page(error: Exception) -> HttpResponse:
+    """The other pages' layout reads the session and the user from the database."""
+    logger.error("PostgreSQL is unavailable: %s", error)
+    page = render_to_string("back_office/outage.html", {"site_header": admin.site.site_header})
+    return HttpResponse(page, status=503)

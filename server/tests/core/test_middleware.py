@@ -54,5 +54,12 @@ def test_unreachable_database_gives_503(client):
     assert (response.status_code, get_errors(response)) == (503, [(None, "database_unavailable")])
 
 
+@pytest.mark.usefixtures("_unreachable_database")
+def test_unreachable_database_gives_back_office_page_with_503(client):
+    response = client.get("/admin/")
+
+    assert (response.status_code, response["Content-Type"]) == (503, "text/html; charset=utf-8")
+
+
 def test_pool_times_out_before_app(server_database_settings):
     assert server_database_settings["OPTIONS"]["pool"]["timeout"] < APP_TIMEOUT_SECONDS
