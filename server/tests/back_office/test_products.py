@@ -87,7 +87,7 @@ def test_photo_keeps_transparency(client):
     [
         (b"%PDF-1.7", "This file is damaged"),
         (build_image(size=(400, 400))[:700], "This file is damaged"),
-        (build_image("PNG", size=(8000, 7000), mode="1", color=0), "50 megapixels"),
+        (build_image("PNG", size=(3000, 2001), mode="1", color=0), "6 megapixels"),
     ],
     ids=["pdf", "truncated", "oversized"],
 )

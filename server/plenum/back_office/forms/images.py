@@ -6,7 +6,14 @@ from django.core.exceptions import ValidationError
 from django.core.files.base import ContentFile, File
 from PIL import Image, ImageOps
 
-from plenum.attachments.processing import MAX_FILE_BYTES, MAX_IMAGE_PIXELS, encode_image
+from plenum.attachments.processing import (
+    IMAGE_TOO_LARGE_MESSAGE,
+    MAX_FILE_BYTES,
+    convert_to_8_bits,
+    encode_image,
+    large_image_executor,
+    open_image,
+)
 
 
 class ImageInput(forms.ClearableFileInput):
@@ -32,19 +39,19 @@ class ResizedImageField(forms.FileField):
         if upload is None:
             return None
         try:
-            return resize_image(upload, self.max_edge_pixels)
+            return large_image_executor.submit(resize_image, upload, self.max_edge_pixels).result()
         except Image.DecompressionBombError as error:
-            raise ValidationError("Pictures must be 50 megapixels or less.") from error
+            raise ValidationError(IMAGE_TOO_LARGE_MESSAGE) from error
         except (OSError, SyntaxError, ValueError) as error:
             raise ValidationError("This file is damaged, or isn't a JPEG, PNG or WebP.") from error
 
 
 def resize_image(upload: File, max_edge_pixels: int) -> ContentFile:
-    source = Image.open(upload, formats=["JPEG", "PNG", "WEBP"])
-    if source.width * source.height > MAX_IMAGE_PIXELS:
-        raise Image.DecompressionBombError(f"Image size {source.size} exceeds MAX_IMAGE_PIXELS")
+    source = open_image(upload.read(), formats=["JPEG", "PNG", "WEBP"])
     mode, image_format = ("RGBA", "PNG") if source.has_transparency_data else ("RGB", "JPEG")
-    image = ImageOps.exif_transpose(source).convert(mode)
+    image = convert_to_8_bits(source).convert(mode)
+    source.close()
     image.thumbnail((max_edge_pixels, max_edge_pixels))
+    ImageOps.exif_transpose(image, in_place=True)
     image.info.clear()
     return ContentFile(encode_image(image, image_format), f"{uuid4().hex}.{image_format.lower()}")
