@@ -5,29 +5,49 @@ from pathlib import Path
 from typing import cast
 
 from fpdf import FPDF
+from fpdf.bidi import auto_detect_base_direction
+from fpdf.enums import TextDirection
 from fpdf.fonts import TTFFont
 
 from plenum.report_pdf import theme
 from plenum.report_pdf.formatting import format_line
 
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
-FALLBACK_SCRIPTS = [
-    "Devanagari",
-    "Bengali",
-    "Gujarati",
-    "Gurmukhi",
-    "Kannada",
-    "Malayalam",
-    "Oriya",
-    "Tamil",
-    "Telugu",
-]
-# fpdf2 would replace its default alias, "{nb}", in users' text too. format_line removes these
+# The Unicode name of a letter includes its script, as in "TAMIL LETTER KA".
+FONT_BY_SCRIPT = {
+    "ARABIC": "NotoSansArabic",
+    "BENGALI": "NotoSansBengali",
+    "DEVANAGARI": "NotoSansDevanagari",
+    "GUJARATI": "NotoSansGujarati",
+    "GURMUKHI": "NotoSansGurmukhi",
+    "KANNADA": "NotoSansKannada",
+    "MALAYALAM": "NotoSansMalayalam",
+    "MEETEI MAYEK": "NotoSansMeeteiMayek",
+    "OL CHIKI": "NotoSansOlChiki",
+    "ORIYA": "NotoSansOriya",
+    "TAMIL": "NotoSansTamil",
+    "TELUGU": "NotoSansTelugu",
+}
+EMOJI_FONT = "NotoEmoji"
+# fpdf2 would replace its default alias, "{nb}", in users' text too. prepare_text replaces these
 # private-use characters.
 PAGE_COUNT_ALIAS = "\ue000\ue001"
 MISSING_GLYPH = "□"
-# Joiners, direction marks and variation selectors need no glyph.
-ZERO_WIDTH_CATEGORIES = ("Cf", "Mn")
+
+
+def get_fallback_font_name(character: str) -> str:
+    name = unicodedata.name(character, "")
+    return next((font for script, font in FONT_BY_SCRIPT.items() if script in name), EMOJI_FONT)
+
+
+def get_alignment(text: str) -> str:
+    return "R" if auto_detect_base_direction(text) == TextDirection.RTL else "L"
+
+
+def is_zero_width(character: str) -> bool:
+    """Joiners, direction marks and variation selectors need no glyph."""
+    name = unicodedata.name(character, "")
+    return unicodedata.category(character) == "Cf" or name.startswith("VARIATION SELECTOR")
 
 
 class Document(FPDF):
@@ -42,7 +62,9 @@ class Document(FPDF):
 
         self.add_font("Inter", "", FONT_DIRECTORY / "Inter-Regular.ttf")
         self.add_font("Inter", "B", FONT_DIRECTORY / "Inter-SemiBold.ttf")
-        self.loaded_scripts: list[str] = []
+        self.fallback_font_names: list[str] = []
+        self.last_fallback_font: str | None = None
+        self.has_missing_glyphs = False
         # Inter's contextual alternates would draw the letter in "2x4" as a multiplication sign.
         self.set_text_shaping(features={"calt": False})
         self.set_variant(theme.BODY)
@@ -52,25 +74,39 @@ class Document(FPDF):
         self.set_text_color(variant.color)
 
     def prepare_text(self, text: str) -> str:
-        """Return text as one drawable line, and load the fonts of its scripts."""
-        line = format_line(text)
-        # The Unicode name of a letter starts with its script, as in "TAMIL LETTER KA".
-        scripts = {unicodedata.name(character, "").split(" ")[0].title() for character in line}
-        for script in FALLBACK_SCRIPTS:
-            # fpdf2 parses and embeds every font that is added, used or not.
-            if script in scripts and script not in self.loaded_scripts:
-                self.add_font(script, "", FONT_DIRECTORY / f"NotoSans{script}-Regular.ttf")
-                self.loaded_scripts.append(script)
-                self.set_fallback_fonts(self.loaded_scripts, exact_match=False)
-        # fpdf2 would omit a character that no font has, with no sign of it on the page.
-        return "".join(
-            character if self.is_drawable(character) else MISSING_GLYPH for character in line
-        )
+        """Return text as one drawable line, and load the fonts that it needs."""
+        # fpdf2 would draw the digit of a keycap emoji beside its frame.
+        line = format_line(text).replace("\N{COMBINING ENCLOSING KEYCAP}", "")
+        return "".join(map(self.prepare_character, line))
 
-    def is_drawable(self, character: str) -> bool:
-        return unicodedata.category(character) in ZERO_WIDTH_CATEGORIES or any(
+    def prepare_character(self, character: str) -> str:
+        if is_zero_width(character) or self.has_glyph(character):
+            return character
+        self.load_fallback_font(get_fallback_font_name(character))
+        if self.has_glyph(character):
+            return character
+        # fpdf2 would omit the character, with no sign of it on the page.
+        self.has_missing_glyphs = True
+        return MISSING_GLYPH
+
+    def has_glyph(self, character: str) -> bool:
+        # Inter has symbols of its own at private-use code points.
+        return unicodedata.category(character) != "Co" and any(
             ord(character) in cast(TTFFont, font).cmap for font in self.fonts.values()
         )
+
+    def load_fallback_font(self, font_name: str) -> None:
+        # fpdf2 parses and embeds every font that is added, used or not.
+        if font_name not in self.fallback_font_names:
+            self.add_font(font_name, "", FONT_DIRECTORY / f"{font_name}-Regular.ttf")
+            self.fallback_font_names.append(font_name)
+            self.set_fallback_fonts(self.fallback_font_names, exact_match=False)
+
+    def get_fallback_font(self, char: str, style: str = "") -> str | None:
+        """Keep a joiner in the font of the preceding letter, so that they are shaped together."""
+        if not is_zero_width(char):
+            self.last_fallback_font = super().get_fallback_font(char, style)
+        return self.last_fallback_font
 
     def draw_text(
         self,

@@ -9,14 +9,13 @@ from django.utils import dateformat, numberformat, timezone
 from plenum.reports.models import ChecklistResult, ParameterReading, ServiceReport
 
 INDIAN_DIGIT_GROUPING = (3, 2, 0)
-# Control and private-use characters.
-UNPRINTABLE_CATEGORIES = ("Cc", "Co")
+CONTROL_CATEGORY = "Cc"
 
 
 def format_line(text: str) -> str:
-    """Return text as one line, with each run of whitespace or unprintables as one space."""
+    """Return text as one line, with each run of whitespace or control characters as one space."""
     characters = (
-        " " if unicodedata.category(character) in UNPRINTABLE_CATEGORIES else character
+        " " if unicodedata.category(character) == CONTROL_CATEGORY else character
         for character in text
     )
     return " ".join("".join(characters).split())

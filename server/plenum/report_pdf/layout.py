@@ -6,7 +6,7 @@ from fpdf import FontFace
 
 from plenum.dealer.models import Dealer
 from plenum.report_pdf import theme
-from plenum.report_pdf.document import PAGE_COUNT_ALIAS, Document
+from plenum.report_pdf.document import PAGE_COUNT_ALIAS, Document, get_alignment
 from plenum.report_pdf.formatting import format_address, format_timestamp
 from plenum.report_pdf.images import load_image
 from plenum.reports.models import ServiceReport
@@ -119,4 +119,4 @@ class ReportDocument(Document):
                 row = table.row()
                 for cell in cells:
                     text, style = (cell, None) if isinstance(cell, str) else cell
-                    row.cell(self.prepare_text(text), style=style)
+                    row.cell(self.prepare_text(text), align=get_alignment(text), style=style)

@@ -7,6 +7,7 @@ from django.template.defaultfilters import filesizeformat
 from plenum.attachments.models import Attachment, AttachmentKind
 from plenum.dealer.models import get_dealer
 from plenum.report_pdf import theme
+from plenum.report_pdf.document import MISSING_GLYPH, get_alignment
 from plenum.report_pdf.formatting import (
     format_address,
     format_findings,
@@ -56,6 +57,8 @@ def render_report_pdf(report: ServiceReport) -> bytes:
     if documents:
         draw_document_list(pdf, documents)
     draw_sign_off(pdf, report, signature)
+    if pdf.has_missing_glyphs:
+        draw_missing_glyph_notice(pdf)
     return bytes(pdf.output())
 
 
@@ -123,7 +126,7 @@ def draw_paragraphs(pdf: ReportDocument, title: str, text: str) -> None:
     pdf.draw_heading(title, content_height=theme.BODY.line_height)
     for paragraph in text.splitlines():
         if paragraph.strip():
-            pdf.draw_text(paragraph)
+            pdf.draw_text(paragraph, align=get_alignment(paragraph))
         else:
             pdf.ln(PARAGRAPH_GAP)
 
@@ -184,6 +187,7 @@ def draw_sign_off(pdf: ReportDocument, report: ServiceReport, signature: Attachm
     pdf.draw_text("Customer representative", theme.CAPTION, width=width)
     signer_name = report.customer_rep_name or "the customer"
     pdf.draw_text(f"Signed by {signer_name}", theme.BODY_STRONG, width=width)
+    signature_bottom = pdf.y + signature_height
     if signature:
         image = load_image(signature.file_key, "PNG")
         pdf.image(image, MARGIN, pdf.y, signature_width, signature_height, keep_aspect_ratio=True)
@@ -194,3 +198,13 @@ def draw_sign_off(pdf: ReportDocument, report: ServiceReport, signature: Attachm
     pdf.draw_text(f"Started {format_timestamp(report.started_at)}")
     pdf.draw_text(f"Submitted {format_timestamp(report.submitted_at)}")
     pdf.draw_text(format_location(report))
+    pdf.set_y(max(pdf.y, signature_bottom))
+
+
+def draw_missing_glyph_notice(pdf: ReportDocument) -> None:
+    notice = (
+        f"{MISSING_GLYPH} marks a character that this PDF can't print."
+        " Open the report in the Plenum app to read it."
+    )
+    pdf.ln(2)
+    pdf.draw_table([[(notice, theme.INFO_CELL)]], column_widths=[1])

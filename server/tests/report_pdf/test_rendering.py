@@ -4,6 +4,7 @@ import pytest
 from django.core.files.base import ContentFile
 
 from plenum.dealer.models import Dealer
+from plenum.report_pdf.document import Document
 from plenum.report_pdf.rendering import render_report_pdf
 from tests.factories import DraftFactory, build_image
 from tests.report_pdf.helpers import (
@@ -36,15 +37,44 @@ def test_user_text_is_rendered_literally(text):
 
 
 def test_fonts_cover_the_main_indian_scripts():
-    letters = "क ক ક ਕ ಕ ക କ க క"
+    letters = "क ক ક ਕ ಕ ക କ க క ᱥ ꯃ"
 
     text = render_text(work_done=letters)
 
     assert letters in text
 
 
-def test_character_without_glyph_is_marked():
-    assert "Tested □ twice" in render_text(work_done="Tested 👍 twice")
+@pytest.mark.parametrize("character", ["ٹ", "ے", "👍", "🔧"])
+def test_urdu_letter_or_emoji_is_printed(character):
+    assert character in render_text(work_done=character)
+
+
+def test_urdu_paragraph_is_aligned_to_right_margin():
+    [page] = read_pages(render_report_pdf(create_signed_report(work_done="ٹھیک ہے")))
+
+    lines = page.extract_text(extraction_mode="layout").splitlines()
+
+    [urdu_line] = [line for line in lines if "ٹ" in line]
+    assert urdu_line.startswith(" " * 40)
+
+
+def test_joiner_has_font_of_preceding_character():
+    pdf = Document(title="", author="")
+    text = pdf.prepare_text("क 👨\N{ZERO WIDTH JOINER}🔧")
+
+    assert pdf.get_string_width(text) == pytest.approx(pdf.get_string_width("क 👨"))
+
+
+@pytest.mark.parametrize("character", ["压", "\N{THAI CHARACTER MAI EK}", "\ue000"])
+def test_character_without_glyph_is_marked(character):
+    assert "Tested □ twice" in render_text(work_done=f"Tested {character} twice")
+
+
+@pytest.mark.parametrize(("work_done", "has_notice"), [("压", True), ("👍", False)])
+def test_character_without_glyph_is_explained(work_done, has_notice):
+    text = render_text(work_done=work_done)
+
+    assert ("Open the report in the Plenum app to read it." in text) == has_notice
 
 
 @pytest.mark.parametrize("text", ["\x07", "\t", "\u200d", "\u202e", "\u2066", "\u0301", "مرحبا"])
