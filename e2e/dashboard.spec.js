@@ -48,13 +48,15 @@ for (const [account, figureNames] of Object.entries(FIGURES_BY_ACCOUNT))
     }
   });
 
-test("each week's bar opens as many reports as it counts", async ({ page }) => {
+test('each week opens as many reports as it counts', async ({ page }) => {
   await openDashboard(page, ACCOUNTS.coordinator);
-  const bars = getButton(page, /: \d+ reports?$/);
-  await expect(bars).toHaveCount(8);
+  const weeks = getButton(page.getByRole('dialog'), /: \d+ reports?$/);
 
-  for (const bar of await bars.all()) {
-    const count = await openFigure(bar);
+  for (let index = 0; index < 8; index++) {
+    await getButton(page, /^Choose a week/).click();
+    await expect(weeks).toHaveCount(8);
+    const count = await openFigure(weeks.nth(index));
+    await page.getByRole('heading', { name: 'Reports', exact: true }).waitFor();
 
     await expect(page.getByRole('progressbar')).toBeHidden();
     await expect(page.getByTestId('report-card')).toHaveCount(count);

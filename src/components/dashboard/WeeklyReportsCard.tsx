@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Rect, Svg, Text as SvgText } from 'react-native-svg';
 
 import { DashboardCard } from './DashboardCard';
+import { WeekSheet } from './WeekSheet';
 import { colors, fonts, spacing } from '../../theme';
 import type { WeekCount } from '../../types/api';
-import { formatPattern, formatWeek } from '../../utils/dates';
+import { formatPattern } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
@@ -17,6 +18,8 @@ const VALUE_LABEL_HEIGHT = 20;
 
 export function WeeklyReportsCard({ weeks }: { weeks: WeekCount[] }): ReactNode {
   const navigation = useNavigation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const totalCount = weeks.reduce((sum, { count }) => sum + count, 0);
   const maxCount = Math.max(...weeks.map(({ count }) => count));
   return (
     <DashboardCard
@@ -24,17 +27,28 @@ export function WeeklyReportsCard({ weeks }: { weeks: WeekCount[] }): ReactNode 
       caption={maxCount > 0 ? 'Last 8 weeks' : 'None in the last 8 weeks'}
       onViewAll={() => navigation.navigate('ReportList', {})}
     >
-      <View style={styles.chart}>
+      {/* Eight bars are each narrower than a touch target, so the whole chart is one button. */}
+      <Touchable
+        aria-label={`Choose a week, ${formatCount(totalCount, 'report')} in all`}
+        onPress={() => setIsSheetVisible(true)}
+        style={styles.chart}
+      >
         {weeks.map((week, index) => (
           <WeekBar
             key={week.weekStart}
-            {...week}
+            count={week.count}
             maxCount={maxCount}
             isCurrent={index === weeks.length - 1}
             dateLabel={formatDateLabel(week, weeks[index - 1])}
           />
         ))}
-      </View>
+      </Touchable>
+      <WeekSheet
+        isVisible={isSheetVisible}
+        weeks={weeks}
+        onSelect={(weekStart) => navigation.navigate('ReportList', { weekStart })}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </DashboardCard>
   );
 }
@@ -46,10 +60,9 @@ function formatDateLabel({ weekStart }: WeekCount, previousWeek: WeekCount | und
   return formatPattern(weekStart, isSameMonth ? 'D' : 'D\nMMM');
 }
 
-type WeekBarProps = WeekCount & { maxCount: number; isCurrent: boolean; dateLabel: string };
+type WeekBarProps = { count: number; maxCount: number; isCurrent: boolean; dateLabel: string };
 
-function WeekBar({ weekStart, count, maxCount, isCurrent, dateLabel }: WeekBarProps): ReactNode {
-  const navigation = useNavigation();
+function WeekBar({ count, maxCount, isCurrent, dateLabel }: WeekBarProps): ReactNode {
   const getBarHeight = (value: number): number =>
     Math.max(MIN_BAR_HEIGHT, (value / Math.max(maxCount, 1)) * MAX_BAR_HEIGHT);
   const plotHeight = VALUE_LABEL_HEIGHT + getBarHeight(maxCount);
@@ -57,12 +70,8 @@ function WeekBar({ weekStart, count, maxCount, isCurrent, dateLabel }: WeekBarPr
   const barColor = isCurrent ? colors.primary : colors.chartSeriesMuted;
   const textColor = isCurrent ? colors.primary : colors.textSecondary;
   return (
-    <Touchable
-      aria-label={`${formatWeek(weekStart)}: ${formatCount(count, 'report')}`}
-      onPress={() => navigation.navigate('ReportList', { weekStart })}
-      style={styles.week}
-    >
-      <View aria-hidden style={styles.plot}>
+    <View aria-hidden style={styles.week}>
+      <View style={styles.plot}>
         <Svg width="100%" height={plotHeight}>
           <SvgText
             x="50%"
@@ -87,7 +96,7 @@ function WeekBar({ weekStart, count, maxCount, isCurrent, dateLabel }: WeekBarPr
       <AppText variant="caption" color={textColor} maxFontSizeMultiplier={1.15} style={styles.date}>
         {dateLabel}
       </AppText>
-    </Touchable>
+    </View>
   );
 }
 

@@ -12,8 +12,6 @@ test.each([
   ['In progress: 6 jobs', '/jobs', { group: 'in_progress' }],
   ['Submitted: 62 jobs', '/jobs', { group: 'submitted', isRecent: true }],
   ['Cancelled: 1 job', '/jobs', { group: 'cancelled', isRecent: true }],
-  ['28 Dec to 3 Jan 2027: 38 reports', '/reports', { weekStart: '2026-12-28' }],
-  ['4 Jan to 10 Jan 2027: 0 reports', '/reports', { weekStart: '2027-01-04' }],
   ['View all: Reports per week', '/reports', {}],
   ['Running: 49,000 units', '/equipment', { status: 'running' }],
   ['Quoted: 1 enquiry, ₹7.5 lakh', '/enquiries', { status: 'quoted' }],
@@ -24,6 +22,18 @@ test.each([
   await pressButton(name);
 
   expect(getLastParams(network, path)).toEqual(expectedParams);
+});
+
+test.each([
+  ['28 Dec to 3 Jan 2027: 38 reports', '2026-12-28'],
+  ['4 Jan to 10 Jan 2027: 0 reports', '2027-01-04'],
+])('the week "%s" opens its reports', async (name, expectedWeekStart) => {
+  const { network } = await openDashboard(COORDINATOR_FIGURES);
+  await pressButton(/^Choose a week/);
+
+  await pressButton(name);
+
+  expect(getLastParams(network, '/reports')).toEqual({ weekStart: expectedWeekStart });
 });
 
 test.each([/Due soon/, /Needs attention/])('the shortcut %s opens its screen', async (name) => {
@@ -63,6 +73,7 @@ describe('report list', () => {
 
   test('a search stays within the week', async () => {
     const { network } = await openDashboard(COORDINATOR_FIGURES);
+    await pressButton(/^Choose a week/);
     await pressButton(/^28 Dec/);
 
     await typeText('Serial, model or customer', 'Kaveri');
@@ -77,6 +88,7 @@ describe('report list', () => {
     const { network } = await openDashboard(COORDINATOR_FIGURES, {
       routes: { 'GET /reports': buildPage([]) },
     });
+    await pressButton(/^Choose a week/);
     await pressButton(/^4 Jan to/);
 
     await pressButton('Show all reports');
