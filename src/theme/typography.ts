@@ -33,3 +33,5 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 1.6;
+/** The limit for text that shares one line with others or is pinned above the content. */
+export const MAX_COMPACT_FONT_SCALE = 1.2;

@@ -83,9 +83,9 @@ export function formatDate(value: DateValue): string {
   return formatPattern(value, 'D MMM YYYY');
 }
 
-/** `10:30 am` */
+/** `10:30 am`, with a no-break space. */
 export function formatTime(value: DateValue): string {
-  return formatPattern(value, 'h:mm a');
+  return formatPattern(value, 'h:mm\u00a0a');
 }
 
 /** `Mon 11 Jan`, with the year if it is not the current one. */

@@ -1,11 +1,11 @@
 import { formatDate, formatDateTime, setDealerTimeZone, toInstant } from '../../src/utils/dates';
 
 test.each([
-  ['2027-01-10T20:30:00Z', 'Today, 2:00 am'],
-  ['2027-01-10T18:30:00Z', 'Today, 12:00 am'],
-  ['2027-01-10T18:29:00Z', 'Yesterday, 11:59 pm'],
-  ['2027-01-14T10:30:00+05:30', 'Thu 14 Jan, 10:30 am'],
-  ['2026-09-14T10:30:00+05:30', 'Mon 14 Sep 2026, 10:30 am'],
+  ['2027-01-10T20:30:00Z', 'Today, 2:00\u00a0am'],
+  ['2027-01-10T18:30:00Z', 'Today, 12:00\u00a0am'],
+  ['2027-01-10T18:29:00Z', 'Yesterday, 11:59\u00a0pm'],
+  ['2027-01-14T10:30:00+05:30', 'Thu 14 Jan, 10:30\u00a0am'],
+  ['2026-09-14T10:30:00+05:30', 'Mon 14 Sep 2026, 10:30\u00a0am'],
 ])("formats %s in the dealer's time zone", (instant, expected) => {
   expect(formatDateTime(instant)).toBe(expected);
 });

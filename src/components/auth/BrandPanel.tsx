@@ -8,12 +8,13 @@ import { Logo } from '../display/Logo';
 import { Row } from '../layout/Stack';
 
 const RING_DIAMETERS = [168, 440, 600];
-// In a shorter window, the form would push the large logo off the screen.
+// In a shorter window, or with enlarged text, the form would push the large logo off the screen.
 const MIN_REGULAR_HEIGHT = 720;
 
 /** The logo and name above the sign-in forms. */
 export function BrandPanel(): ReactNode {
-  return useWindowDimensions().height < MIN_REGULAR_HEIGHT ? <CompactPanel /> : <RegularPanel />;
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < MIN_REGULAR_HEIGHT ? <CompactPanel /> : <RegularPanel />;
 }
 
 function CompactPanel(): ReactNode {

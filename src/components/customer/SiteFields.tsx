@@ -6,7 +6,7 @@ import { FormTextField } from '../form/FormFields';
 export type SiteValues = { label: string; address: string };
 
 export const siteSchema = object({
-  label: string().trim().required('Name the site.'),
+  label: string().trim().required("Enter the site's name."),
   address: string().trim().required("Enter the site's address."),
 });
 

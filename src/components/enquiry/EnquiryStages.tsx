@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, fonts, radius, spacing, statuses, tones } from '../../theme';
+import {
+  colors,
+  fonts,
+  MAX_COMPACT_FONT_SCALE,
+  radius,
+  spacing,
+  statuses,
+  tones,
+} from '../../theme';
 import type { EnquiryStatus } from '../../types/api';
 import { isFinalStatus, OPEN_ENQUIRY_STATUSES } from '../../utils/enquiries';
 import { AppText } from '../display/AppText';
@@ -32,6 +40,7 @@ export function EnquiryStages({ status }: { status: EnquiryStatus }): ReactNode 
             <AppText
               variant="caption"
               color={index === currentIndex ? text : colors.textSecondary}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               numberOfLines={1}
               adjustsFontSizeToFit
               style={index === currentIndex && styles.currentLabel}

@@ -12,7 +12,7 @@ import { Card } from '../display/Card';
 import { FormTextField } from '../form/FormFields';
 import { FormScreen } from '../form/FormScreen';
 
-const validationSchema = object({ siteLabel: string().trim().required('Name the site.') });
+const validationSchema = object({ siteLabel: string().trim().required("Enter the site's name.") });
 
 export function CustomerEquipmentForm({ equipment }: { equipment: Equipment }): ReactNode {
   const updateEquipment = useUpdateEquipment();

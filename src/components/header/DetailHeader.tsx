@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { BackButton } from './BackButton';
 import { GradientHeader } from './GradientHeader';
 import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
-import { colors, spacing } from '../../theme';
+import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { AppText } from '../display/AppText';
 import { Column, Row, SplitRow } from '../layout/Stack';
 
@@ -52,7 +52,12 @@ export function DetailHeader({
             {!image && !isBadgeInToolbar && badge}
           </SplitRow>
           {!!subtitle && (
-            <AppText variant="bodySmall" color={colors.textInverse} numberOfLines={2}>
+            <AppText
+              variant="bodySmall"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              color={colors.textInverse}
+              numberOfLines={2}
+            >
               {subtitle}
             </AppText>
           )}
@@ -63,10 +68,19 @@ export function DetailHeader({
         <SplitRow>
           {figures.map(({ value, label }) => (
             <Column key={label} gap={0} accessible style={styles.figure}>
-              <AppText variant={isNarrow ? 'label' : 'heading'} color={colors.textInverse}>
+              <AppText
+                variant={isNarrow ? 'label' : 'heading'}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                color={colors.textInverse}
+              >
                 {value}
               </AppText>
-              <AppText variant="caption" color={colors.textInverse} numberOfLines={1}>
+              <AppText
+                variant="caption"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                color={colors.textInverse}
+                numberOfLines={1}
+              >
                 {label}
               </AppText>
             </Column>

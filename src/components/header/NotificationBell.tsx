@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useUnreadCount } from '../../hooks/notification/useNotifications';
-import { colors, fonts, radius, spacing } from '../../theme';
+import { colors, fonts, MAX_COMPACT_FONT_SCALE, radius, spacing } from '../../theme';
 import { formatUnreadCount } from '../../utils/notifications';
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../display/AppText';
@@ -22,7 +22,11 @@ export function NotificationBell(): ReactNode {
       />
       {unreadCount > 0 && (
         <View aria-hidden style={styles.badge}>
-          <AppText color={colors.textInverse} maxFontSizeMultiplier={1.2} style={styles.count}>
+          <AppText
+            color={colors.textInverse}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.count}
+          >
             {countText}
           </AppText>
         </View>

@@ -4,12 +4,11 @@ import type { ReactNode } from 'react';
 import type { Job } from '../../types/api';
 import { formatDateTime } from '../../utils/dates';
 import { isJobOverdue } from '../../utils/jobs';
-import { CallButton } from '../controls/CallButton';
 import { AppText } from '../display/AppText';
-import { Avatar } from '../display/Avatar';
 import { Card, RowCard } from '../display/Card';
 import { IconTile } from '../display/IconTile';
 import { ListRow } from '../display/ListRow';
+import { PersonRow } from '../display/PersonRow';
 import { EquipmentRow } from '../equipment/EquipmentRow';
 import { Section } from '../layout/Section';
 
@@ -55,14 +54,7 @@ function EngineerRow({ job: { engineerName, engineerMobile } }: { job: Job }): R
         title="No engineer"
       />
     );
-  return (
-    <ListRow
-      leading={<Avatar name={engineerName} size={44} />}
-      title={engineerName}
-      subtitle="Service engineer"
-      trailing={!!engineerMobile && <CallButton name={engineerName} mobile={engineerMobile} />}
-    />
-  );
+  return <PersonRow name={engineerName} subtitle="Service engineer" mobile={engineerMobile} />;
 }
 
 function OriginLinks({ job: { sourceQueryId, followUpReportId } }: { job: Job }): ReactNode {

@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 
 import { useCurrentUser } from '../../context/UserContext';
 import type { Query } from '../../types/api';
-import { CallButton } from '../controls/CallButton';
-import { Avatar } from '../display/Avatar';
 import { RowCard } from '../display/Card';
 import { ListRow } from '../display/ListRow';
+import { PersonRow } from '../display/PersonRow';
 import { EquipmentRow } from '../equipment/EquipmentRow';
 import { ProductPhoto } from '../product/ProductPhoto';
 
@@ -19,11 +18,10 @@ export function QueryContextCard({ query }: { query: Query }): ReactNode {
   return (
     <RowCard>
       {!isOwnQuery && (
-        <ListRow
-          leading={<Avatar name={authorName} size={48} />}
-          title={authorName}
+        <PersonRow
+          name={authorName}
           subtitle={[companyName, !customerId && 'Visitor'].filter(Boolean).join(' · ')}
-          trailing={!!authorMobile && <CallButton name={authorName} mobile={authorMobile} />}
+          mobile={authorMobile}
         />
       )}
       {equipment && <EquipmentRow equipment={equipment} />}

@@ -4,7 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { useReportEditor } from '../../context/reportEditorStore';
 import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
-import { colors, radius, sizes, spacing, statuses, tones } from '../../theme';
+import {
+  colors,
+  MAX_COMPACT_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+  statuses,
+  tones,
+} from '../../theme';
 import type { ChecklistEntry, ChecklistResult, TemplateItem } from '../../types/api';
 import type { ChecklistAnswer } from '../../types/draft';
 import { validateChecklistAnswer } from '../../utils/reportValidation';
@@ -125,7 +133,7 @@ function ResultOption({ itemLabel, result, isSelected, onPress }: OptionProps): 
       style={[styles.option, { flexBasis }, isSelected && { backgroundColor: tones[tone].solid }]}
     >
       <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
-      <AppText variant="caption" color={color} maxFontSizeMultiplier={1.2}>
+      <AppText variant="caption" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {label}
       </AppText>
     </Touchable>

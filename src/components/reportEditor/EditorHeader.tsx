@@ -1,7 +1,7 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useReportEditor, useReportEditorStore } from '../../context/reportEditorStore';
 import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
@@ -16,6 +16,7 @@ import { Badge } from '../display/Badge';
 import { PlainHeader } from '../header/PlainHeader';
 
 const SECTION_LABELS = [...REPORT_SECTIONS];
+const MIN_WIDTH_FOR_REGULAR_LABELS = 380;
 
 export function EditorHeader({ assignment }: { assignment: Assignment }): ReactNode {
   const navigation = useNavigation();
@@ -24,7 +25,10 @@ export function EditorHeader({ assignment }: { assignment: Assignment }): ReactN
   const saveStatus = useReportEditor((state) => state.saveStatus);
   const [areDetailsVisible, setAreDetailsVisible] = useState(false);
   const isNarrow = useIsNarrowScreen();
-  const fontSize = isNarrow ? 11 : 13;
+  const { width, fontScale } = useWindowDimensions();
+  // The iOS control ignores the font scale. Elsewhere it has no limit, and the labels would wrap.
+  const fontSize =
+    (width < MIN_WIDTH_FOR_REGULAR_LABELS ? 11 : 13) / (Platform.OS === 'ios' ? 1 : fontScale);
   const discardReport = useReportDiscard(() => {
     store.setState({ isClosed: true });
     navigation.goBack();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useReportEditor } from '../../context/reportEditorStore';
-import { colors, fonts, radius, sizes, spacing, tones } from '../../theme';
+import { colors, fonts, MAX_FONT_SCALE, radius, sizes, spacing, tones } from '../../theme';
 import type { ParameterItem } from '../../types/api';
 import { formatNumber, formatQuantity, isNumber, parseDecimalInput } from '../../utils/numbers';
 import { formatRange, getRangeDeviation } from '../../utils/ranges';
@@ -18,6 +18,8 @@ import { Column, Row } from '../layout/Stack';
 
 // Blank text, or the start of a number such as "-" or ".".
 const INCOMPLETE_NUMBER = /^\s*-?[.,]?$/;
+const INPUT_WIDTH = 124;
+const MIN_LABEL_WIDTH = 110;
 
 type Props = { item: ParameterItem; previousValue: number | undefined };
 
@@ -26,6 +28,8 @@ export function ParameterField({ item, previousValue }: Props): ReactNode {
   const isValidated = useReportEditor((state) => state.failedValidationCount > 0);
   const editContent = useReportEditor((state) => state.editContent);
   const chainProps = useChainedInput();
+  const { fontScale } = useWindowDimensions();
+  const textScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
 
   const setText = (nextText: string): void =>
     void editContent(({ parameters }) => ({ parameters: { ...parameters, [item.key]: nextText } }));
@@ -42,7 +46,7 @@ export function ParameterField({ item, previousValue }: Props): ReactNode {
   return (
     <ErrorScrollTarget isInvalid={violation !== null} style={styles.field}>
       <Row isWrapping>
-        <Column gap={0} style={styles.label}>
+        <Column gap={0} style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * textScale }]}>
           <AppText variant="bodyStrong">
             {item.label}
             {!item.required && <OptionalSuffix />}
@@ -63,7 +67,7 @@ export function ParameterField({ item, previousValue }: Props): ReactNode {
               </AppText>
             </Touchable>
           )}
-          <View style={styles.input}>
+          <View style={{ width: INPUT_WIDTH * textScale }}>
             <NumberField
               {...chainProps}
               label={item.label}
@@ -93,8 +97,7 @@ export function ParameterField({ item, previousValue }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm, paddingVertical: spacing.md },
-  label: { flexGrow: 1, flexBasis: 110 },
-  input: { width: 124 },
+  label: { flexGrow: 1 },
   value: { textAlign: 'right', fontFamily: fonts.bold, fontSize: 20 },
   warningValue: { color: tones.warning.text },
   warning: {

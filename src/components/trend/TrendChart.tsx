@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AXIS_WIDTH, PLOT_HEIGHT, TrendPlot } from './TrendPlot';
-import { colors, sizes, spacing } from '../../theme';
+import { colors, MAX_COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
 import type { Trend } from '../../types/api';
 import { formatPattern } from '../../utils/dates';
 import { describeReading } from '../../utils/trends';
@@ -49,7 +49,7 @@ export function TrendChart({ trend }: { trend: Trend }): ReactNode {
             <AppText
               variant="caption"
               color={colors.textSecondary}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               style={styles.date}
             >
               {formatPattern(reading.submittedAt, 'D MMM\nYYYY')}

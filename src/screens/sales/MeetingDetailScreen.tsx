@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/controls/Button';
-import { CallButton } from '../../components/controls/CallButton';
 import { AppText } from '../../components/display/AppText';
-import { Avatar } from '../../components/display/Avatar';
 import { Card, Divider, RowCard } from '../../components/display/Card';
 import { DetailRow } from '../../components/display/DetailRow';
 import { IconText } from '../../components/display/IconText';
-import { ListRow } from '../../components/display/ListRow';
+import { PersonRow } from '../../components/display/PersonRow';
 import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
 import { PendingScreen } from '../../components/feedback/PendingScreen';
 import { DetailHeader } from '../../components/header/DetailHeader';
@@ -59,11 +57,10 @@ export function MeetingDetailScreen({
           <ConnectionBanner error={query.error} onRetry={query.refetch} />
         )}
         <RowCard>
-          <ListRow
-            leading={<Avatar name={contactName} />}
-            title={contactName}
+          <PersonRow
+            name={contactName}
             subtitle={formatMobile(contactMobile)}
-            trailing={<CallButton name={contactName} mobile={contactMobile} />}
+            mobile={contactMobile}
           />
           {!isOwn && <DetailRow label="Sales engineer" value={meeting.salesEngineerName} />}
         </RowCard>
