@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
 import { installFakeBackButton } from './fakes/backButton';
+import { installFakeFontScale } from './fakes/fontScale';
 import { PreviewApp } from './preview/PreviewApp';
 import { PreviewPage } from './preview/PreviewPage';
 import { setApiUrl } from '../src/services/apiClient';
@@ -10,5 +11,6 @@ import { setApiUrl } from '../src/services/apiClient';
 const MIN_PAGE_WIDTH = 720;
 
 installFakeBackButton();
+installFakeFontScale();
 setApiUrl(process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:8000');
 registerRootComponent(window.innerWidth < MIN_PAGE_WIDTH ? PreviewApp : PreviewPage);

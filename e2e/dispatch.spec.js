@@ -1,21 +1,19 @@
 import { expect } from '@playwright/test';
 
 import { ACCOUNTS, createApiClient, createJob } from './support/api';
-import { getButton, getText, launchApp, test } from './support/app';
+import { getButton, getText, launchApp, pressInDialog, test } from './support/app';
+import { openDashboardEntry } from './support/dashboard';
 import {
   chooseOption,
   generateSerialNo,
   openEquipment,
-  openEquipmentList,
-  openJob,
-  pressInDialog,
+  openJobDetail,
   registerEquipment,
 } from './support/dispatch';
 
 test("a job on newly registered equipment reaches the engineer's list", async ({ page }) => {
   const serialNo = generateSerialNo();
-  await launchApp(page, ACCOUNTS.coordinator);
-  await openEquipmentList(page);
+  await openDashboardEntry(page, 'Equipment');
   await getButton(page, 'New unit').click();
   await getButton(page, /^Customer:/).click();
   await page.getByRole('dialog').getByRole('searchbox').fill('Sahyadri Dairy');
@@ -38,7 +36,7 @@ test("a job on newly registered equipment reaches the engineer's list", async ({
 test('a cancelled job is reopened for another engineer', async ({ page }) => {
   const job = await createJob((await registerEquipment()).serialNo);
   const coordinator = await launchApp(page, ACCOUNTS.coordinator);
-  await openJob(page, job);
+  await openJobDetail(page, job);
   await chooseOption(page, 'Cancel job', 'Cancel job');
 
   await chooseOption(page, 'Reopen and assign', /Imran Shaikh/);
@@ -53,7 +51,7 @@ test('a cancelled job is reopened for another engineer', async ({ page }) => {
 test('a stale cancellation shows the conflict and the current job', async ({ page }) => {
   const job = await createJob((await registerEquipment()).serialNo);
   const coordinator = await launchApp(page, ACCOUNTS.coordinator);
-  await openJob(page, job);
+  await openJobDetail(page, job);
   await getButton(page, 'Cancel job').click();
   await coordinator.postJson(`/jobs/${job.id}/assign`, { engineerId: null });
 
@@ -65,8 +63,7 @@ test('a stale cancellation shows the conflict and the current job', async ({ pag
 
 test('an hours correction appears in the history', async ({ page }) => {
   const equipment = await registerEquipment();
-  await launchApp(page, ACCOUNTS.coordinator);
-  await openEquipmentList(page);
+  await openDashboardEntry(page, 'Equipment');
   await openEquipment(page, equipment);
   await chooseOption(page, 'Manage', /Correct running hours/);
   await page.getByRole('textbox', { name: 'Correct reading' }).fill('5,200');

@@ -1,20 +1,20 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect } from '@playwright/test';
 
-import { ACCOUNTS, createApiClient, createJob } from './support/api';
+import { ACCOUNTS, cancelJob, createJob } from './support/api';
 import {
   test as appTest,
   disconnectApi,
   getButton,
+  getField,
   getText,
   launchApp,
+  openInbox,
   openTab,
   reconnectApi,
   setCondition,
 } from './support/app';
-import { buildPerson, createApplicant, findRequest, getField } from './support/onboarding';
-import { buildUniqueSubject, createVisitor, openThread, sendReply } from './support/queries';
+import { buildPerson, createApplicant, createVisitor, findRequest } from './support/onboarding';
+import { createQuery, openThread, postReply, sendReply } from './support/queries';
 import { fetchMessages } from '../dev/preview/devApi';
 
 // Shorter than the interval at which a pending visitor's app polls.
@@ -30,18 +30,7 @@ const test = appTest.extend({
 
 async function createVisitorWithQuery() {
   const email = await createVisitor();
-  const visitor = await createApiClient(email);
-  const query = await visitor.postJson('/queries', {
-    id: randomUUID(),
-    subject: buildUniqueSubject('Delivery'),
-    message: 'How soon can you deliver?',
-  });
-  return { email, query };
-}
-
-async function postReply(query, body) {
-  const coordinator = await createApiClient(ACCOUNTS.coordinator);
-  await coordinator.postJson(`/queries/${query.id}/messages`, { id: randomUUID(), body });
+  return { email, query: await createQuery(email) };
 }
 
 /** Resolves to the page's next socket once the server has authenticated it. */
@@ -100,7 +89,7 @@ test('the bell counts a reply, and its row opens the thread', async ({ page }) =
 
 test("a new job appears in the engineer's open inbox", async ({ page }) => {
   await launchApp(page, ACCOUNTS.engineer);
-  await getButton(page, /^Notifications/).click();
+  await openInbox(page);
   await getButton(page, /^Job/).first().waitFor();
 
   const job = await createJob('VS22-10482', {
@@ -108,8 +97,7 @@ test("a new job appears in the engineer's open inbox", async ({ page }) => {
   });
 
   await expect(getText(page, `Job ${job.number} is assigned to you`)).toBeVisible(LIVE_TIMEOUT);
-  const coordinator = await createApiClient(ACCOUNTS.coordinator);
-  await coordinator.postJson(`/jobs/${job.id}/cancel`, {});
+  await cancelJob(job);
 });
 
 test('events resume after a lost connection', async ({ page }) => {

@@ -1,16 +1,15 @@
 import { expect } from '@playwright/test';
 
 import { ACCOUNTS, createApiClient } from './support/api';
-import { getButton, getText, launchApp, openTab, test } from './support/app';
+import { getButton, getField, getText, launchApp, openTab, test } from './support/app';
+import { openDashboardEntry } from './support/dashboard';
 import {
   buildPerson,
   completeProfileSetup,
   createApplicant,
   createCustomer,
   findRequest,
-  getField,
   openCustomer,
-  openCustomerList,
 } from './support/onboarding';
 import { waitForNewCode } from '../dev/preview/devApi';
 
@@ -153,7 +152,7 @@ test('the address of a deleted account starts a new, empty one', async ({ page }
 test('a duplicate contact number names the customer that has it', async ({ page }) => {
   const person = buildPerson();
   await createCustomer(person);
-  await openCustomerList(page);
+  await openDashboardEntry(page, 'Customers');
   await getButton(page, 'Add customer').click();
   await getField(page, 'Company name').fill('Second company');
   await getField(page, 'Address').fill('Pune');

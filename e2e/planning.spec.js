@@ -1,14 +1,10 @@
 import { expect } from '@playwright/test';
 
 import { ACCOUNTS } from './support/api';
-import { getButton, getText, launchApp, openTab, test } from './support/app';
-import { chooseOption, pressInDialog } from './support/dispatch';
-import {
-  createDownEquipment,
-  createDueSite,
-  getSearchBox,
-  openDashboardEntry,
-} from './support/planning';
+import { getButton, getText, launchApp, openTab, pressInDialog, test } from './support/app';
+import { openDashboardEntry } from './support/dashboard';
+import { chooseOption } from './support/dispatch';
+import { createDownEquipment, createDueSite, getSearchBox } from './support/planning';
 
 /** Returns a function that reads how many pointer presses the page has received since this call. */
 async function startTapCounter(page) {

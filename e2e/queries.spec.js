@@ -13,17 +13,14 @@ import {
   test,
   waitForStoredText,
 } from './support/app';
-import { buildUniqueSubject, fillQueryForm, openThread, sendReply } from './support/queries';
-import { openJob, PHOTO_PATHS } from './support/reportEditor';
-
-async function createVisitorQuery() {
-  const visitor = await createApiClient(ACCOUNTS.visitor);
-  return visitor.postJson('/queries', {
-    id: randomUUID(),
-    subject: buildUniqueSubject('Warranty'),
-    message: 'How long is the warranty?',
-  });
-}
+import {
+  buildUniqueSubject,
+  createQuery,
+  fillQueryForm,
+  openThread,
+  sendReply,
+} from './support/queries';
+import { openReportEditor, PHOTO_PATHS } from './support/reportEditor';
 
 function countLoadedPhotos(page) {
   return getButton(page, /^View Photo/)
@@ -78,7 +75,7 @@ test('an unsent query and its photo are sent after a restart', async ({ page }) 
 });
 
 test("a coordinator's reply and its photo reach the visitor", async ({ page }) => {
-  const { subject } = await createVisitorQuery();
+  const { subject } = await createQuery(ACCOUNTS.visitor);
   await openThread(page, ACCOUNTS.coordinator, subject);
   await getButton(page, 'Add photos').click();
   await chooseFiles(page, 'Gallery', PHOTO_PATHS[0]);
@@ -98,7 +95,7 @@ test('a unit reported down is listed above a newer query for the coordinator', a
   await getButton(page, 'Request service').click();
   await getButton(page, "It's down").click();
   await getText(page, 'Service request sent').waitFor();
-  await createVisitorQuery();
+  await createQuery(ACCOUNTS.visitor);
 
   await launchApp(page, ACCOUNTS.coordinator);
   await openTab(page, 'Queries');
@@ -131,7 +128,7 @@ test('a query with three photos becomes a job, and the engineer sees all three o
   await waitForStoredPhotos(page, query.messages[0].photoIds);
   await disconnectApi(page);
   await page.reload();
-  await openJob(page, job);
+  await openReportEditor(page, job);
   await getButton(page, 'Job details').click();
 
   await expect(getText(page.getByRole('dialog'), 'Oil is pooling under the cooler.')).toBeVisible();

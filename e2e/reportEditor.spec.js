@@ -7,7 +7,7 @@ import {
   fillReadings,
   fillSummary,
   markChecklistOk,
-  openJob,
+  openReportEditor,
 } from './support/reportEditor';
 
 async function submitReport(page, job, options) {
@@ -24,7 +24,7 @@ test('acceptance check 5: Submit scrolls to a failed item that has no comment', 
 }) => {
   const job = await createJob('VS22-10702');
   await launchApp(page, ACCOUNTS.engineer);
-  await openJob(page, job);
+  await openReportEditor(page, job);
   await fillReadings(page);
   await markChecklistOk(page);
   await page.getByRole('radio', { name: 'Safety valve: Failed' }).click();

@@ -4,6 +4,7 @@ import { ACCOUNTS, createApiClient } from './support/api';
 import {
   disconnectApi,
   getButton,
+  getField,
   getText,
   launchApp,
   openTab,
@@ -18,7 +19,6 @@ import {
   fillNewMeeting,
   fillStatusChange,
   generateCompanyName,
-  getField,
 } from './support/sales';
 import { formatDateTime, setDealerTimeZone } from '../src/utils/dates';
 

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { ACCOUNTS } from './support/api';
+import { ACCOUNTS, cancelJob } from './support/api';
 import {
   disconnectApi,
   getButton,
@@ -10,13 +10,8 @@ import {
   waitForStoredText,
 } from './support/app';
 import { openEquipment } from './support/dispatch';
-import { openJob } from './support/reportEditor';
-import {
-  cancelJob,
-  chooseParameter,
-  createEquipmentWithHistory,
-  createRepeatJob,
-} from './support/trends';
+import { openReportEditor } from './support/reportEditor';
+import { chooseParameter, createEquipmentWithHistory, createRepeatJob } from './support/trends';
 
 async function openChart(page, temperatures) {
   const equipment = await createEquipmentWithHistory(temperatures);
@@ -51,7 +46,7 @@ test("the editor shows the last visit's findings offline", async ({ page }) => {
   await disconnectApi(page);
   await page.reload();
 
-  await openJob(page, job);
+  await openReportEditor(page, job);
 
   await expect(getText(page, /^Fins clogged with lint/)).toBeVisible();
   await expect(getText(page, 'Rising')).toBeVisible();

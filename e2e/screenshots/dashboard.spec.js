@@ -1,17 +1,11 @@
 import { API_URL } from '../support/addresses';
 import { ACCOUNTS } from '../support/api';
-import { getButton, getText, test } from '../support/app';
+import { getButton, getText, scrollToHeading, test } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { openDashboard } from '../support/dashboard';
 import { buildPerson, createApplicant, createCustomer } from '../support/onboarding';
 
 const DASHBOARD_URL = `${API_URL}/dashboard`;
-
-function scrollToHeading(page, name) {
-  return page
-    .getByRole('heading', { name })
-    .evaluate((heading) => heading.scrollIntoView({ block: 'start' }));
-}
 
 /** The demo database is never empty, so the figures are removed from the real response. */
 function clearFigures(page) {
@@ -38,8 +32,10 @@ test('coordinator', async ({ page }) => {
   await captureScreen(page, 'coordinator-sales');
   await scrollToHeading(page, 'Reports per week');
   await captureScreen(page, 'coordinator-reports');
-  await getButton(page, /: [1-9]\d* reports$/)
-    .last()
+  await getButton(page, /^Choose a week/).click();
+  await captureScreen(page, 'coordinator-weeks');
+  await getButton(page.getByRole('dialog'), /: [1-9]\d* reports$/)
+    .first()
     .click();
   await page.getByTestId('report-card').first().waitFor();
   await captureScreen(page, 'report-list-week');

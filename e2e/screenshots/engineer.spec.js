@@ -1,4 +1,4 @@
-import { ACCOUNTS, createApiClient, createJob } from '../support/api';
+import { ACCOUNTS, cancelJob, createApiClient, createJob } from '../support/api';
 import { buildApiPattern, respondWithLongText } from '../support/apiResponses';
 import {
   disconnectApi,
@@ -18,11 +18,10 @@ import {
   fillReadings,
   fillSummary,
   markChecklistOk,
-  openJob,
+  openReportEditor,
   PHOTO_PATHS,
   takePhotos,
 } from '../support/reportEditor';
-import { cancelJob } from '../support/trends';
 
 test('sign-in', async ({ page }) => {
   await page.goto('/');
@@ -50,7 +49,7 @@ test('report', async ({ page }) => {
   await launchApp(page, ACCOUNTS.engineer);
   await getText(page, 'Overdue').waitFor();
   await captureScreen(page, 'my-jobs');
-  await openJob(page, job);
+  await openReportEditor(page, job);
   await fillReadings(page, { 'Discharge pressure': '12' });
   await captureScreen(page, 'editor-parameters');
   await getButton(page, 'Job details').click();
@@ -123,7 +122,7 @@ test('withdrawn job with long text', async ({ page }) => {
   const job = await createJob((await registerEquipment()).serialNo, { description: 'Trips.' });
   await page.route(buildApiPattern('/assignments'), respondWithLongText);
   await launchApp(page, ACCOUNTS.engineer);
-  await openJob(page, job);
+  await openReportEditor(page, job);
   await fillReadings(page);
   await cancelJob(job);
   await getText(page, /^This job was cancelled/).scrollIntoViewIfNeeded();
@@ -134,4 +133,20 @@ test('withdrawn job with long text', async ({ page }) => {
   await getButton(page, 'Go back').click();
   await getButton(page, 'Delete draft').scrollIntoViewIfNeeded();
   await captureScreen(page, 'my-jobs-withdrawn');
+});
+
+test('job with empty templates', async ({ page }) => {
+  await page.route(buildApiPattern('/assignments'), async (route) => {
+    const response = await route.fetch();
+    const json = JSON.parse(await response.text(), (field, value) =>
+      field === 'items' ? [] : value,
+    );
+    await route.fulfill({ response, json });
+  });
+  await launchApp(page, ACCOUNTS.otherEngineer);
+  await getButton(page, 'Start report').first().click();
+  await getText(page, 'No readings needed').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'editor-parameters-empty');
+  await getButton(page, 'Checklist').click();
+  await captureScreen(page, 'editor-checklist-empty');
 });

@@ -1,18 +1,13 @@
 import { ACCOUNTS, createJob } from '../support/api';
-import { getButton, getText, launchApp, test } from '../support/app';
+import { getButton, getText, launchApp, pressInDialog, test } from '../support/app';
 import { captureScreen } from '../support/capture';
-import {
-  openEquipment,
-  openEquipmentList,
-  pressInDialog,
-  registerEquipment,
-} from '../support/dispatch';
+import { openDashboardEntry } from '../support/dashboard';
+import { openEquipment, registerEquipment } from '../support/dispatch';
 
 const UNCONFIRMED_CUSTOMER = 'ganesh@pavana.example';
 
 test('registration', async ({ page }) => {
-  await launchApp(page, ACCOUNTS.coordinator);
-  await openEquipmentList(page);
+  await openDashboardEntry(page, 'Equipment');
   await getButton(page, /Vayu/).first().waitFor();
   await captureScreen(page, 'list');
   await getButton(page, 'New unit').click();
@@ -25,8 +20,7 @@ test('registration', async ({ page }) => {
 test('editing, correction and decommissioning', async ({ page }) => {
   const equipment = await registerEquipment();
   await createJob(equipment.serialNo);
-  await launchApp(page, ACCOUNTS.coordinator);
-  await openEquipmentList(page);
+  await openDashboardEntry(page, 'Equipment');
   await openEquipment(page, equipment);
   await getText(page, 'Open jobs').waitFor();
   await getButton(page, 'Manage').click();

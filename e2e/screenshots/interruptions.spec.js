@@ -1,23 +1,28 @@
-import { ACCOUNTS, createJob } from '../support/api';
+import { randomUUID } from 'node:crypto';
+
+import { ACCOUNTS, cancelJob, createJob } from '../support/api';
 import {
   buildApiPattern,
+  holdRequests,
+  ID,
   refetchQueries,
   respondWithEmptyPage,
+  respondWithRejection,
   respondWithServerError,
 } from '../support/apiResponses';
-import { getButton, getText, launchApp, openTab, test } from '../support/app';
-import { captureScreen } from '../support/capture';
 import {
-  openEquipment,
-  openEquipmentList,
+  getButton,
+  getText,
+  launchApp,
+  openInbox,
+  openTab,
   pressInDialog,
-  registerEquipment,
-} from '../support/dispatch';
+  test,
+} from '../support/app';
+import { captureScreen } from '../support/capture';
+import { openDashboardEntry } from '../support/dashboard';
+import { openEquipment, openJobDetail, registerEquipment } from '../support/dispatch';
 import { completeReport, PHOTO_PATHS } from '../support/reportEditor';
-
-function rejectRequest(route, status, message) {
-  return route.fulfill({ status, json: { errors: [{ code: 'rejected', message, field: null }] } });
-}
 
 test('a report that is sending, rejected and corrected', async ({ page }) => {
   const job = await createJob((await registerEquipment()).serialNo);
@@ -25,7 +30,7 @@ test('a report that is sending, rejected and corrected', async ({ page }) => {
   await completeReport(page, job, { photoPaths: PHOTO_PATHS.slice(0, 1) });
   const submitPattern = buildApiPattern('/reports/[^/]+/submit');
   await page.route(submitPattern, (route) =>
-    rejectRequest(route, 400, "Running hours can't be less than 53,000."),
+    respondWithRejection(route, 400, "Running hours can't be less than 53,000."),
   );
   await getButton(page, 'Submit report').click();
   await getText(page, 'Report not sent').waitFor();
@@ -33,7 +38,7 @@ test('a report that is sending, rejected and corrected', async ({ page }) => {
   await getButton(page, 'View uploads').click();
   await getButton(page, 'Edit report').click();
   await captureScreen(page, 'report-correction');
-  await page.route(submitPattern, () => undefined);
+  await holdRequests(page, submitPattern);
   await getButton(page, 'Summary').click();
   await getButton(page, 'Submit report').click();
   await getButton(page, 'View uploads').click();
@@ -48,8 +53,8 @@ test('a failed refresh and a refused record', async ({ page }) => {
   await refetchQueries(page);
   await getText(page, /^Couldn't refresh/).waitFor();
   await captureScreen(page, 'refresh-failed');
-  await page.route(buildApiPattern('/equipment/[0-9a-f-]{36}'), (route) =>
-    rejectRequest(route, 403, "You don't have access to this."),
+  await page.route(buildApiPattern(`/equipment/${ID}`), (route) =>
+    respondWithRejection(route, 403, "You don't have access to this."),
   );
   await getButton(page, /VP5-22031/).click();
   await getText(page, "You don't have access to this.").waitFor();
@@ -58,8 +63,7 @@ test('a failed refresh and a refused record', async ({ page }) => {
 
 test('a form that is invalid and then discarded', async ({ page }) => {
   const equipment = await registerEquipment();
-  await launchApp(page, ACCOUNTS.coordinator);
-  await openEquipmentList(page);
+  await openDashboardEntry(page, 'Equipment');
   await openEquipment(page, equipment);
   await getButton(page, 'Manage').click();
   await getButton(page, /Correct running hours/).click();
@@ -75,8 +79,7 @@ test('a select sheet in each data state', async ({ page }) => {
   await launchApp(page, ACCOUNTS.engineer);
   await openTab(page, 'Equipment');
   const pattern = buildApiPattern('/sites');
-  const heldRoutes = [];
-  await page.route(pattern, (route) => heldRoutes.push(route));
+  const heldRoutes = await holdRequests(page, pattern);
   await getButton(page, 'All sites').click();
   await captureScreen(page, 'sheet-loading');
   await Promise.all(heldRoutes.map(respondWithServerError));
@@ -85,3 +88,43 @@ test('a select sheet in each data state', async ({ page }) => {
   await getButton(page, 'Retry').click();
   await captureScreen(page, 'sheet-empty');
 });
+
+test('a job whose report is queued', async ({ page }) => {
+  const job = await createJob((await registerEquipment()).serialNo);
+  await holdRequests(page, buildApiPattern('/reports/[^/]+/submit'));
+  await launchApp(page, ACCOUNTS.engineer);
+  await completeReport(page, job);
+  await getButton(page, 'Submit report').click();
+  await getButton(page, 'Back to jobs').click();
+  await openInbox(page);
+  await getButton(page, new RegExp(`Job ${job.number} is assigned`)).click();
+  await getText(page, 'Already submitted').waitFor();
+  await captureScreen(page, 'editor-submitted');
+  await page.reload();
+  await openTab(page, 'Profile');
+  await getButton(page, 'Sign out').click();
+  await captureScreen(page, 'sign-out-unsent');
+  await cancelJob(job);
+});
+
+// An edit form opens on the record that its detail screen cached, so it has no loading state.
+for (const [name, path, ...buttonNames] of [
+  ['reschedule', `/jobs/${ID}`, 'Reschedule'],
+  ['unit-form', `/equipment/${ID}`, /^Vayu/, 'Edit unit'],
+  ['hours-correction', `/equipment/${ID}`, /^Vayu/, 'Manage', /Correct running hours/],
+]) {
+  test(`the ${name} screen after its record is removed`, async ({ page }) => {
+    const job = await createJob((await registerEquipment()).serialNo);
+    await launchApp(page, ACCOUNTS.coordinator);
+    await openJobDetail(page, job);
+    for (const buttonName of buttonNames) await getButton(page, buttonName).click();
+    await getButton(page, /^Save /).waitFor();
+    await page.route(buildApiPattern(path), (route) =>
+      route.continue({ url: route.request().url().replace(new RegExp(ID), randomUUID()) }),
+    );
+    await refetchQueries(page);
+    await getText(page, 'Not available').waitFor();
+    await captureScreen(page, `${name}-unavailable`);
+    await cancelJob(job);
+  });
+}

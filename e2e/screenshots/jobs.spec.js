@@ -1,7 +1,15 @@
 import { ACCOUNTS, createJob } from '../support/api';
-import { disconnectApi, getButton, getText, launchApp, openTab, test } from '../support/app';
+import {
+  disconnectApi,
+  getButton,
+  getText,
+  launchApp,
+  openTab,
+  pressInDialog,
+  test,
+} from '../support/app';
 import { captureScreen } from '../support/capture';
-import { chooseOption, openJob, pressInDialog, registerEquipment } from '../support/dispatch';
+import { chooseOption, openJobDetail, registerEquipment } from '../support/dispatch';
 
 test('list and submitted job', async ({ page }) => {
   await launchApp(page, ACCOUNTS.coordinator);
@@ -49,7 +57,7 @@ test('transitions', async ({ page }) => {
     description: 'Trips on load. मशीन बीस मिनट बाद बंद हो जाती है।',
   });
   const coordinator = await launchApp(page, ACCOUNTS.coordinator);
-  await openJob(page, job);
+  await openJobDetail(page, job);
   await getButton(page, 'Reschedule').waitFor();
   await captureScreen(page, 'detail');
   await getButton(page, 'Reschedule').click();

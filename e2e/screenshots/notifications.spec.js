@@ -1,13 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { ACCOUNTS, createApiClient } from '../support/api';
-import { getButton, launchApp, openTab, test } from '../support/app';
+import { getButton, launchApp, openInbox, openTab, test } from '../support/app';
 import { captureScreen } from '../support/capture';
-import { createVisitor } from '../support/queries';
-
-function openInbox(page) {
-  return getButton(page, /^Notifications/).click();
-}
+import { createVisitor } from '../support/onboarding';
+import { createQuery, postReply } from '../support/queries';
 
 test("coordinator's bell and inbox", async ({ page }) => {
   await launchApp(page, ACCOUNTS.coordinator);
@@ -27,17 +22,14 @@ test("engineer's inbox", async ({ page }) => {
 });
 
 test('email switch and long Hindi text', async ({ page }) => {
-  const visitor = await launchApp(page, await createVisitor());
+  const email = await createVisitor();
+  const visitor = await launchApp(page, email);
   const coordinator = await createApiClient(ACCOUNTS.coordinator);
-  const query = await visitor.postJson('/queries', {
-    id: randomUUID(),
+  const query = await createQuery(email, {
     subject: 'हमारे नए कारखाने के लिए 37 किलोवाट स्क्रू कंप्रेसर और ड्रायर की कीमत और डिलीवरी का समय',
     message: 'कृपया कीमत और डिलीवरी का समय बताइए।',
   });
-  await coordinator.postJson(`/queries/${query.id}/messages`, {
-    id: randomUUID(),
-    body: 'हमारे सेल्स इंजीनियर कल सुबह आपको फ़ोन करेंगे और पूरा कोटेशन भेजेंगे। '.repeat(4),
-  });
+  await postReply(query, 'हमारे सेल्स इंजीनियर कल सुबह आपको फ़ोन करेंगे और पूरा कोटेशन भेजेंगे। '.repeat(4));
   await coordinator.postJson(`/queries/${query.id}/close`);
   await coordinator.postJson(`/onboarding/${visitor.user.id}/reject`, {
     reason: "We couldn't verify your company. Enter its full registered name.",

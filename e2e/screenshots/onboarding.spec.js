@@ -1,6 +1,7 @@
 import { ACCOUNTS, createApiClient } from '../support/api';
 import { getButton, getText, launchApp, openTab, test } from '../support/app';
 import { captureScreen } from '../support/capture';
+import { openDashboardEntry } from '../support/dashboard';
 import {
   buildPerson,
   completeProfileSetup,
@@ -8,7 +9,6 @@ import {
   createCustomer,
   findRequest,
   openCustomer,
-  openCustomerList,
 } from '../support/onboarding';
 
 const LONG_NAMES = {
@@ -92,7 +92,7 @@ test('link confirmation with long names', async ({ page }) => {
 });
 
 test('customers', async ({ page }) => {
-  await openCustomerList(page);
+  await openDashboardEntry(page, 'Customers');
   await getButton(page, /\d sites?/)
     .first()
     .waitFor();

@@ -1,14 +1,17 @@
 import { expect } from '@playwright/test';
 
-import { disconnectApi, getButton, getText, reconnectApi, test } from '../support/app';
-import { captureScreen } from '../support/capture';
-import { chooseOption, pressInDialog } from '../support/dispatch';
 import {
-  createDownEquipment,
-  createDueSite,
-  getSearchBox,
-  openDashboardEntry,
-} from '../support/planning';
+  disconnectApi,
+  getButton,
+  getText,
+  pressInDialog,
+  reconnectApi,
+  test,
+} from '../support/app';
+import { captureScreen } from '../support/capture';
+import { openDashboardEntry } from '../support/dashboard';
+import { chooseOption } from '../support/dispatch';
+import { createDownEquipment, createDueSite, getSearchBox } from '../support/planning';
 import { createEquipmentWithHistory } from '../support/trends';
 
 const LONG_NAMES = {

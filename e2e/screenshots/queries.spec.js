@@ -12,7 +12,8 @@ import {
   waitForStoredText,
 } from '../support/app';
 import { captureScreen } from '../support/capture';
-import { buildUniqueSubject, createVisitor, fillQueryForm, sendReply } from '../support/queries';
+import { createVisitor } from '../support/onboarding';
+import { buildUniqueSubject, fillQueryForm, sendReply } from '../support/queries';
 import { PHOTO_PATHS } from '../support/reportEditor';
 
 test('products', async ({ page }) => {

@@ -1,8 +1,10 @@
 import { API_URL } from '../support/addresses';
 import { ACCOUNTS, createApiClient } from '../support/api';
+import { respondWithRejection } from '../support/apiResponses';
 import {
   disconnectApi,
   getButton,
+  getField,
   getText,
   launchApp,
   openTab,
@@ -17,7 +19,6 @@ import {
   fillNewMeeting,
   fillStatusChange,
   generateCompanyName,
-  getField,
 } from '../support/sales';
 
 test('meetings and enquiries', async ({ page }) => {
@@ -76,9 +77,8 @@ test('meeting form and queue', async ({ page }) => {
 test('rejected meeting', async ({ page }) => {
   await launchApp(page, ACCOUNTS.salesEngineer);
   await fillNewMeeting(page, 'Tapi Gears');
-  const errors = [{ code: 'invalid', field: null, message: 'Enter one valid mobile number.' }];
   await page.route(`${API_URL}/meetings`, (route) =>
-    route.fulfill({ status: 400, json: { errors } }),
+    respondWithRejection(route, 400, 'Enter one valid mobile number.'),
   );
   await getButton(page, 'Save meeting').click();
   await getButton(page, /couldn't be sent/).click();

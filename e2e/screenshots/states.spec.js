@@ -2,15 +2,24 @@ import { API_URL } from '../support/addresses';
 import { ACCOUNTS } from '../support/api';
 import {
   buildApiPattern,
+  holdRequests,
+  ID,
   refetchQueries,
   respondWithEmptyPage,
   respondWithLongText,
   respondWithServerError,
 } from '../support/apiResponses';
-import { getButton, getText, launchApp, openTab, test } from '../support/app';
+import {
+  getButton,
+  getText,
+  launchApp,
+  leaveScreen,
+  openInbox,
+  openScreen,
+  test,
+} from '../support/app';
 import { captureScreen } from '../support/capture';
-
-const ID = '[0-9a-f-]{36}';
+import { openDashboardEntry } from '../support/dashboard';
 
 // Each row is a screen: its name, the API path that it reads, its tab and the buttons that open it.
 // A screen has no loading state once its data is cached, so a row precedes those that pass through
@@ -58,11 +67,6 @@ function isListPath(path) {
   return path !== '/dashboard' && !path.endsWith(ID);
 }
 
-async function openScreen(page, tab, buttonNames) {
-  await openTab(page, tab);
-  for (const name of buttonNames) await getButton(page, name).first().click();
-}
-
 async function captureFailureStates(page, name, heldRoutes) {
   await Promise.all(heldRoutes.map(respondWithServerError));
   await getText(page, "Couldn't load this").waitFor();
@@ -102,25 +106,55 @@ function refetchScreen(page, pattern) {
   return Promise.all([page.waitForResponse(pattern), refetchQueries(page)]);
 }
 
+/** Captures each state of the screen that reads `path`, which `showScreen` navigates to. */
+async function captureDataStates(page, name, path, showScreen) {
+  const pattern = buildApiPattern(path);
+  const heldRoutes = await holdRequests(page, pattern);
+  await showScreen();
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreen(page, `${name}-loading`);
+  await page.route(pattern, respondWithServerError);
+  await captureFailureStates(page, name, heldRoutes);
+  if (isListPath(path)) await captureEmptyState(page, name, pattern);
+  await captureCachedState(page, name, pattern);
+  await page.unroute(pattern);
+  await refetchScreen(page, pattern);
+}
+
 for (const [account, screens] of Object.entries(SCREENS_BY_ACCOUNT)) {
   test(`${account} screens in each data state`, async ({ page }) => {
     test.setTimeout(screens.length * 60_000);
     for (const [index, [name, path, tab, ...buttonNames]] of screens.entries()) {
-      const pattern = buildApiPattern(path);
-      const heldRoutes = [];
-      await page.route(pattern, (route) => heldRoutes.push(route));
-      if (index === 0) await launchApp(page, ACCOUNTS[account]);
-      await openScreen(page, tab, buttonNames);
-      await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-      await captureScreen(page, `${name}-loading`);
-      await page.route(pattern, respondWithServerError);
-      await captureFailureStates(page, name, heldRoutes);
-      if (isListPath(path)) await captureEmptyState(page, name, pattern);
-      await captureCachedState(page, name, pattern);
-      await page.unroute(pattern);
-      await refetchScreen(page, pattern);
-      for (let depth = buttonNames.length; depth > 0; depth--)
-        await getButton(page, 'Go back').click();
+      await captureDataStates(page, name, path, async () => {
+        if (index === 0) await launchApp(page, ACCOUNTS[account]);
+        await openScreen(page, tab, buttonNames);
+      });
+      await leaveScreen(page, buttonNames.length);
     }
   });
 }
+
+test('the Dismissed list in each data state', async ({ page }) => {
+  await captureDataStates(page, 'dismissed', '/planning/dismissals', async () => {
+    await openDashboardEntry(page, /Needs attention/);
+    await page.getByRole('radio', { name: 'Dismissed' }).click();
+  });
+});
+
+test('the report editor without its job', async ({ page }) => {
+  const pattern = buildApiPattern('/assignments');
+  const heldRoutes = await holdRequests(page, pattern);
+  await launchApp(page, ACCOUNTS.engineer);
+  await openInbox(page);
+  await getButton(page, /assigned to you/)
+    .first()
+    .click();
+  await page.getByRole('heading', { name: 'Service report' }).waitFor();
+  await captureScreen(page, 'editor-loading');
+  await page.route(pattern, respondWithServerError);
+  await captureFailureStates(page, 'editor', heldRoutes);
+  await page.route(pattern, respondWithEmptyPage);
+  await getButton(page, 'Retry').click();
+  await getText(page, 'This job is closed').waitFor();
+  await captureScreen(page, 'editor-closed');
+});

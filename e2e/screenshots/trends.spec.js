@@ -1,15 +1,11 @@
 import { API_URL } from '../support/addresses';
-import { ACCOUNTS } from '../support/api';
+import { ACCOUNTS, cancelJob } from '../support/api';
+import { holdRequests } from '../support/apiResponses';
 import { getButton, getText, launchApp, test } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { openEquipment } from '../support/dispatch';
-import { openJob } from '../support/reportEditor';
-import {
-  cancelJob,
-  chooseParameter,
-  createEquipmentWithHistory,
-  createRepeatJob,
-} from '../support/trends';
+import { openReportEditor } from '../support/reportEditor';
+import { chooseParameter, createEquipmentWithHistory, createRepeatJob } from '../support/trends';
 
 test('demo history', async ({ page }) => {
   await launchApp(page, ACCOUNTS.otherCustomer);
@@ -50,8 +46,7 @@ test('error and loading', async ({ page }) => {
   await page.route(`${API_URL}/equipment/*/trends`, (route) =>
     route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
   );
-  // The handler never responds, so the request stays pending.
-  await page.route(`${API_URL}/equipment/*/hours-forecast`, () => {});
+  await holdRequests(page, `${API_URL}/equipment/*/hours-forecast`);
   await launchApp(page, ACCOUNTS.customer);
   await openEquipment(page, { serialNo: 'VD60-00412' });
   await getText(page, /Couldn't be loaded/).waitFor();
@@ -61,7 +56,7 @@ test('error and loading', async ({ page }) => {
 test('before the visit', async ({ page }) => {
   const job = await createRepeatJob();
   await launchApp(page, ACCOUNTS.engineer);
-  await openJob(page, job);
+  await openReportEditor(page, job);
   await getText(page, 'Rising').waitFor();
   await captureScreen(page, 'last-visit');
   await getButton(page, 'Checklist').click();

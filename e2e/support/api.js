@@ -55,3 +55,8 @@ export async function createJob(serialNo, overrides = {}) {
     ...overrides,
   });
 }
+
+export async function cancelJob(job) {
+  const coordinator = await createApiClient(ACCOUNTS.coordinator);
+  await coordinator.postJson(`/jobs/${job.id}/cancel`, {});
+}

@@ -1,5 +1,7 @@
 import { API_URL } from './addresses';
 
+export const ID = '[0-9a-f-]{36}';
+
 const LONG_NAME = 'रमेश चंद्रशेखर Venkatanarasimha Rajuvaripeta';
 const LONG_COMPANY_NAME = 'श्री सिद्धिविनायक Precision Engineering and Heavy Fabrication Works';
 const LONG_SENTENCE =
@@ -30,8 +32,19 @@ export function buildApiPattern(path) {
   return new RegExp(`^${API_URL}${path}(\\?.*)?$`);
 }
 
+/** Leaves matching requests pending, and returns the array that collects their routes. */
+export async function holdRequests(page, pattern) {
+  const heldRoutes = [];
+  await page.route(pattern, (route) => heldRoutes.push(route));
+  return heldRoutes;
+}
+
 export function respondWithServerError(route) {
   return route.fulfill({ status: 500 });
+}
+
+export function respondWithRejection(route, status, message) {
+  return route.fulfill({ status, json: { errors: [{ code: 'rejected', message, field: null }] } });
 }
 
 export function respondWithEmptyPage(route) {

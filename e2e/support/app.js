@@ -7,9 +7,10 @@ import { blockLiveSockets, interceptLiveSockets, unblockLiveSockets } from './li
 // Chromium logs every rejected or aborted request as a console error.
 const NETWORK_ERROR = /Failed to load resource|WebSocket connection/;
 
-/** Fails a test if the app throws or logs an error. */
+/** Fails a test if the app throws or logs an error that does not match `expectedError`. */
 export const test = baseTest.extend({
-  page: async ({ page }, runTest) => {
+  expectedError: [null, { option: true }],
+  page: async ({ page, expectedError }, runTest) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
     page.on('console', (message) => {
@@ -18,7 +19,7 @@ export const test = baseTest.extend({
     });
     await interceptLiveSockets(page);
     await runTest(page);
-    expect(errors).toEqual([]);
+    expect(errors.filter((error) => !expectedError?.test(error))).toEqual([]);
   },
 });
 
@@ -40,13 +41,42 @@ export function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: true });
 }
 
+export function getField(page, name) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
 /** Screens under the top one stay mounted but hidden, so only visible text is matched. */
 export function getText(scope, text) {
   return scope.getByText(text, { exact: true }).filter({ visible: true });
 }
 
+export function scrollToHeading(page, name) {
+  return page
+    .getByRole('heading', { name })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'start' }));
+}
+
+/** Presses `name` in the open sheet or dialog. */
+export function pressInDialog(page, name) {
+  return getButton(page.getByRole('dialog'), name).click();
+}
+
+export function openInbox(page) {
+  return getButton(page, /^Notifications/).click();
+}
+
 export function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
+}
+
+/** Opens `tab` and presses the first button that matches each of `buttonNames`. */
+export async function openScreen(page, tab, buttonNames) {
+  await openTab(page, tab);
+  for (const name of buttonNames) await getButton(page, name).first().click();
+}
+
+export async function leaveScreen(page, stackDepth) {
+  for (let index = 0; index < stackDepth; index++) await getButton(page, 'Go back').click();
 }
 
 export function setCondition(page, condition, isActive) {

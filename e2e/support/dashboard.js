@@ -1,4 +1,5 @@
-import { launchApp, openTab } from './app';
+import { ACCOUNTS } from './api';
+import { getButton, launchApp, openTab } from './app';
 
 /** Opens the dashboard of `email` and returns that user's API client. */
 export async function openDashboard(page, email) {
@@ -9,4 +10,11 @@ export async function openDashboard(page, email) {
     .first()
     .waitFor();
   return client;
+}
+
+/** Signs in as the coordinator and presses the dashboard's button `name`. */
+export async function openDashboardEntry(page, name) {
+  await launchApp(page, ACCOUNTS.coordinator);
+  await openTab(page, 'Dashboard');
+  await getButton(page, name).click();
 }

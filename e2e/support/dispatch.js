@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { ACCOUNTS, createApiClient } from './api';
-import { getButton, openTab } from './app';
+import { getButton, openTab, pressInDialog } from './app';
 
 export function generateSerialNo() {
   return `VS22-${randomUUID().slice(0, 6).toUpperCase()}`;
@@ -22,26 +22,16 @@ export async function registerEquipment(customerEmail = ACCOUNTS.otherCustomer) 
   });
 }
 
-/** Presses `name` in the open sheet or dialog. */
-export function pressInDialog(page, name) {
-  return getButton(page.getByRole('dialog'), name).click();
-}
-
 export async function chooseOption(page, fieldName, optionName) {
   await getButton(page, fieldName).click();
   await pressInDialog(page, optionName);
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
-export async function openJob(page, { number }) {
+export async function openJobDetail(page, { number }) {
   await openTab(page, 'Jobs');
   await page.getByRole('searchbox', { name: /^Job/ }).fill(`Job ${number}`);
   await getButton(page, new RegExp(`Job ${number}`)).click();
-}
-
-export async function openEquipmentList(page) {
-  await openTab(page, 'Dashboard');
-  await getButton(page, 'Equipment').click();
 }
 
 export async function openEquipment(page, { serialNo }) {

@@ -1,7 +1,8 @@
 import { randomInt } from 'node:crypto';
 
 import { ACCOUNTS, createApiClient } from './api';
-import { getButton, launchApp, openTab } from './app';
+import { getButton, getField, launchApp } from './app';
+import { openDashboardEntry } from './dashboard';
 
 /** Returns a person whose address, number and company no other test uses. */
 export function buildPerson(overrides) {
@@ -21,6 +22,13 @@ export async function createApplicant({ signInEmail, ...profile }) {
   return client.requestJson('PUT', '/profile', profile);
 }
 
+/** Signs up a person whose number matches no contact, and returns their email address. */
+export async function createVisitor() {
+  const person = buildPerson();
+  await createApplicant(person);
+  return person.signInEmail;
+}
+
 /** Creates the company of `person`, with them as a contact without an email. */
 export async function createCustomer({ name, mobile, companyName }) {
   const coordinator = await createApiClient(ACCOUNTS.coordinator);
@@ -29,10 +37,6 @@ export async function createCustomer({ name, mobile, companyName }) {
     sites: [{ label: 'Foundry', address: 'Plot 12, MIDC Chakan, Pune 410501' }],
     contacts: [{ name, mobile }],
   });
-}
-
-export function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
 }
 
 export async function completeProfileSetup(page, { name, mobile, companyName }) {
@@ -50,14 +54,8 @@ export async function findRequest(page, person) {
   await getButton(page, 'Review').nth(1).waitFor({ state: 'detached' });
 }
 
-export async function openCustomerList(page) {
-  await launchApp(page, ACCOUNTS.coordinator);
-  await openTab(page, 'Dashboard');
-  await getButton(page, 'Customers').click();
-}
-
 export async function openCustomer(page, companyName) {
-  await openCustomerList(page);
+  await openDashboardEntry(page, 'Customers');
   await page.getByRole('searchbox', { name: 'Company, contact or mobile' }).fill(companyName);
   await page.getByRole('button', { name: companyName }).click();
   await getButton(page, 'Edit customer').waitFor();

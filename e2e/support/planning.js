@@ -1,7 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
 import { ACCOUNTS, createApiClient } from './api';
-import { getButton, launchApp, openTab } from './app';
 import { generateSerialNo } from './dispatch';
 import { addDays, getDay } from '../../src/utils/dates';
 
@@ -39,12 +38,6 @@ export async function createDownEquipment(names) {
   const [{ id }] = site.equipment;
   await site.coordinator.requestJson('PATCH', `/equipment/${id}`, { status: 'down' });
   return site;
-}
-
-export async function openDashboardEntry(page, name) {
-  await launchApp(page, ACCOUNTS.coordinator);
-  await openTab(page, 'Dashboard');
-  await getButton(page, name).click();
 }
 
 export function getSearchBox(page) {

@@ -1,27 +1,30 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import { createApiClient } from './api';
-import { getButton, launchApp, openTab } from './app';
+import { ACCOUNTS, createApiClient } from './api';
+import { getButton, getField, launchApp, openTab } from './app';
 
 export function buildUniqueSubject(prefix) {
   return `${prefix} ${randomInt(1e5, 1e6)}`;
 }
 
-/** Signs up a visitor with an unmatched number and returns their email address. */
-export async function createVisitor(profile) {
-  const email = `${randomUUID()}@visitor.example`;
+/** Raises a query with a unique subject as `email`. */
+export async function createQuery(email, overrides) {
   const client = await createApiClient(email);
-  await client.requestJson('PUT', '/profile', {
-    name: 'Kavita Menon',
-    mobile: `+9196${randomInt(1e7, 1e8)}`,
-    companyName: 'Menon Plastics',
-    ...profile,
+  return client.postJson('/queries', {
+    id: randomUUID(),
+    subject: buildUniqueSubject('Delivery'),
+    message: 'How soon can you deliver?',
+    ...overrides,
   });
-  return email;
+}
+
+export async function postReply(query, body) {
+  const coordinator = await createApiClient(ACCOUNTS.coordinator);
+  await coordinator.postJson(`/queries/${query.id}/messages`, { id: randomUUID(), body });
 }
 
 export async function fillQueryForm(page, subject, message) {
-  await page.getByRole('textbox', { name: 'Subject', exact: true }).fill(subject);
+  await getField(page, 'Subject').fill(subject);
   await page.getByRole('textbox', { name: 'Message' }).fill(message);
 }
 

@@ -14,7 +14,7 @@ const SCREW_READINGS = {
   'Supply voltage': '412',
 };
 
-export function openJob(page, job) {
+export function openReportEditor(page, job) {
   return getButton(page.getByTestId(`job-${job.id}`), /(Start|Resume) report/).click();
 }
 
@@ -70,7 +70,7 @@ export async function signReport(page) {
 
 /** Opens a rotary screw job and completes its report up to, but not including, Submit. */
 export async function completeReport(page, job, { readings, photoPaths = [], workDone } = {}) {
-  await openJob(page, job);
+  await openReportEditor(page, job);
   await fillReadings(page, readings);
   await markChecklistOk(page);
   await takePhotos(page, photoPaths);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getButton } from './app';
+import { getButton, getField } from './app';
 
 export function generateCompanyName(prefix) {
   return `${prefix} ${randomUUID().slice(0, 6)}`;
@@ -17,10 +17,6 @@ export function createMeeting(client, overrides) {
     enquiry: { id: randomUUID(), quantity: 2, budget: 1850000, status: 'new' },
     ...overrides,
   });
-}
-
-export function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
 }
 
 export async function fillContact(page) {

@@ -35,11 +35,6 @@ export async function createRepeatJob() {
   return createJob(serialNo);
 }
 
-export async function cancelJob(job) {
-  const coordinator = await createApiClient(ACCOUNTS.coordinator);
-  await coordinator.postJson(`/jobs/${job.id}/cancel`, {});
-}
-
 export async function chooseParameter(page, label) {
   await getButton(page, /^[A-Z].+ on \d+ [A-Z][a-z]{2}/).click();
   await page.getByRole('radio', { name: label }).click();
