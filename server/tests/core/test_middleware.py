@@ -1,9 +1,10 @@
 import pytest
-from django.db import connections
+from django.db import connection, connections
 from django.db.utils import ConnectionHandler
 
 from plenum.config.settings.base import build_database_settings
 from tests.api import ApiClient, authenticate_client, get_errors
+from tests.back_office.admin_client import create_administrator
 from tests.factories import DraftFactory, UserFactory, create_report_attachment
 
 APP_TIMEOUT_SECONDS = 15
@@ -59,6 +60,22 @@ def test_unreachable_database_gives_back_office_page_with_503(client):
     response = client.get("/admin/")
 
     assert (response.status_code, response["Content-Type"]) == (503, "text/html; charset=utf-8")
+
+
+@pytest.mark.django_db(transaction=True)
+@pytest.mark.parametrize("table", ["django_session", "products_product"])
+def test_connection_lost_during_back_office_request_gives_503(client, table):
+    client.force_login(create_administrator())
+
+    def close_connection(execute, statement, *args):
+        if table in statement:
+            connection.connection.close()
+        return execute(statement, *args)
+
+    with connection.execute_wrapper(close_connection):
+        response = client.get("/admin/products/product/")
+
+    assert response.status_code == 503
 
 
 def test_pool_times_out_before_app(server_database_settings):
