@@ -17,8 +17,8 @@ import { PHOTO_PATHS } from '../support/reportEditor';
 
 function buildDraft(assignment) {
   const buildFile = (kind, path) => ({ id: randomUUID(), kind, path, caption: '' });
-  const answerItems = ({ items }, answer) =>
-    Object.fromEntries(items.map(({ key }) => [key, answer]));
+  const fillTemplate = ({ items }, value) =>
+    Object.fromEntries(items.map(({ key }) => [key, value]));
   return {
     reportId: randomUUID(),
     assignment,
@@ -26,8 +26,8 @@ function buildDraft(assignment) {
     startedAt: new Date().toISOString(),
     content: {
       ...EMPTY_DRAFT_CONTENT,
-      parameters: answerItems(assignment.parameterTemplate, '8'),
-      checklist: answerItems(assignment.checklistTemplate, { result: 'ok', comment: '' }),
+      parameters: fillTemplate(assignment.parameterTemplate, '8'),
+      checklist: fillTemplate(assignment.checklistTemplate, { result: 'ok', comment: '' }),
       runningHours: String(assignment.equipment.runningHours + 1),
       attachments: PHOTO_PATHS.map((path) => buildFile('photo', path)),
       signature: buildFile('signature', 'assets/icon.png'),

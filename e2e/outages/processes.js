@@ -37,7 +37,7 @@ function isPortOpen(port) {
 }
 
 /** `stopService` kills the process without a graceful shutdown, as a crash would. */
-function createProcess({ command, cwd, env }, port) {
+function createProcessService({ command, cwd, env }, port) {
   let child = null;
   return {
     async startService() {
@@ -78,13 +78,13 @@ function createDatabaseProxy() {
 
 export const services = {
   database: createDatabaseProxy(),
-  redis: createProcess(
+  redis: createProcessService(
     { command: `redis-server --bind 127.0.0.1 --port ${REDIS_PORT} --save ''` },
     REDIS_PORT,
   ),
-  smtp: createProcess(defineMailbox(PORTS), PORTS.smtp),
-  worker: createProcess(defineWorker(PORTS)),
-  api: createProcess(defineApi(PORTS), PORTS.api),
+  smtp: createProcessService(defineMailbox(PORTS), PORTS.smtp),
+  worker: createProcessService(defineWorker(PORTS)),
+  api: createProcessService(defineApi(PORTS), PORTS.api),
 };
 
 export function runPython(pythonArguments) {

@@ -85,13 +85,15 @@ test('a report arrives after PostgreSQL returns', async ({ phone }) => {
   await expectOneEmail(phone);
 });
 
-for (const name of ['worker', 'smtp']) {
-  test(`a report is stored without ${name}, and emailed after it returns`, async ({ phone }) => {
-    await services[name].stopService();
+for (const serviceName of ['worker', 'smtp']) {
+  test(`a report is stored without ${serviceName}, and emailed after it returns`, async ({
+    phone,
+  }) => {
+    await services[serviceName].stopService();
     await phone.worker.processQueue();
     await expectReportStored(phone);
 
-    await services[name].startService();
+    await services[serviceName].startService();
 
     await expectOneEmail(phone);
   });

@@ -50,3 +50,9 @@ def send_request(request, actor, rows):
     # A test never commits, which is when PostgreSQL would check foreign keys.
     connection.check_constraints()
     return response
+
+
+def call_endpoint(endpoint, actor, rows, **request_options):
+    """Send the request of endpoint as actor, and roll back its changes."""
+    with roll_back_changes():
+        return send_request(build_request(endpoint, rows, **request_options), actor, rows)

@@ -4,13 +4,12 @@ from uuid import uuid4
 
 from django.core.files.base import ContentFile
 
-from plenum.accounts.models import SignInChallenge
-from plenum.accounts.sign_in import hash_code
 from plenum.attachments.services import create_attachment
 from plenum.dealer.models import Dealer
 from plenum.planning.models import Dismissal, LatestFindings
 from plenum.report_pdf.models import ReportDelivery
 from tests import factories
+from tests.accounts.helpers import create_challenge
 from tests.notifications.helpers import NotificationFactory
 from tests.onboarding.helpers import ApplicantFactory
 from tests.planning.helpers import create_due_equipment
@@ -37,11 +36,8 @@ def create_dataset():
 def create_shared_rows():
     image = ContentFile(factories.build_image(), "image.jpg")
     product = factories.ProductFactory(photo=image)
-    challenge = SignInChallenge(email="new@plenum.test")
-    challenge.code_hash = hash_code(challenge.id, SIGN_IN_CODE)
-    challenge.save()
     return {
-        "challenge": challenge,
+        "challenge": create_challenge("new@plenum.test", SIGN_IN_CODE),
         "coordinator": factories.CoordinatorFactory(),
         "dealer": Dealer.objects.create(name="Western Air", logo=image),
         "product": product,

@@ -12,11 +12,13 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from tests.access.client import BASE_URL, roll_back_changes, send_request
+from tests.access.matrices import ENDPOINT_MATRIX
 
 SCHEMA = schemathesis.openapi.from_path(Path(__file__).parents[2] / "openapi.yaml")
 SCHEMA.config.update(base_url=BASE_URL)
 # send_request sets the Authorization header.
 SCHEMA.config.generation.update(with_security_parameters=False)
+SCHEMA_ENDPOINTS = [endpoint for endpoint in ENDPOINT_MATRIX if endpoint != "GET /health"]
 CHECKS = [
     not_a_server_error,
     status_code_conformance,

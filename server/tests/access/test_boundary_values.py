@@ -8,18 +8,20 @@ from urllib.parse import urlencode
 import pytest
 
 from tests.access.bodies import build_bodies
-from tests.access.client import build_request, roll_back_changes, send_request
-from tests.access.matrices import ENDPOINT_MATRIX, list_permitted_actors
-from tests.access.schema import find_operation
+from tests.access.client import call_endpoint
+from tests.access.matrices import list_permitted_actors
+from tests.access.schema import SCHEMA_ENDPOINTS, find_operation
 from tests.api import get_errors
 
-ENDPOINTS = [endpoint for endpoint in ENDPOINT_MATRIX if endpoint != "GET /health"]
 JSON_ENDPOINTS = [
     endpoint
-    for endpoint in ENDPOINTS
+    for endpoint in SCHEMA_ENDPOINTS
     if find_operation(endpoint).body and "/attachments" not in endpoint and "replay" not in endpoint
 ]
-QUERY_ENDPOINTS = [endpoint for endpoint in ENDPOINTS if find_operation(endpoint).query]
+QUERY_ENDPOINTS = [endpoint for endpoint in SCHEMA_ENDPOINTS if find_operation(endpoint).query]
+SEARCH_ENDPOINTS = [
+    endpoint for endpoint in QUERY_ENDPOINTS if find_operation(endpoint).query.get("search")
+]
 
 UNKNOWN_ID = "ffffffff-ffff-4fff-8fff-ffffffffffff"
 TEXTS = ["a\0b", "\ud800", "x" * 6000]
@@ -38,7 +40,7 @@ LONG_EMAIL = "a" * 230 + "@" + "İ" * 18 + ".test"
 
 
 def list_boundary_values(name, value):
-    """Return the values to try in place of value, which is valid for the field called name."""
+    """Return the values that replace value, a valid value of the field name."""
     if isinstance(value, int | float):
         return NUMBERS
     if name == "id" or name.endswith(("Id", "Ids")):
@@ -64,11 +66,10 @@ def generate_variants(value, name=""):
         yield from list_boundary_values(name, value)
 
 
-def call_endpoint(endpoint, rows, **request_options):
+def call_as_permitted_actor(endpoint, rows, **request_options):
     actors = list_permitted_actors(endpoint)
     actor = "coordinator" if "coordinator" in actors else actors[0]
-    with roll_back_changes():
-        return send_request(build_request(endpoint, rows, **request_options), actor, rows)
+    return call_endpoint(endpoint, actor, rows, **request_options)
 
 
 def encode_cursor(position):
@@ -78,7 +79,7 @@ def encode_cursor(position):
 @pytest.mark.parametrize("endpoint", JSON_ENDPOINTS)
 def test_boundary_value_in_body_causes_no_server_error(rows, endpoint):
     for body in generate_variants(build_bodies(rows)[endpoint]):
-        assert call_endpoint(endpoint, rows, body=body).status_code < 500
+        assert call_as_permitted_actor(endpoint, rows, body=body).status_code < 500
 
 
 @pytest.mark.filterwarnings("ignore:.*received a naive datetime")
@@ -89,14 +90,19 @@ def test_boundary_value_in_query_causes_no_server_error(rows, endpoint):
 
     for parameter in find_operation(endpoint).query:
         for value in cursors if parameter.name == "cursor" else values:
-            assert call_endpoint(endpoint, rows, query={parameter.name: value}).status_code < 500
+            assert (
+                call_as_permitted_actor(endpoint, rows, query={parameter.name: value}).status_code
+                < 500
+            )
 
 
 @pytest.mark.parametrize("endpoint", JSON_ENDPOINTS)
-def test_body_that_is_no_json_object_is_rejected(rows, endpoint):
+def test_non_object_body_is_rejected(rows, endpoint):
     bodies = [b"null", b"[]", b"7", b'"text"', b"{", b"\xff"]
 
-    assert {call_endpoint(endpoint, rows, body=body).status_code for body in bodies} == {400}
+    assert {call_as_permitted_actor(endpoint, rows, body=body).status_code for body in bodies} == {
+        400
+    }
 
 
 @pytest.mark.parametrize(
@@ -108,16 +114,14 @@ def test_body_that_is_no_json_object_is_rejected(rows, endpoint):
     ],
 )
 def test_complex_body_is_rejected_with_one_error(rows, body):
-    response = call_endpoint("POST /reports/{draft}/submit", rows, body=body)
+    response = call_as_permitted_actor("POST /reports/{draft}/submit", rows, body=body)
 
     assert (response.status_code, get_errors(response)) == (400, [(None, "body_too_complex")])
 
 
-@pytest.mark.parametrize(
-    "endpoint", [name for name in QUERY_ENDPOINTS if find_operation(name).query.get("search")]
-)
+@pytest.mark.parametrize("endpoint", SEARCH_ENDPOINTS)
 def test_search_text_is_limited_to_200_characters(rows, endpoint):
-    response = call_endpoint(endpoint, rows, query={"search": "a" * 201})
+    response = call_as_permitted_actor(endpoint, rows, query={"search": "a" * 201})
 
     assert get_errors(response) == [("search", "max_length")]
 
@@ -125,12 +129,12 @@ def test_search_text_is_limited_to_200_characters(rows, endpoint):
 def test_start_time_before_job_creation_is_clamped(rows):
     body = build_bodies(rows)["POST /reports"] | {"startedAt": "0205-04-28T00:00:00Z"}
 
-    response = call_endpoint("POST /reports", rows, body=body)
+    response = call_as_permitted_actor("POST /reports", rows, body=body)
 
     assert datetime.fromisoformat(response.json()["startedAt"]) == rows["job"].created_at
 
 
 def test_excess_query_parameters_get_json_error(rows):
-    response = call_endpoint("GET /products", rows, query={"category": ["a"] * 1001})
+    response = call_as_permitted_actor("GET /products", rows, query={"category": ["a"] * 1001})
 
     assert (response.status_code, get_errors(response)) == (400, [(None, "bad_request")])

@@ -4,7 +4,7 @@ import pytest
 from django.urls import resolve
 
 from plenum.accounts.models import User
-from tests.access.client import build_request, parse_endpoint, roll_back_changes, send_request
+from tests.access.client import call_endpoint, parse_endpoint
 from tests.access.dataset import create_private_rows
 from tests.access.matrices import (
     ACTORS,
@@ -16,11 +16,6 @@ from tests.access.matrices import (
 from tests.access.routes import is_back_office_route, list_methods, list_routes
 
 READ_ENDPOINTS = [endpoint for endpoint in ENDPOINT_MATRIX if endpoint.startswith("GET")]
-
-
-def call_endpoint(endpoint, actor, rows):
-    with roll_back_changes():
-        return send_request(build_request(endpoint, rows), actor, rows)
 
 
 def format_status(response):

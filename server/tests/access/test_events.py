@@ -20,7 +20,7 @@ MODEL_BY_TOPIC = {
     "reports": "reports.ServiceReport",
     "sales": "sales.Meeting",
 }
-WRITES = [
+WRITE_CASES = [
     (endpoint, actor)
     for endpoint in ENDPOINT_MATRIX
     if not endpoint.startswith("GET")
@@ -55,7 +55,7 @@ def test_events_are_recorded(rows, events):
     assert (rows["engineer"].id, "jobs", str(rows["job"].id)) in events
 
 
-@pytest.mark.parametrize(("endpoint", "actor"), WRITES)
+@pytest.mark.parametrize(("endpoint", "actor"), WRITE_CASES)
 def test_recipient_can_read_subject_before_or_after_write(rows, events, endpoint, actor):
     with roll_back_changes():
         send_request(build_request(endpoint, rows), actor, rows)

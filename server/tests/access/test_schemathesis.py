@@ -9,13 +9,12 @@ from schemathesis import GenerationMode
 
 from tests.access.bodies import build_bodies
 from tests.access.client import BASE_URL, build_request
-from tests.access.matrices import ACTORS, ENDPOINT_MATRIX, list_permitted_actors
-from tests.access.schema import find_operation, send_and_validate
+from tests.access.matrices import ACTORS, list_permitted_actors
+from tests.access.schema import SCHEMA_ENDPOINTS, find_operation, send_and_validate
 
-ENDPOINTS = [endpoint for endpoint in ENDPOINT_MATRIX if endpoint != "GET /health"]
 INPUT_ENDPOINTS = [
     endpoint
-    for endpoint in ENDPOINTS
+    for endpoint in SCHEMA_ENDPOINTS
     if find_operation(endpoint).body or find_operation(endpoint).query
 ]
 ROLE_ACTORS = [actor for actor in ACTORS if not actor.startswith("other_")]
@@ -29,7 +28,7 @@ ROW_NAME_BY_PARAMETER = {
 }
 
 
-def draw_request(data, case, endpoint, rows):
+def draw_mixed_request(data, case, endpoint, rows):
     """Return the request of case with real ids in its path and query, and some valid fields."""
     query = {
         name: rows[ROW_NAME_BY_PARAMETER[name]].pk
@@ -61,7 +60,7 @@ generation_settings = settings(
 )
 
 
-@pytest.mark.parametrize("endpoint", ENDPOINTS)
+@pytest.mark.parametrize("endpoint", SCHEMA_ENDPOINTS)
 def test_response_to_valid_request_matches_schema(rows, endpoint):
     operation = find_operation(endpoint)
     case = operation.Case(path_parameters={item.name: "id" for item in operation.path_parameters})
@@ -76,7 +75,7 @@ def test_response_to_valid_request_matches_schema(rows, endpoint):
 def test_response_to_generated_request_matches_schema(rows, endpoint, data):
     case = draw_case(data, endpoint)
     generated_request = requests.Request(**case.as_transport_kwargs(BASE_URL)).prepare()
-    mixed_request = draw_request(data, case, endpoint, rows)
+    mixed_request = draw_mixed_request(data, case, endpoint, rows)
     permitted_actors = [actor for actor in list_permitted_actors(endpoint) if actor in ROLE_ACTORS]
     # Most other roles are refused before their input is read, so one of them is enough.
     extra_actor = data.draw(strategies.sampled_from(ROLE_ACTORS))

@@ -2,7 +2,16 @@ import re
 
 from django.core import mail
 
+from plenum.accounts.models import SignInChallenge
+from plenum.accounts.sign_in import hash_code
 from tests.api import ApiClient
+
+
+def create_challenge(email, code):
+    challenge = SignInChallenge(email=email)
+    challenge.code_hash = hash_code(challenge.id, code)
+    challenge.save()
+    return challenge
 
 
 def start_sign_in(email="meera@plenum.test", **extra):

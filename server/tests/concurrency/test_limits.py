@@ -6,7 +6,7 @@ import pytest
 
 from plenum.accounts.models import SignInChallenge, SignInFailure
 from plenum.back_office.models import LoginFailure
-from tests.api import ApiClient
+from tests.accounts.helpers import start_sign_in, verify_code
 from tests.back_office.admin_client import AdminClient
 from tests.concurrency.helpers import collect_statuses
 from tests.factories import DraftFactory, EngineerFactory, UserFactory
@@ -29,26 +29,20 @@ def test_sign_in_code_limit(settings, setting_name, senders):
     setattr(settings, setting_name, 1)
 
     statuses = collect_statuses(
-        *[
-            partial(ApiClient().post, "/auth/start", {"email": email}, REMOTE_ADDR=ip_address)
-            for email, ip_address in senders
-        ]
+        *[partial(start_sign_in, email, REMOTE_ADDR=ip_address) for email, ip_address in senders]
     )
 
     assert sorted(statuses) == [200, 429]
 
 
-def test_daily_limit_of_wrong_codes():
+def test_daily_wrong_code_limit():
     old_challenge, *challenges = [
         SignInChallenge.objects.create(email="a@plenum.test") for _ in range(3)
     ]
     SignInFailure.objects.bulk_create(SignInFailure(challenge=old_challenge) for _ in range(19))
 
     statuses = collect_statuses(
-        *[
-            partial(ApiClient().post, "/auth/verify", {"challengeId": challenge.id, "code": "0"})
-            for challenge in challenges
-        ]
+        *[partial(verify_code, challenge.id, "0") for challenge in challenges]
     )
 
     assert sorted(statuses) == [400, 429]
@@ -73,7 +67,7 @@ def test_back_office_login_limit(failure_fields, limit, senders):
     assert LoginFailure.objects.count() == limit
 
 
-def test_limit_of_auto_link_numbers():
+def test_auto_link_number_limit():
     visitor = UserFactory(attempted_mobiles=["+919800000001", "+919800000002"])
 
     collect_statuses(
@@ -110,7 +104,7 @@ def test_hourly_message_limit(monkeypatch):
     assert sorted(statuses) == [201, 429]
 
 
-def test_photo_limit_of_message():
+def test_message_photo_limit():
     query = QueryFactory()
 
     statuses = collect_statuses(*[partial(post_photo, query.author, query.id)] * 4)

@@ -7,13 +7,12 @@ import pytest
 from django.db import transaction
 from django.utils import timezone
 
-from plenum.accounts.models import SignInChallenge
-from plenum.accounts.sign_in import hash_code
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job
 from plenum.queries.models import Query
 from plenum.reports.models import ServiceReport
 from plenum.sales.models import Enquiry
-from tests.api import ApiClient, authenticate_client
+from tests.accounts.helpers import create_challenge, verify_code
+from tests.api import authenticate_client
 from tests.back_office.admin_client import authenticate_admin_client
 from tests.concurrency.helpers import collect_statuses
 from tests.factories import (
@@ -48,14 +47,10 @@ def get_job_and_report_status():
 
 
 def test_code_is_used_once():
-    challenge = SignInChallenge(email="a@plenum.test")
-    challenge.code_hash = hash_code(challenge.id, "123456")
-    challenge.save()
+    challenge = create_challenge("a@plenum.test", "123456")
+    send_code = partial(verify_code, challenge.id, "123456")
 
-    def verify_code():
-        return ApiClient().post("/auth/verify", {"challengeId": challenge.id, "code": "123456"})
-
-    assert sorted(collect_statuses(verify_code, verify_code)) == [200, 400]
+    assert sorted(collect_statuses(send_code, send_code)) == [200, 400]
 
 
 @pytest.mark.parametrize(
@@ -115,10 +110,10 @@ def test_job_started_on_two_phones_has_one_draft():
 
 def test_equipment_decommissioned_during_job_creation_has_no_open_job(client):
     equipment = EquipmentFactory()
-    job = {"equipmentId": equipment.id, "type": "audit", "scheduledAt": timezone.now()}
+    body = {"equipmentId": equipment.id, "type": "audit", "scheduledAt": timezone.now()}
 
     statuses = collect_statuses(
-        partial(client.post, "/jobs", job),
+        partial(client.post, "/jobs", body),
         partial(client.post, f"/equipment/{equipment.id}/decommission"),
     )
 
