@@ -28,11 +28,12 @@ class RowSecurityAuthentication(TokenAuthentication):
 
 def find_valid_token(key: str) -> Token | None:
     """Return the unexpired token of an active user. Requires the system role."""
-    return (
-        Token.objects.select_related("user__customer")
-        .filter(key=key, user__is_active=True, created__gt=timezone.now() - TOKEN_LIFETIME)
-        .first()
-    )
+    try:
+        token = Token.objects.select_related("user").get(key=key)
+    except Token.DoesNotExist:
+        return None
+    is_valid = token.user.is_active and token.created > timezone.now() - TOKEN_LIFETIME
+    return token if is_valid else None
 
 
 def set_user_identity(user: User) -> None:

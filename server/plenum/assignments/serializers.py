@@ -7,6 +7,7 @@ from plenum.customers.serializers import ContactSerializer
 from plenum.equipment.serializers import EquipmentSummarySerializer
 from plenum.jobs.models import Job
 from plenum.products.serializers import ChecklistTemplateSerializer, ParameterTemplateSerializer
+from plenum.queries.models import Query
 from plenum.queries.serializers import QueryMessageSerializer
 from plenum.reports.serializers import ChecklistEntrySerializer, ParameterReadingSerializer
 from plenum.trends.drift import find_drifts
@@ -28,13 +29,15 @@ class PreviousReportSerializer(serializers.Serializer):
         return {**job.latest_report, "drifts": find_drifts(job.parameter_lists[::-1])}
 
 
-class ComplaintSerializer(serializers.Serializer):
+class ComplaintSerializer(RowSerializer[Query]):
     """The query that a job was created from."""
 
-    id = serializers.UUIDField()
-    subject = serializers.CharField()
-    is_urgent = serializers.BooleanField()
-    messages = QueryMessageSerializer(many=True)
+    messages = JsonRowsSerializer(child=QueryMessageSerializer(), source="message_rows")
+
+    class Meta:
+        model = Query
+        fields = ["id", "subject", "is_urgent", "messages"]
+        read_only_fields = fields
 
 
 class AssignmentSerializer(RowSerializer[Job]):
@@ -45,7 +48,7 @@ class AssignmentSerializer(RowSerializer[Job]):
     parameter_template = ParameterTemplateSerializer()
     checklist_template = ChecklistTemplateSerializer()
     previous_report = PreviousReportSerializer(allow_null=True, read_only=True)
-    complaint = ComplaintSerializer(source="source_query", allow_null=True)
+    complaint = ComplaintSerializer(allow_null=True)
 
     class Meta:
         model = Job

@@ -1,41 +1,50 @@
-from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, Prefetch, Subquery
-from django.db.models.functions import JSONObject
+from django.db.models import Field, Func
 from rest_framework.mixins import ListModelMixin
 
-from plenum.assignments.serializers import AssignmentSerializer
+from plenum.assignments.serializers import AssignmentSerializer, ComplaintSerializer
+from plenum.core.json_rows import select_json_row
 from plenum.core.roles import Role
-from plenum.core.row_serializers import select_json_rows
+from plenum.core.subqueries import OUTER_KEY, CachedArraySubquery, CachedSubquery, JsonObject
 from plenum.core.views import RowSecurityViewSet
-from plenum.customers.serializers import ContactSerializer
+from plenum.customers.serializers import select_contacts
 from plenum.equipment.serializers import EQUIPMENT_SUMMARY
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job
-from plenum.queries.photos import MESSAGES_WITH_PHOTO_IDS
+from plenum.queries.models import Query
+from plenum.queries.serializers import MESSAGE_ROWS
 from plenum.trends.drift import DRIFT_REPORT_COUNT
 from plenum.trends.series import LATEST_REPORTS
 
-EQUIPMENT_REPORTS = LATEST_REPORTS.filter(equipment=OuterRef("equipment"))
-LATEST_REPORT = Subquery(
+EQUIPMENT_REPORTS = LATEST_REPORTS.filter(equipment=OUTER_KEY)
+LATEST_REPORT = CachedSubquery(
     EQUIPMENT_REPORTS.values(
-        report=JSONObject(
+        report=JsonObject(
             id="id", submitted_at="submitted_at", parameters="parameters", checklist="checklist"
         )
-    )[:1]
+    )[:1],
+    outer_key="equipment",
 )
 # Newest first.
-PARAMETER_LISTS = ArraySubquery(EQUIPMENT_REPORTS.values("parameters")[:DRIFT_REPORT_COUNT])
+PARAMETER_LISTS = CachedArraySubquery(
+    EQUIPMENT_REPORTS.values(json=Func("parameters", function="to_json", output_field=Field()))[
+        :DRIFT_REPORT_COUNT
+    ],
+    outer_key="equipment",
+)
+COMPLAINT = select_json_row(
+    Query.objects.annotate(message_rows=MESSAGE_ROWS), ComplaintSerializer, outer_key="source_query"
+)
 
 
 class AssignmentViewSet(ListModelMixin, RowSecurityViewSet[Job]):
     queryset = (
         Job.objects.filter(status__in=OPEN_JOB_STATUSES)
-        .select_related("parameter_template", "checklist_template", "source_query")
-        .prefetch_related(Prefetch("source_query__messages", MESSAGES_WITH_PHOTO_IDS))
+        .select_related("parameter_template", "checklist_template")
         .annotate(
             equipment_summary=EQUIPMENT_SUMMARY,
-            contacts=select_json_rows(ContactSerializer, customer=OuterRef("customer")),
+            contacts=select_contacts(outer_key="customer"),
             latest_report=LATEST_REPORT,
             parameter_lists=PARAMETER_LISTS,
+            complaint=COMPLAINT,
         )
     )
     serializer_class = AssignmentSerializer

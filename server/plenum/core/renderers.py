@@ -1,6 +1,7 @@
 from functools import lru_cache
 from typing import Any
 
+import orjson
 from djangorestframework_camel_case.settings import api_settings
 from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 from rest_framework.renderers import JSONRenderer
@@ -13,7 +14,9 @@ class CamelCaseRenderer(JSONRenderer):
     """Replaces CamelCaseJSONRenderer, which runs a regular expression on each key of each row."""
 
     def render(self, data: Any, *args: Any, **kwargs: Any) -> bytes:
-        return bytes(super().render(camelize_keys(data), *args, **kwargs))
+        if data is None:
+            return b""
+        return orjson.dumps(camelize_keys(data), default=self.encoder_class().default)
 
 
 def camelize_keys(data: Any) -> Any:

@@ -1,17 +1,10 @@
-"""Response serializers that keep a page of 50 rows cheap.
-
-Building model instances and running DRF's fields cost more than the SQL of a list. So a list
-selects each nested row as JSON, which the nested serializer describes and then passes on.
-"""
+"""Response serializers that build their fields once, and pass on rows that are already JSON."""
 
 from collections.abc import Callable
 from functools import cache
 from operator import attrgetter
 from typing import Any
 
-from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Model, OuterRef, Subquery
-from django.db.models.functions import JSONObject
 from django.utils import timezone
 from rest_framework.serializers import DateTimeField, ListSerializer, ModelSerializer
 
@@ -39,13 +32,9 @@ class JsonRowsSerializer(ListSerializer):
         return list(data)
 
 
-def get_model(serializer_class: type[RowSerializer]) -> type[Model]:
-    return serializer_class.Meta.model
-
-
 @cache
 def build_field_accessors(serializer_class: type[RowSerializer]) -> list[FieldAccessors]:
-    columns = {field.attname for field in get_model(serializer_class)._meta.concrete_fields}
+    columns = {field.attname for field in serializer_class.Meta.model._meta.concrete_fields}
     accessors: list[FieldAccessors] = []
     for name, field in serializer_class().fields.items():
         if isinstance(field, DateTimeField):
@@ -55,30 +44,3 @@ def build_field_accessors(serializer_class: type[RowSerializer]) -> list[FieldAc
         read_value = attrgetter(source) if source in columns else field.get_attribute
         accessors.append((name, read_value, field.to_representation))
     return accessors
-
-
-def select_json_row(serializer_class: type[RowSerializer], foreign_key: str) -> Subquery:
-    """Select the row that foreign_key refers to, or null if a policy hides it.
-
-    Unlike a join, it runs only for the rows that are left after the list's sort and limit.
-    """
-    rows = get_model(serializer_class)._default_manager.filter(pk=OuterRef(foreign_key))
-    return Subquery(rows.values(row=build_json_object(serializer_class())))
-
-
-def select_json_rows(serializer_class: type[RowSerializer], **lookups: OuterRef) -> ArraySubquery:
-    """Select the rows that match lookups, oldest first. Unlike a prefetch, it adds no statement."""
-    rows = get_model(serializer_class)._default_manager.filter(**lookups).order_by("created_at")
-    return ArraySubquery(rows.values(row=build_json_object(serializer_class())))
-
-
-def build_json_object(serializer: RowSerializer, prefix: str = "") -> JSONObject:
-    """Each field of serializer must be a column, a path to one, or another RowSerializer."""
-    values: dict[str, Any] = {}
-    for name, field in serializer.fields.items():
-        path = prefix + "__".join(field.source_attrs)
-        if isinstance(field, RowSerializer):
-            values[name] = build_json_object(field, f"{path}__")
-        else:
-            values[name] = path
-    return JSONObject(**values)

@@ -1,4 +1,6 @@
+from plenum.core.json_rows import select_json_rows
 from plenum.core.row_serializers import RowSerializer
+from plenum.core.subqueries import OUTER_KEY, CachedArraySubquery
 from plenum.customers.models import Customer, CustomerContact, Site
 
 
@@ -21,3 +23,9 @@ class ContactSerializer(RowSerializer[CustomerContact]):
         model = CustomerContact
         fields = ["id", "customer_id", "name", "mobile", "role", "email"]
         read_only_fields = fields
+
+
+def select_contacts(*, outer_key: str) -> CachedArraySubquery:
+    """Select the contacts of the customer whose id is outer_key, oldest first."""
+    contacts = CustomerContact.objects.filter(customer=OUTER_KEY).order_by("created_at")
+    return select_json_rows(contacts, ContactSerializer, outer_key=outer_key)

@@ -1,6 +1,7 @@
 from django_filters import rest_framework as filters
-from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+from rest_framework.mixins import RetrieveModelMixin
 
+from plenum.core.json_rows import JsonListMixin
 from plenum.core.roles import SERVICE_ROLES, Role
 from plenum.core.search import INDEXED_FILTER_BACKENDS
 from plenum.core.views import RowSecurityViewSet
@@ -9,7 +10,7 @@ from plenum.customers.models import Customer, Site
 from plenum.customers.serializers import CustomerNameSerializer, SiteSerializer
 
 
-class CustomerNameViewSet(ListModelMixin, RowSecurityViewSet[Customer]):
+class CustomerNameViewSet(JsonListMixin, RowSecurityViewSet[Customer]):
     # Sales engineers hold the SELECT privilege on these two columns only.
     queryset = Customer.objects.only("id", "company_name")
     serializer_class = CustomerNameSerializer
@@ -22,7 +23,7 @@ class SiteFilter(filters.FilterSet):
     customer_id = filters.UUIDFilter()
 
 
-class SiteViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Site]):
+class SiteViewSet(JsonListMixin, RetrieveModelMixin, RowSecurityViewSet[Site]):
     queryset = Site.objects.all()
     serializer_class = SiteSerializer
     filter_backends = [EngineerCustomerFilter, *INDEXED_FILTER_BACKENDS]

@@ -14,6 +14,7 @@ from plenum.equipment_api.annotations import LIST_ITEM_ANNOTATIONS
 from plenum.jobs.conditions import count_jobs_by_group
 from plenum.jobs.models import Job
 from plenum.queries.models import Query, QueryStatus
+from plenum.reports.annotations import FINDING_COUNTS
 from plenum.reports.conditions import build_submitted_week_condition
 from plenum.reports.models import ReportStatus, ServiceReport
 from plenum.sales.conditions import build_recently_closed_condition
@@ -32,7 +33,7 @@ def calculate_customer_figures() -> dict[str, Any]:
     )
     latest_reports = (
         ServiceReport.objects.filter(status=ReportStatus.SUBMITTED)
-        .annotate(equipment_summary=EQUIPMENT_SUMMARY)
+        .annotate(equipment_summary=EQUIPMENT_SUMMARY, **FINDING_COUNTS)
         .order_by("-submitted_at", "id")
     )
     return {

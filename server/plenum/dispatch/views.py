@@ -10,6 +10,7 @@ from rest_framework.response import Response
 
 from plenum.accounts.authentication import get_request_user
 from plenum.accounts.models import User
+from plenum.core.json_rows import JsonListMixin
 from plenum.core.roles import SERVICE_ROLES, Role
 from plenum.core.serializers import parse_body, parse_parameters
 from plenum.core.views import RowSecurityViewSet
@@ -49,7 +50,7 @@ DETAIL_ANNOTATIONS = {
 }
 
 
-class JobViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Job]):
+class JobViewSet(JsonListMixin, RetrieveModelMixin, RowSecurityViewSet[Job]):
     queryset = Job.objects.annotate(equipment_summary=EQUIPMENT_SUMMARY)
     filter_backends = [DjangoFilterBackend, JobSearchFilter]
     search_fields = RELATED_EQUIPMENT_SEARCH_FIELDS

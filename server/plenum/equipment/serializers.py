@@ -3,7 +3,8 @@ from typing import Any
 
 from rest_framework import serializers
 
-from plenum.core.row_serializers import RowSerializer, select_json_row
+from plenum.core.json_rows import select_json_row
+from plenum.core.row_serializers import RowSerializer
 from plenum.customers.serializers import SiteSerializer
 from plenum.equipment.models import Equipment
 from plenum.products.serializers import ProductSummarySerializer
@@ -36,4 +37,6 @@ class EquipmentSummarySerializer(RowSerializer[Equipment]):
 
 
 # The source of an EquipmentSummarySerializer in a model that has an `equipment` foreign key.
-EQUIPMENT_SUMMARY = select_json_row(EquipmentSummarySerializer, "equipment")
+EQUIPMENT_SUMMARY = select_json_row(
+    Equipment.objects.all(), EquipmentSummarySerializer, outer_key="equipment"
+)

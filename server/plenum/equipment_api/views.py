@@ -2,12 +2,13 @@ from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
-from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+from rest_framework.mixins import RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from plenum.accounts.authentication import get_request_user
 from plenum.core.counts import count_rows_by_status
+from plenum.core.json_rows import JsonListMixin
 from plenum.core.roles import SERVICE_ROLES, Role
 from plenum.core.search import INDEXED_FILTER_BACKENDS
 from plenum.core.serializers import parse_body
@@ -31,7 +32,7 @@ from plenum.equipment_api.serializers import (
 )
 
 
-class EquipmentViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Equipment]):
+class EquipmentViewSet(JsonListMixin, RetrieveModelMixin, RowSecurityViewSet[Equipment]):
     queryset = Equipment.objects.annotate(**LIST_ITEM_ANNOTATIONS)
     filter_backends = [EngineerCustomerFilter, *INDEXED_FILTER_BACKENDS]
     search_fields = EQUIPMENT_SEARCH_FIELDS

@@ -3,13 +3,14 @@ from uuid import UUID
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
-from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+from rest_framework.mixins import RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from plenum.accounts.authentication import get_request_user
 from plenum.accounts.serializers import UserSerializer
+from plenum.core.json_rows import JsonListMixin
 from plenum.core.roles import ALL_ROLES
 from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet
@@ -26,7 +27,7 @@ from plenum.notifications.serializers import (
 from plenum.notifications.services import mark_notifications_read, save_notification_settings
 
 
-class NotificationViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Notification]):
+class NotificationViewSet(JsonListMixin, RetrieveModelMixin, RowSecurityViewSet[Notification]):
     queryset = Notification.objects.all()
     serializer_class = NotificationSerializer
     filter_backends = []

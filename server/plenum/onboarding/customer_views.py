@@ -1,22 +1,23 @@
 from uuid import UUID
 
-from django.db.models import OuterRef, Prefetch, QuerySet
+from django.db.models import Prefetch, QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
-from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+from rest_framework.mixins import RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from plenum.accounts.authentication import get_request_user
 from plenum.accounts.models import User
+from plenum.core.json_rows import JsonListMixin, select_json_rows
 from plenum.core.lookup import get_visible_object
 from plenum.core.roles import Role
-from plenum.core.row_serializers import select_json_rows
 from plenum.core.search import IndexedSearchFilter
 from plenum.core.serializers import parse_body
+from plenum.core.subqueries import OUTER_KEY
 from plenum.core.views import RowSecurityViewSet
 from plenum.customers.models import Customer, Site
-from plenum.customers.serializers import ContactSerializer, SiteSerializer
+from plenum.customers.serializers import ContactSerializer, SiteSerializer, select_contacts
 from plenum.onboarding import customer_services
 from plenum.onboarding.request_serializers import (
     ContactWriteSerializer,
@@ -27,11 +28,14 @@ from plenum.onboarding.request_serializers import (
 )
 from plenum.onboarding.serializers import CustomerListItemSerializer, CustomerSerializer
 
+SITE_ROWS = select_json_rows(
+    Site.objects.filter(customer=OUTER_KEY).order_by("created_at"), SiteSerializer, outer_key="pk"
+)
 
-class CustomerViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Customer]):
+
+class CustomerViewSet(JsonListMixin, RetrieveModelMixin, RowSecurityViewSet[Customer]):
     queryset = Customer.objects.annotate(
-        site_rows=select_json_rows(SiteSerializer, customer=OuterRef("pk")),
-        contact_rows=select_json_rows(ContactSerializer, customer=OuterRef("pk")),
+        site_rows=SITE_ROWS, contact_rows=select_contacts(outer_key="pk")
     )
     filter_backends = [IndexedSearchFilter]
     search_fields = ["company_name", "tax_id", "contacts__name", "contacts__mobile"]

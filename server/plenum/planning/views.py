@@ -8,6 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from plenum.accounts.authentication import get_request_user
+from plenum.core.json_rows import JsonListMixin
 from plenum.core.pagination import ForwardCursorPagination
 from plenum.core.roles import Role
 from plenum.core.search import IndexedSearchFilter
@@ -86,7 +87,7 @@ class JobBatchViewSet(RowSecurityViewSet[Job]):
         return Response(JobBatchResultSerializer(result).data, status=201 if jobs else 200)
 
 
-class FindingsViewSet(ListModelMixin, RowSecurityViewSet[LatestFindings]):
+class FindingsViewSet(JsonListMixin, RowSecurityViewSet[LatestFindings]):
     """Equipment that needs attention, most severe first."""
 
     queryset = get_unattended_findings().annotate(equipment_summary=EQUIPMENT_SUMMARY)
@@ -97,7 +98,7 @@ class FindingsViewSet(ListModelMixin, RowSecurityViewSet[LatestFindings]):
     roles_by_action = {"list": [Role.COORDINATOR]}
 
 
-class DismissalViewSet(ListModelMixin, RowSecurityViewSet[Dismissal]):
+class DismissalViewSet(JsonListMixin, RowSecurityViewSet[Dismissal]):
     queryset = Dismissal.objects.annotate(equipment_summary=EQUIPMENT_SUMMARY)
     serializer_class = DismissalSerializer
     filter_backends = [IndexedSearchFilter]

@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
-from plenum.core.row_serializers import JsonRowsSerializer, RowSerializer, select_json_row
+from plenum.core.json_rows import select_json_row
+from plenum.core.row_serializers import JsonRowsSerializer, RowSerializer
 from plenum.products.models import ChecklistTemplate, ParameterTemplate, Product
 
 
@@ -72,4 +73,6 @@ class ProductSerializer(ProductSummarySerializer):
 
 
 # The source of a ProductSummarySerializer in a model that has a `product` foreign key.
-PRODUCT_SUMMARY = select_json_row(ProductSummarySerializer, "product")
+PRODUCT_SUMMARY = select_json_row(
+    Product.objects.all(), ProductSummarySerializer, outer_key="product"
+)

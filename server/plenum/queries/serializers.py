@@ -1,9 +1,12 @@
 from rest_framework import serializers
 
-from plenum.core.row_serializers import RowSerializer
+from plenum.core.json_rows import select_json_rows
+from plenum.core.row_serializers import JsonRowsSerializer, RowSerializer
+from plenum.core.subqueries import OUTER_KEY
 from plenum.equipment.serializers import EquipmentSummarySerializer
 from plenum.products.serializers import ProductSummarySerializer
 from plenum.queries.models import Query, QueryStatus
+from plenum.queries.photos import MESSAGES_WITH_PHOTO_IDS
 
 
 class MessagePreviewSerializer(serializers.Serializer):
@@ -53,7 +56,7 @@ class QuerySerializer(QuerySummarySerializer):
     author_mobile = serializers.CharField(
         allow_null=True, help_text="Null unless the caller is the author or a coordinator."
     )
-    messages = QueryMessageSerializer(many=True)
+    messages = JsonRowsSerializer(child=QueryMessageSerializer(), source="message_rows")
 
     class Meta(QuerySummarySerializer.Meta):
         fields = [*QuerySummarySerializer.Meta.fields, "author_mobile", "messages"]
@@ -63,3 +66,9 @@ class QuerySerializer(QuerySummarySerializer):
 class QueryStatusCountSerializer(serializers.Serializer):
     status = serializers.ChoiceField(QueryStatus.choices)
     count = serializers.IntegerField()
+
+
+# The source of a query's `messages`.
+MESSAGE_ROWS = select_json_rows(
+    MESSAGES_WITH_PHOTO_IDS.filter(query=OUTER_KEY), QueryMessageSerializer, outer_key="pk"
+)

@@ -1,30 +1,32 @@
 from uuid import UUID
 
-from django.db.models import OuterRef, Prefetch, QuerySet, Subquery
-from django.db.models.functions import JSONObject, Left
+from django.db.models import QuerySet, TextField, Value
+from django.db.models.functions import Left
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
-from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+from rest_framework.mixins import RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from plenum.accounts.authentication import get_request_user
 from plenum.accounts.models import User
 from plenum.core.counts import count_rows_by_status
+from plenum.core.json_rows import JsonListMixin
 from plenum.core.lookup import get_visible_object
 from plenum.core.roles import Role
 from plenum.core.search import INDEXED_FILTER_BACKENDS
 from plenum.core.serializers import parse_body
+from plenum.core.subqueries import OUTER_KEY, CachedSubquery, JsonObject
 from plenum.core.views import RowSecurityViewSet
 from plenum.equipment.serializers import EQUIPMENT_SUMMARY
 from plenum.products.serializers import PRODUCT_SUMMARY
 from plenum.queries import services
 from plenum.queries.filters import QueryFilter
 from plenum.queries.models import Query, QueryMessage
-from plenum.queries.photos import MESSAGES_WITH_PHOTO_IDS
 from plenum.queries.policies import AUTHOR_ROLES, READER_ROLES, WRITER_ROLES
 from plenum.queries.request_serializers import QueryCreateSerializer, QueryReplySerializer
 from plenum.queries.serializers import (
+    MESSAGE_ROWS,
     QuerySerializer,
     QueryStatusCountSerializer,
     QuerySummarySerializer,
@@ -32,20 +34,23 @@ from plenum.queries.serializers import (
 
 PREVIEW_LENGTH = 200
 
-LAST_MESSAGE = Subquery(
-    QueryMessage.objects.filter(query=OuterRef("pk"))
+LAST_MESSAGE = CachedSubquery(
+    QueryMessage.objects.filter(query=OUTER_KEY)
     .order_by("-created_at")
     .values(
-        preview=JSONObject(
+        preview=JsonObject(
             author_id="author_id", author_name="author_name", body=Left("body", PREVIEW_LENGTH)
         )
-    )[:1]
+    )[:1],
+    outer_key="pk",
 )
 # A join would drop the query if the caller cannot read its author's row.
-AUTHOR_MOBILE = Subquery(User.objects.filter(id=OuterRef("author_id")).values("mobile"))
+AUTHOR_MOBILE = CachedSubquery(
+    User.objects.filter(id=OUTER_KEY).values("mobile"), outer_key="author"
+)
 
 
-class QueryViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Query]):
+class QueryViewSet(JsonListMixin, RetrieveModelMixin, RowSecurityViewSet[Query]):
     queryset = Query.objects.annotate(product_summary=PRODUCT_SUMMARY, last_message=LAST_MESSAGE)
     filter_backends = INDEXED_FILTER_BACKENDS
     filterset_class = QueryFilter
@@ -76,13 +81,11 @@ class QueryViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Query]
     def get_queryset(self) -> QuerySet[Query]:
         queries = super().get_queryset()
         # Visitors have no privilege on the equipment tables.
-        if not self.has_role(Role.VISITOR):
-            queries = queries.annotate(equipment_summary=EQUIPMENT_SUMMARY)
+        equipment = Value(None, TextField()) if self.has_role(Role.VISITOR) else EQUIPMENT_SUMMARY
+        queries = queries.annotate(equipment_summary=equipment)
         if self.action == "list":
             return queries
-        return queries.annotate(author_mobile=AUTHOR_MOBILE).prefetch_related(
-            Prefetch("messages", MESSAGES_WITH_PHOTO_IDS)
-        )
+        return queries.annotate(author_mobile=AUTHOR_MOBILE, message_rows=MESSAGE_ROWS)
 
     def get_serializer_class(self) -> type[QuerySummarySerializer]:
         return QuerySummarySerializer if self.action == "list" else QuerySerializer

@@ -41,9 +41,9 @@ class ReportSummarySerializer(RowSerializer[ServiceReport]):
     equipment = EquipmentSummarySerializer(source="equipment_summary")
     submitted_at = serializers.DateTimeField()
     running_hours = serializers.FloatField()
-    failed_count = serializers.SerializerMethodField()
-    attention_count = serializers.SerializerMethodField()
-    out_of_range_count = serializers.SerializerMethodField()
+    failed_count = serializers.IntegerField(read_only=True)
+    attention_count = serializers.IntegerField(read_only=True)
+    out_of_range_count = serializers.IntegerField(read_only=True)
 
     class Meta:
         model = ServiceReport
@@ -65,15 +65,6 @@ class ReportSummarySerializer(RowSerializer[ServiceReport]):
             "out_of_range_count",
         ]
         read_only_fields = fields
-
-    def get_failed_count(self, report: ServiceReport) -> int:
-        return sum(entry["result"] == ChecklistResult.FAILED for entry in report.checklist)
-
-    def get_attention_count(self, report: ServiceReport) -> int:
-        return sum(entry["result"] == ChecklistResult.ATTENTION for entry in report.checklist)
-
-    def get_out_of_range_count(self, report: ServiceReport) -> int:
-        return sum(reading["out_of_range"] for reading in report.parameters)
 
 
 class ServiceReportSerializer(ReportStateSerializer):

@@ -2,18 +2,20 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
-from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+from rest_framework.mixins import RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.serializers import ModelSerializer
 
 from plenum.accounts.authentication import get_request_user
+from plenum.core.json_rows import JsonListMixin
 from plenum.core.roles import SERVICE_ROLES, Role
 from plenum.core.search import INDEXED_FILTER_BACKENDS
 from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet
 from plenum.equipment.conditions import RELATED_EQUIPMENT_SEARCH_FIELDS
 from plenum.equipment.serializers import EQUIPMENT_SUMMARY
+from plenum.reports.annotations import FINDING_COUNTS
 from plenum.reports.drafts import delete_draft, start_draft
 from plenum.reports.filters import ReportFilter
 from plenum.reports.models import ReportStatus, ServiceReport
@@ -25,7 +27,7 @@ from plenum.reports.serializers import (
 )
 
 
-class ReportViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[ServiceReport]):
+class ReportViewSet(JsonListMixin, RetrieveModelMixin, RowSecurityViewSet[ServiceReport]):
     queryset = ServiceReport.objects.annotate(equipment_summary=EQUIPMENT_SUMMARY)
     filter_backends = INDEXED_FILTER_BACKENDS
     search_fields = RELATED_EQUIPMENT_SEARCH_FIELDS
@@ -41,7 +43,7 @@ class ReportViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Servi
     def get_queryset(self) -> QuerySet[ServiceReport]:
         reports = super().get_queryset()
         if self.action == "list":
-            return reports.filter(status=ReportStatus.SUBMITTED)
+            return reports.filter(status=ReportStatus.SUBMITTED).annotate(**FINDING_COUNTS)
         return reports
 
     def get_serializer_class(self) -> type[ModelSerializer[ServiceReport]]:

@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 from django.db import models
 from django.utils import timezone
@@ -21,6 +21,7 @@ class EnquiryStatus(models.TextChoices):
 
 
 FINAL_ENQUIRY_STATUSES = [EnquiryStatus.WON, EnquiryStatus.LOST]
+MEETING_DELETION_PERIOD = timedelta(days=policies.MEETING_DELETION_DAYS)
 
 
 class Meeting(BaseModel, CoordinatesModel):
@@ -49,15 +50,6 @@ class Meeting(BaseModel, CoordinatesModel):
 
     def __str__(self) -> str:
         return f"Meeting with {self.company_name}"
-
-    @property
-    def deletable_until(self) -> datetime:
-        return self.created_at + timedelta(days=policies.MEETING_DELETION_DAYS)
-
-    @property
-    def outcome(self) -> str | None:
-        """The status of the newest enquiry, or None if the meeting has no enquiry."""
-        return next((enquiry.status for enquiry in self.enquiries.all()), None)
 
 
 class MeetingDeletion(BaseModel):

@@ -49,7 +49,7 @@ class EnquirySummarySerializer(RowSerializer[Enquiry]):
 
 class MeetingSerializer(MeetingSummarySerializer):
     outcome = serializers.ChoiceField(EnquiryStatus.choices, allow_null=True)
-    enquiries = EnquirySummarySerializer(many=True)
+    enquiries = EnquirySummarySerializer(source="enquiry_rows", many=True)
     deletable_until = serializers.DateTimeField()
 
     class Meta(MeetingSummarySerializer.Meta):

@@ -18,7 +18,13 @@ from plenum.core.transactions import acquire_transaction_lock
 from plenum.customers.models import Customer
 from plenum.products.models import Product
 from plenum.sales.announcements import announce_meeting_change
-from plenum.sales.models import FINAL_ENQUIRY_STATUSES, Enquiry, Meeting, MeetingDeletion
+from plenum.sales.models import (
+    FINAL_ENQUIRY_STATUSES,
+    MEETING_DELETION_PERIOD,
+    Enquiry,
+    Meeting,
+    MeetingDeletion,
+)
 from plenum.sales.policies import MEETING_DELETION_DAYS
 
 
@@ -82,7 +88,7 @@ def delete_meeting(*, meeting_id: UUID) -> None:
     """Delete the meeting with its enquiries. A missing meeting can no longer be created."""
     lock_meeting(meeting_id)
     meeting = find_visible_object(Meeting.objects.all(), meeting_id)
-    if meeting and timezone.now() >= meeting.deletable_until:
+    if meeting and timezone.now() >= meeting.created_at + MEETING_DELETION_PERIOD:
         raise ConflictError(
             "deletion_period_over",
             f"A meeting can be deleted only within {MEETING_DELETION_DAYS} days of saving it.",

@@ -1,19 +1,20 @@
 from uuid import UUID
 
-from django.db.models import Prefetch
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
-from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+from rest_framework.mixins import RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from plenum.accounts.authentication import get_request_user
+from plenum.core.json_rows import JsonListMixin
 from plenum.core.lookup import get_visible_object
 from plenum.core.roles import Role
 from plenum.core.search import INDEXED_FILTER_BACKENDS
 from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet
 from plenum.sales import services
+from plenum.sales.annotations import MEETING_ANNOTATIONS
 from plenum.sales.filters import EnquiryFilter
 from plenum.sales.models import Enquiry, Meeting
 from plenum.sales.request_serializers import (
@@ -31,10 +32,8 @@ from plenum.sales.serializers import (
 READER_ROLES = [Role.SALES_ENGINEER, Role.COORDINATOR]
 
 
-class MeetingViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Meeting]):
-    queryset = Meeting.objects.prefetch_related(
-        Prefetch("enquiries", Enquiry.objects.select_related("product"))
-    )
+class MeetingViewSet(JsonListMixin, RetrieveModelMixin, RowSecurityViewSet[Meeting]):
+    queryset = Meeting.objects.annotate(**MEETING_ANNOTATIONS)
     serializer_class = MeetingSerializer
     search_fields = ["company_name", "contact_name", "contact_mobile"]
     ordering = ["-at", "id"]
@@ -70,7 +69,7 @@ class MeetingViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Meet
         return Response(EnquirySerializer(enquiry).data, status=201 if is_created else 200)
 
 
-class EnquiryViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[Enquiry]):
+class EnquiryViewSet(JsonListMixin, RetrieveModelMixin, RowSecurityViewSet[Enquiry]):
     queryset = Enquiry.objects.select_related("meeting", "product")
     filter_backends = INDEXED_FILTER_BACKENDS
     filterset_class = EnquiryFilter

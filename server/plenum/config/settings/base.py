@@ -30,6 +30,8 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
     database: dict[str, Any] = env.db_url_config(database_url)
     database["ATOMIC_REQUESTS"] = True
     database["CONN_HEALTH_CHECKS"] = True
+    # Gives the timestamps in PostgreSQL's JSON the same offset as those that DRF renders.
+    database["TIME_ZONE"] = TIME_ZONE
     if not env.bool("DATABASE_CONNECT_AS_OWNER", default=False):
         database.setdefault("OPTIONS", {}).update(
             options=" ".join(f"-c {setting}" for setting in CONNECTION_SETTINGS),
