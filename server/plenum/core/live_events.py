@@ -3,23 +3,28 @@
 import asyncio
 from collections.abc import Iterable
 from contextvars import ContextVar
-from typing import Any
+from typing import Any, Protocol
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
-from django.contrib.auth.base_user import AbstractBaseUser
 from django.db import models
 from django.http import HttpRequest, HttpResponse
 
 from plenum.core.circuit_breaker import dispatch_after_commit
 from plenum.core.middleware import RequestHandler
+from plenum.core.roles import Role
 from plenum.core.transactions import run_after_commit
 
 SEND_TIMEOUT_SECONDS = 2
 
-# Messages by group name.
-Batch = dict[str, list[dict[str, Any]]]
+# Most writes concern every coordinator, so one send reaches them all.
+COORDINATOR_GROUP_NAME = "coordinators"
+SESSION_CHECK = {"type": "check.session"}
+
+Message = dict[str, Any]
+# Messages by group name, then by user id. A socket takes only those of its own user.
+Batch = dict[str, dict[str, list[Message]]]
 
 # None outside a request, as in a task or a management command.
 request_batch: ContextVar[Batch | None] = ContextVar("request_batch", default=None)
@@ -37,39 +42,58 @@ class Topic(models.TextChoices):
     SALES = "sales"
 
 
-def get_group_name(user_id: UUID) -> str:
-    return f"user.{user_id}"
+class Recipient(Protocol):
+    @property
+    def id(self) -> UUID: ...
+
+    @property
+    def role(self) -> str: ...
 
 
-def publish_event(
-    users: Iterable[AbstractBaseUser], topic: Topic, subject_id: UUID | None = None
-) -> None:
+def get_user_group_name(user: Recipient) -> str:
+    return f"user.{user.id}"
+
+
+def get_group_names(user: Recipient) -> list[str]:
+    """Return the groups that a socket of user joins."""
+    shared_names = [COORDINATOR_GROUP_NAME] if user.role == Role.COORDINATOR else []
+    return [get_user_group_name(user), *shared_names]
+
+
+def select_group_name(user: Recipient, message: Message) -> str:
+    # A session check must also reach a socket that was opened under the user's previous role.
+    if user.role == Role.COORDINATOR and message != SESSION_CHECK:
+        return COORDINATOR_GROUP_NAME
+    return get_user_group_name(user)
+
+
+def publish_event(users: Iterable[Recipient], topic: Topic, subject_id: UUID | None = None) -> None:
     """Tell users that a row has changed. subject_id is None if several rows have."""
     event = {"type": "send.event", "topic": topic.value, "id": subject_id and str(subject_id)}
     send_after_commit(users, event)
 
 
-def request_session_check(user: AbstractBaseUser) -> None:
+def request_session_check(user: Recipient) -> None:
     """Make each socket of user close itself if its token or identity is no longer current."""
-    send_after_commit([user], {"type": "check.session"})
+    send_after_commit([user], SESSION_CHECK)
 
 
-def send_after_commit(users: Iterable[AbstractBaseUser], message: dict[str, Any]) -> None:
-    group_names = {get_group_name(user.pk) for user in users}
+def send_after_commit(users: Iterable[Recipient], message: Message) -> None:
+    group_name_by_user_id = {user.id: select_group_name(user, message) for user in users}
 
     def add_to_batch() -> None:
-        batch = request_batch.get()
-        if batch is None:
-            send_batch({group_name: [message] for group_name in group_names})
-            return
-        for group_name in group_names:
-            batch.setdefault(group_name, []).append(message)
+        pending_batch = request_batch.get()
+        batch = {} if pending_batch is None else pending_batch
+        for user_id, group_name in group_name_by_user_id.items():
+            batch.setdefault(group_name, {}).setdefault(str(user_id), []).append(message)
+        if pending_batch is None:
+            send_batch(batch)
 
     run_after_commit(add_to_batch)
 
 
 def batch_messages_by_request(get_response: RequestHandler) -> RequestHandler:
-    """Middleware that sends each user the committed messages of a request together.
+    """Middleware that sends each group the committed messages of a request together.
 
     Each send takes four round trips to Redis, and one write can have three messages per user.
     """
@@ -88,8 +112,8 @@ def batch_messages_by_request(get_response: RequestHandler) -> RequestHandler:
 def send_batch(batch: Batch) -> None:
     async def send_to_groups() -> None:
         async with asyncio.timeout(SEND_TIMEOUT_SECONDS), asyncio.TaskGroup() as tasks:
-            for group_name, messages in batch.items():
-                envelope = {"type": "handle.batch", "messages": messages}
+            for group_name, messages_by_user_id in batch.items():
+                envelope = {"type": "handle.batch", "messages_by_user_id": messages_by_user_id}
                 tasks.create_task(get_channel_layer().group_send(group_name, envelope))
 
     if batch:

@@ -65,13 +65,15 @@ class IndexedSearchFilter(BoundedSearchFilter):
         matching_ids = resolve_rare_terms(model, paths, terms) if is_coordinator else {}
         condition = Q()
         for term in terms:
-            term_condition = Q()
+            term_condition = Q(pk__in=[])
             for path in paths:
-                if (path, term) in matching_ids:
-                    relation = path.rpartition("__")[0] or "pk"
-                    term_condition |= Q((f"{relation}__in", matching_ids[path, term]))
-                else:
+                ids = matching_ids.get((path, term))
+                if ids is None:
                     term_condition |= Q((f"{path}__icontains", term))
+                # An empty list matches nothing, but would still join its table.
+                elif ids:
+                    relation = path.rpartition("__")[0] or "pk"
+                    term_condition |= Q((f"{relation}__in", ids))
             condition &= term_condition
         return condition
 

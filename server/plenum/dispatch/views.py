@@ -29,7 +29,7 @@ from plenum.dispatch.serializers import (
     JobListItemSerializer,
     JobSerializer,
 )
-from plenum.equipment.conditions import RELATED_EQUIPMENT_SEARCH_FIELDS
+from plenum.equipment.conditions import SERVICE_SEARCH_FIELDS
 from plenum.equipment.models import Equipment
 from plenum.equipment.serializers import EQUIPMENT_SUMMARY
 from plenum.jobs.conditions import (
@@ -53,7 +53,7 @@ DETAIL_ANNOTATIONS = {
 class JobViewSet(JsonListMixin, RetrieveModelMixin, RowSecurityViewSet[Job]):
     queryset = Job.objects.annotate(equipment_summary=EQUIPMENT_SUMMARY)
     filter_backends = [DjangoFilterBackend, JobSearchFilter]
-    search_fields = RELATED_EQUIPMENT_SEARCH_FIELDS
+    search_fields = SERVICE_SEARCH_FIELDS
     filterset_class = JobFilter
     roles_by_action = {
         "list": SERVICE_ROLES,

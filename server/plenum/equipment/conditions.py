@@ -12,6 +12,12 @@ DUE_SOON_DAYS = 30
 EQUIPMENT_SEARCH_FIELDS = ["serial_no", "product__model", "customer__company_name"]
 # For a model that has an `equipment` relation.
 RELATED_EQUIPMENT_SEARCH_FIELDS = [f"equipment__{path}" for path in EQUIPMENT_SEARCH_FIELDS]
+# For jobs and reports, whose own `customer` saves a join.
+SERVICE_SEARCH_FIELDS = [
+    "equipment__serial_no",
+    "equipment__product__model",
+    "customer__company_name",
+]
 
 
 def build_serviceable_condition() -> Q:

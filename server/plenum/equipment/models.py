@@ -36,8 +36,8 @@ OPERATING_STATUS_CHOICES = [
 
 
 class Equipment(BaseModel):
-    customer = models.ForeignKey(Customer, models.PROTECT, related_name="equipment")
-    site = models.ForeignKey(Site, models.PROTECT, related_name="equipment")
+    customer = models.ForeignKey(Customer, models.PROTECT, related_name="equipment", db_index=False)
+    site = models.ForeignKey(Site, models.PROTECT, related_name="equipment", db_index=False)
     product = models.ForeignKey(Product, models.PROTECT, related_name="equipment")
     serial_no = models.CharField("serial number", max_length=60, unique=True)
     install_date = models.DateField(null=True, blank=True)
@@ -61,6 +61,13 @@ class Equipment(BaseModel):
         indexes = [
             models.Index(fields=["sort_key"]),
             models.Index(fields=["status", "sort_key"]),
+            models.Index(fields=["customer", "next_service_date"]),
+            # Finds the sites that have due equipment as an index-only scan.
+            models.Index(
+                fields=["site", "next_service_date"],
+                include=["id", "status", "customer"],
+                name="equipment_site_due",
+            ),
             build_search_index("equipment_serial_no_trigram", "serial_no"),
             # Serves the counts by status, as a small index-only scan.
             models.Index(fields=["status"]),

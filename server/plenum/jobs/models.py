@@ -24,6 +24,8 @@ class JobStatus(models.TextChoices):
 
 
 OPEN_JOB_STATUSES = [JobStatus.ASSIGNED, JobStatus.IN_PROGRESS]
+# An index that includes these serves the counts by group as an index-only scan.
+COUNT_FILTER_FIELDS = ["status", "engineer", "customer", "equipment"]
 
 
 class Job(BaseModel):
@@ -71,12 +73,10 @@ class Job(BaseModel):
             models.Index(
                 fields=["scheduled_at", "number"],
                 condition=models.Q(status__in=OPEN_JOB_STATUSES),
+                include=COUNT_FILTER_FIELDS,
                 name="job_open_schedule",
             ),
-            # Serves the counts of recently closed jobs as an index-only scan.
-            models.Index(
-                fields=["closed_at"], include=["status", "engineer"], name="job_closed_at"
-            ),
+            models.Index(fields=["closed_at"], include=COUNT_FILTER_FIELDS, name="job_closed_at"),
             models.Index(fields=["status", "scheduled_at"]),
             models.Index(fields=["engineer", "status", "scheduled_at"]),
             models.Index(fields=["engineer", "equipment", "status"]),

@@ -16,7 +16,7 @@ from plenum.accounts.authentication import TOKEN_LIFETIME, find_valid_token
 from plenum.accounts.models import User
 from plenum.accounts.serializers import TokenSerializer
 from plenum.core.identity import assume_system_role
-from plenum.core.live_events import get_group_name
+from plenum.core.live_events import get_group_names
 
 AUTHENTICATION_TIMEOUT = timedelta(seconds=5)
 # Limits how long a socket outlives a session check or a group that Redis has lost.
@@ -62,11 +62,12 @@ class LiveConsumer(AsyncWebsocketConsumer):
     async def disconnect(self, code: int) -> None:
         self.is_closed = True
         if self.token is not None:
-            group_name = get_group_name(self.token.user.id)
-            await self.channel_layer.group_discard(group_name, self.channel_name)
+            for group_name in get_group_names(self.token.user):
+                await self.channel_layer.group_discard(group_name, self.channel_name)
 
     async def handle_batch(self, envelope: dict[str, Any]) -> None:
-        for message in envelope["messages"]:
+        assert self.token is not None
+        for message in envelope["messages_by_user_id"].get(str(self.token.user.id), []):
             await getattr(self, get_handler_name(message))(message)
 
     async def send_event(self, message: dict[str, Any]) -> None:
@@ -87,7 +88,8 @@ class LiveConsumer(AsyncWebsocketConsumer):
             self.start_close_timer(remaining_lifetime, CloseCode.TOKEN_REJECTED)
         else:
             self.start_close_timer(MAX_SOCKET_LIFETIME, CloseCode.NORMAL)
-        await self.channel_layer.group_add(get_group_name(token.user.id), self.channel_name)
+        for group_name in get_group_names(token.user):
+            await self.channel_layer.group_add(group_name, self.channel_name)
         await self.send_message({"type": "ready"})
 
     async def send_message(self, message: dict[str, Any]) -> None:

@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
@@ -12,9 +12,16 @@ from plenum.notifications.models import Notification
 MAX_EMAIL_AGE = timedelta(days=1)
 
 
-def enqueue_emails(notification_ids: Iterable[UUID]) -> None:
+def enqueue_emails(notification_ids: Sequence[UUID]) -> None:
+    if notification_ids:
+        dispatch_notification_emails.delay(notification_ids=list(map(str, notification_ids)))
+
+
+@shared_task
+def dispatch_notification_emails(*, notification_ids: list[str]) -> None:
+    """Start one task per email, so that each retries alone and a request enqueues only once."""
     for notification_id in notification_ids:
-        send_notification_email.delay(notification_id=str(notification_id))
+        send_notification_email.delay(notification_id=notification_id)
 
 
 # smtplib.SMTPException and socket errors are subclasses of OSError.

@@ -2,9 +2,10 @@
 
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import CharField, Exists, FloatField, Func, OuterRef, Q, Value
-from django.db.models.functions import JSONObject, Lower
+from django.db.models.functions import Lower
 
 from plenum.accounts.models import User
+from plenum.core.subqueries import JsonObject
 from plenum.customers.models import Customer, CustomerContact
 
 MAX_SIMILAR_CUSTOMER_COUNT = 3
@@ -41,7 +42,7 @@ SIMILAR_CUSTOMERS = ArraySubquery(
     Customer.objects.filter(company_name__trigram_word_similar=FIRST_DISTINCTIVE_WORD)
     .annotate(similarity=NAME_SIMILARITY)
     .order_by("-similarity", "company_name")
-    .values(row=JSONObject(id="id", company_name="company_name"))[:MAX_SIMILAR_CUSTOMER_COUNT]
+    .values(row=JsonObject(id="id", company_name="company_name"))[:MAX_SIMILAR_CUSTOMER_COUNT]
 )
 
 IS_CLAIMED_BY_OTHER_USER = Exists(
@@ -56,7 +57,7 @@ CONTACT_MATCHES = ArraySubquery(
     CustomerContact.objects.filter(
         Q(mobile=OuterRef("mobile")) | Q(email__iexact=OuterRef("auth_subject"))
     ).values(
-        row=JSONObject(
+        row=JsonObject(
             customer_id="customer_id",
             company_name="customer__company_name",
             name="name",

@@ -12,6 +12,7 @@ from rest_framework.views import APIView
 from plenum.accounts.authentication import get_request_user
 from plenum.accounts.models import AWAITING_APPROVAL, AWAITING_CONFIRMATION, AWAITING_REVIEW, User
 from plenum.accounts.serializers import UserSerializer
+from plenum.core.pagination import ForwardCursorPagination
 from plenum.core.roles import Role
 from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet
@@ -39,9 +40,15 @@ class ApplicantFilter(filters.FilterSet):
     is_linked = filters.BooleanFilter(field_name="customer", lookup_expr="isnull", exclude=True)
 
 
+class ApplicantPagination(ForwardCursorPagination):
+    # Smaller than the default, because each row searches for customers with similar names.
+    page_size = 15
+
+
 class OnboardingViewSet(ListModelMixin, RetrieveModelMixin, RowSecurityViewSet[User]):
     queryset = User.objects.filter(role__in=[Role.VISITOR, Role.CUSTOMER])
     serializer_class = ApplicantSerializer
+    pagination_class = ApplicantPagination
     filterset_class = ApplicantFilter
     search_fields = ["name", "company_name", "mobile", "auth_subject"]
     ordering = ["-requested_at", "id"]

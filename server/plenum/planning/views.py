@@ -1,14 +1,14 @@
 from typing import Any
 
-from django.db.models import Exists, F, OuterRef, Prefetch
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import Exists, F, OuterRef
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
-from rest_framework.mixins import ListModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from plenum.accounts.authentication import get_request_user
-from plenum.core.json_rows import JsonListMixin
+from plenum.core.json_rows import JsonListMixin, build_json_object
 from plenum.core.pagination import ForwardCursorPagination
 from plenum.core.roles import Role
 from plenum.core.search import IndexedSearchFilter
@@ -19,6 +19,7 @@ from plenum.equipment.conditions import (
     EQUIPMENT_SEARCH_FIELDS,
     RELATED_EQUIPMENT_SEARCH_FIELDS,
 )
+from plenum.equipment.models import Equipment
 from plenum.equipment.serializers import EQUIPMENT_SUMMARY
 from plenum.jobs.models import Job
 from plenum.planning.findings import dismiss_findings, get_unattended_findings
@@ -31,6 +32,7 @@ from plenum.planning.request_serializers import (
 from plenum.planning.scheduling import get_unscheduled_due_equipment, schedule_preventive_jobs
 from plenum.planning.serializers import (
     DismissalSerializer,
+    DueEquipmentSerializer,
     DueSiteSerializer,
     FindingsSerializer,
     JobBatchResultSerializer,
@@ -43,7 +45,7 @@ class DueSitePagination(ForwardCursorPagination):
 
 
 @extend_schema(parameters=[DueSiteParametersSerializer])
-class DueSiteViewSet(ListModelMixin, RowSecurityViewSet[Site]):
+class DueSiteViewSet(JsonListMixin, RowSecurityViewSet[Site]):
     """Sites with their overdue and due equipment that has no open preventive job."""
 
     queryset = Site.objects.annotate(customer_name=F("customer__company_name"))
@@ -62,12 +64,12 @@ class DueSiteViewSet(ListModelMixin, RowSecurityViewSet[Site]):
         )
         if parameters["is_overdue"]:
             equipment = equipment.filter(next_service_date__lt=timezone.localdate())
-        nested_equipment = equipment.select_related("product").order_by(
-            "next_service_date", "serial_no"
+        site_equipment = equipment.filter(site=OuterRef("pk"))
+        json_rows = site_equipment.order_by("next_service_date", "serial_no").values(
+            json=build_json_object(Equipment, DueEquipmentSerializer)
         )
-        sites = queryset.filter(Exists(equipment.filter(site=OuterRef("pk"))))
-        return sites.prefetch_related(
-            Prefetch("equipment", nested_equipment, to_attr="due_equipment")
+        return queryset.filter(Exists(site_equipment)).annotate(
+            due_equipment=ArraySubquery(json_rows)
         )
 
 

@@ -13,7 +13,7 @@ from plenum.core.roles import SERVICE_ROLES, Role
 from plenum.core.search import INDEXED_FILTER_BACKENDS
 from plenum.core.serializers import parse_body
 from plenum.core.views import RowSecurityViewSet
-from plenum.equipment.conditions import RELATED_EQUIPMENT_SEARCH_FIELDS
+from plenum.equipment.conditions import SERVICE_SEARCH_FIELDS
 from plenum.equipment.serializers import EQUIPMENT_SUMMARY
 from plenum.reports.annotations import FINDING_COUNTS
 from plenum.reports.drafts import delete_draft, start_draft
@@ -30,7 +30,7 @@ from plenum.reports.serializers import (
 class ReportViewSet(JsonListMixin, RetrieveModelMixin, RowSecurityViewSet[ServiceReport]):
     queryset = ServiceReport.objects.annotate(equipment_summary=EQUIPMENT_SUMMARY)
     filter_backends = INDEXED_FILTER_BACKENDS
-    search_fields = RELATED_EQUIPMENT_SEARCH_FIELDS
+    search_fields = SERVICE_SEARCH_FIELDS
     filterset_class = ReportFilter
     ordering = ["-submitted_at", "id"]
     roles_by_action = {

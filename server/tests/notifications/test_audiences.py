@@ -84,9 +84,8 @@ def recipients(monkeypatch, mailoutbox):
     events = []
 
     async def record_message(layer, group_name, envelope):
-        for message in envelope["messages"]:
-            if message["type"] == "send.event":
-                events.append((group_name.removeprefix("user."), message["topic"]))
+        for user_id, messages in envelope["messages_by_user_id"].items():
+            events.extend((user_id, message["topic"]) for message in messages if "topic" in message)
 
     monkeypatch.setattr(InMemoryChannelLayer, "group_send", record_message)
     return Recipients(events, mailoutbox)

@@ -58,6 +58,28 @@ def test_socket_receives_no_event_of_other_user(server):
     assert receive_message(client)["id"] == str(own_query.id)
 
 
+def test_event_reaches_each_coordinator(server):
+    query = QueryFactory()
+    coordinators = CoordinatorFactory.create_batch(2)
+    clients = [server.open_authenticated_socket(coordinator) for coordinator in coordinators]
+
+    server.run_in_server(post_reply, coordinators[0], query)
+
+    assert [receive_message(client)["id"] for client in clients] == [str(query.id)] * 2
+
+
+def test_coordinator_receives_no_event_of_other_coordinator(server):
+    coordinator, colleague = CoordinatorFactory.create_batch(2)
+    client = server.open_authenticated_socket(coordinator)
+
+    for user in [colleague, coordinator]:
+        server.run_in_server(
+            send_write, user, "/notification-settings", {"isEmailEnabled": False}, "put"
+        )
+
+    assert receive_message(client)["id"] == str(coordinator.id)
+
+
 @pytest.mark.parametrize(
     "message",
     [
