@@ -3272,10 +3272,13 @@ components:
         id:
           type: string
           format: uuid
+          readOnly: true
         subject:
           type: string
+          readOnly: true
         isUrgent:
           type: boolean
+          readOnly: true
         messages:
           type: array
           items:

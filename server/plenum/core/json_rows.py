@@ -31,7 +31,7 @@ class JsonListMixin:
 
 
 def select_json_row(
-    rows: QuerySet[Any], serializer_class: type[Serializer], *, outer_key: str
+    rows: QuerySet[Model], serializer_class: type[Serializer], *, outer_key: str
 ) -> CachedSubquery:
     """Select the row whose primary key is outer_key, or null if a policy hides it.
 
@@ -42,7 +42,7 @@ def select_json_row(
 
 
 def select_json_rows(
-    rows: QuerySet[Any], serializer_class: type[Serializer], *, outer_key: str
+    rows: QuerySet[Model], serializer_class: type[Serializer], *, outer_key: str
 ) -> CachedArraySubquery:
     """Select rows, which refer to OUTER_KEY. Unlike a prefetch, it adds no statement."""
     json_object = build_json_object(rows.model, serializer_class)

@@ -1,7 +1,8 @@
 """Messages to users' WebSockets. Each is sent after the commit and never fails the request."""
 
 import asyncio
-from collections.abc import Iterable
+from collections import Counter
+from collections.abc import Sequence
 from contextvars import ContextVar
 from typing import Any, Protocol
 from uuid import UUID
@@ -18,9 +19,8 @@ from plenum.core.transactions import run_after_commit
 
 SEND_TIMEOUT_SECONDS = 2
 
-# Most writes concern every coordinator, so one send reaches them all.
-COORDINATOR_GROUP_NAME = "coordinators"
-SESSION_CHECK = {"type": "check.session"}
+# Some writes concern every user of these roles. Each role has a group, which one send reaches.
+GROUPED_ROLES = [Role.COORDINATOR, Role.SALES_ENGINEER]
 
 Message = dict[str, Any]
 # Messages by group name, then by user id. A socket takes only those of its own user.
@@ -50,24 +50,16 @@ class Recipient(Protocol):
     def role(self) -> str: ...
 
 
-def get_user_group_name(user: Recipient) -> str:
-    return f"user.{user.id}"
+def get_group_name(user: Recipient, *, prefers_role_group: bool) -> str:
+    is_role_group = prefers_role_group and user.role in GROUPED_ROLES
+    return f"role.{user.role}" if is_role_group else f"user.{user.id}"
 
 
-def get_group_names(user: Recipient) -> list[str]:
-    """Return the groups that a socket of user joins."""
-    shared_names = [COORDINATOR_GROUP_NAME] if user.role == Role.COORDINATOR else []
-    return [get_user_group_name(user), *shared_names]
+def get_socket_group_names(user: Recipient) -> set[str]:
+    return {get_group_name(user, prefers_role_group=value) for value in [False, True]}
 
 
-def select_group_name(user: Recipient, message: Message) -> str:
-    # A session check must also reach a socket that was opened under the user's previous role.
-    if user.role == Role.COORDINATOR and message != SESSION_CHECK:
-        return COORDINATOR_GROUP_NAME
-    return get_user_group_name(user)
-
-
-def publish_event(users: Iterable[Recipient], topic: Topic, subject_id: UUID | None = None) -> None:
+def publish_event(users: Sequence[Recipient], topic: Topic, subject_id: UUID | None = None) -> None:
     """Tell users that a row has changed. subject_id is None if several rows have."""
     event = {"type": "send.event", "topic": topic.value, "id": subject_id and str(subject_id)}
     send_after_commit(users, event)
@@ -75,11 +67,16 @@ def publish_event(users: Iterable[Recipient], topic: Topic, subject_id: UUID | N
 
 def request_session_check(user: Recipient) -> None:
     """Make each socket of user close itself if its token or identity is no longer current."""
-    send_after_commit([user], SESSION_CHECK)
+    send_after_commit([user], {"type": "check.session"})
 
 
-def send_after_commit(users: Iterable[Recipient], message: Message) -> None:
-    group_name_by_user_id = {user.id: select_group_name(user, message) for user in users}
+def send_after_commit(users: Sequence[Recipient], message: Message) -> None:
+    # A single recipient's own group also reaches a socket that was opened under another role.
+    user_count_by_role = Counter(user.role for user in users)
+    group_name_by_user_id = {
+        user.id: get_group_name(user, prefers_role_group=user_count_by_role[user.role] > 1)
+        for user in users
+    }
 
     def add_to_batch() -> None:
         pending_batch = request_batch.get()

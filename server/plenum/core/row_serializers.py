@@ -5,6 +5,7 @@ from functools import cache
 from operator import attrgetter
 from typing import Any
 
+from django.db.models import Model
 from django.utils import timezone
 from rest_framework.serializers import DateTimeField, ListSerializer, ModelSerializer
 
@@ -34,7 +35,8 @@ class JsonRowsSerializer(ListSerializer):
 
 @cache
 def build_field_accessors(serializer_class: type[RowSerializer]) -> list[FieldAccessors]:
-    columns = {field.attname for field in serializer_class.Meta.model._meta.concrete_fields}
+    model: type[Model] = serializer_class.Meta.model
+    columns = {field.attname for field in model._meta.concrete_fields}
     accessors: list[FieldAccessors] = []
     for name, field in serializer_class().fields.items():
         if isinstance(field, DateTimeField):

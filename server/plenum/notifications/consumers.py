@@ -16,7 +16,7 @@ from plenum.accounts.authentication import TOKEN_LIFETIME, find_valid_token
 from plenum.accounts.models import User
 from plenum.accounts.serializers import TokenSerializer
 from plenum.core.identity import assume_system_role
-from plenum.core.live_events import get_group_names
+from plenum.core.live_events import get_socket_group_names
 
 AUTHENTICATION_TIMEOUT = timedelta(seconds=5)
 # Limits how long a socket outlives a session check or a group that Redis has lost.
@@ -62,7 +62,7 @@ class LiveConsumer(AsyncWebsocketConsumer):
     async def disconnect(self, code: int) -> None:
         self.is_closed = True
         if self.token is not None:
-            for group_name in get_group_names(self.token.user):
+            for group_name in get_socket_group_names(self.token.user):
                 await self.channel_layer.group_discard(group_name, self.channel_name)
 
     async def handle_batch(self, envelope: dict[str, Any]) -> None:
@@ -88,7 +88,7 @@ class LiveConsumer(AsyncWebsocketConsumer):
             self.start_close_timer(remaining_lifetime, CloseCode.TOKEN_REJECTED)
         else:
             self.start_close_timer(MAX_SOCKET_LIFETIME, CloseCode.NORMAL)
-        for group_name in get_group_names(token.user):
+        for group_name in get_socket_group_names(token.user):
             await self.channel_layer.group_add(group_name, self.channel_name)
         await self.send_message({"type": "ready"})
 
