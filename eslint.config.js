@@ -73,6 +73,9 @@ module.exports = defineConfig([
       'no-restricted-imports': ['error', { name: 'react-native', importNames: ['Alert'] }],
     },
   },
-  { files: ['**/*.config.js', 'e2e/**', 'tests/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.config.js', 'plugins/**', 'e2e/**', 'tests/**'],
+    languageOptions: { globals: globals.node },
+  },
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },
 ]);

@@ -1,6 +1,7 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
-const config = getDefaultConfig(__dirname);
+// Expo's defaults, with the debug id by which Sentry matches a bundle to its source map.
+const config = getSentryExpoConfig(__dirname, { enableSourceContextInDevelopment: false });
 // Metro does not need to watch the Python environment or the server's media.
 config.resolver.blockList.push(/server[\\/](\.venv|\.mypy_cache|var)[\\/]/);
 
