@@ -32,3 +32,13 @@ test('the native dismissal triggers onHidden on iOS only', async () => {
 
   expect(onHidden).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
 });
+
+test("Android's back button calls onClose", async () => {
+  const onClose = jest.fn();
+  render(buildOverlay({ isVisible: true, onClose }));
+  await advanceTime();
+
+  screen.UNSAFE_getByType(Modal).props.onRequestClose();
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});

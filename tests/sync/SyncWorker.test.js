@@ -100,11 +100,11 @@ test('retries a 5xx after 5 s, 30 s and then every 2 min', async () => {
 });
 
 test.each([
-  ['healthy', buildUser(), 'failed'],
-  ['down', buildResponse(503, ''), 'queued'],
+  ['healthy', 'failed', buildUser()],
+  ['down', 'queued', buildResponse(503, '')],
 ])(
-  'after the third retry of an upload with the server %s, its status is as expected',
-  async (_name, userResponse, expectedStatus) => {
+  'after its third retry with the server %s, an upload is %s',
+  async (_name, expectedStatus, userResponse) => {
     const { worker, getCurrentRows } = await createQueuedReport({
       'POST /attachments': buildResponse(500, ''),
       'GET /me': userResponse,
