@@ -23,12 +23,11 @@ LATEST_REPORT = CachedSubquery(
     )[:1],
     outer_key="equipment",
 )
+# psycopg decodes json, but leaves jsonb to a JSONField.
+JSON_PARAMETERS = Func("parameters", function="to_json", output_field=Field())
 # Newest first.
 PARAMETER_LISTS = CachedArraySubquery(
-    EQUIPMENT_REPORTS.values(json=Func("parameters", function="to_json", output_field=Field()))[
-        :DRIFT_REPORT_COUNT
-    ],
-    outer_key="equipment",
+    EQUIPMENT_REPORTS.values(json=JSON_PARAMETERS)[:DRIFT_REPORT_COUNT], outer_key="equipment"
 )
 COMPLAINT = select_json_row(
     Query.objects.annotate(message_rows=MESSAGE_ROWS), ComplaintSerializer, outer_key="source_query"

@@ -7,11 +7,11 @@ from uuid import UUID
 
 from django.contrib.admin.utils import get_fields_from_path
 from django.db.models import Model, Q, QuerySet, Value
-from django_filters.rest_framework import DjangoFilterBackend
 from rest_framework import serializers
 from rest_framework.filters import SearchFilter
 from rest_framework.request import Request
 
+from plenum.core.filters import ParameterFilterBackend
 from plenum.core.roles import Role
 from plenum.core.serializers import parse_parameters
 
@@ -78,7 +78,7 @@ class IndexedSearchFilter(BoundedSearchFilter):
         return condition
 
 
-INDEXED_FILTER_BACKENDS = [DjangoFilterBackend, IndexedSearchFilter]
+INDEXED_FILTER_BACKENDS = [ParameterFilterBackend, IndexedSearchFilter]
 
 
 def resolve_rare_terms(model: type[Model], paths: Sequence[str], terms: list[str]) -> MatchingIds:

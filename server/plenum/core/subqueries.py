@@ -6,7 +6,7 @@ from typing import Any
 from django.db.models import Field, Func, QuerySet
 from django.db.models.expressions import RawSQL
 
-# Takes the place of OuterRef in the rows of a CachedSubquery.
+# Replaces OuterRef in the rows of a CachedSubquery.
 OUTER_KEY = RawSQL("outer_row.key", [])
 
 
@@ -22,7 +22,8 @@ class CachedSubquery(Func):
 
     def __init__(self, rows: QuerySet[Any, Any], *, outer_key: str) -> None:
         super().__init__(outer_key)
-        self.compile_rows = cache(rows.query.sql_with_params)
+        # Compiling mutates a query, so each thread that misses the cache compiles its own copy.
+        self.compile_rows = cache(lambda: rows.all().query.sql_with_params())
 
     def as_sql(self, compiler: Any, *args: Any, **kwargs: Any) -> tuple[str, list[Any]]:
         rows_sql, rows_params = self.compile_rows()

@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from django.db.models import Func, IntegerField, OuterRef, QuerySet, Subquery
-from django_filters.rest_framework import DjangoFilterBackend
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
@@ -10,6 +9,7 @@ from rest_framework.response import Response
 
 from plenum.accounts.authentication import get_request_user
 from plenum.accounts.models import User
+from plenum.core.filters import ParameterFilterBackend
 from plenum.core.json_rows import JsonListMixin
 from plenum.core.roles import SERVICE_ROLES, Role
 from plenum.core.serializers import parse_body, parse_parameters
@@ -52,7 +52,7 @@ DETAIL_ANNOTATIONS = {
 
 class JobViewSet(JsonListMixin, RetrieveModelMixin, RowSecurityViewSet[Job]):
     queryset = Job.objects.annotate(equipment_summary=EQUIPMENT_SUMMARY)
-    filter_backends = [DjangoFilterBackend, JobSearchFilter]
+    filter_backends = [ParameterFilterBackend, JobSearchFilter]
     search_fields = SERVICE_SEARCH_FIELDS
     filterset_class = JobFilter
     roles_by_action = {

@@ -200,7 +200,7 @@ REST_FRAMEWORK = {
     "DEFAULT_PARSER_CLASSES": ["plenum.core.parsers.BoundedJsonParser"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "plenum.core.negotiation.JsonContentNegotiation",
     "DEFAULT_FILTER_BACKENDS": [
-        "django_filters.rest_framework.DjangoFilterBackend",
+        "plenum.core.filters.ParameterFilterBackend",
         "plenum.core.search.BoundedSearchFilter",
     ],
     "DEFAULT_PAGINATION_CLASS": "plenum.core.pagination.ForwardCursorPagination",
