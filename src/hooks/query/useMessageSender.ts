@@ -7,9 +7,11 @@ import type { Query, QueryCreateRequest } from '../../types/api';
 import { useApiMutation } from '../data/useApiMutation';
 import type { FormDraftHandle } from '../data/useFormDraft';
 
+type QueryFields = Omit<QueryCreateRequest, 'id'>;
+
 type MessageSender = {
   photos: MessagePhotos;
-  sendQuery(fields: Omit<QueryCreateRequest, 'id'>): Promise<Query>;
+  sendQuery(fields: QueryFields): Promise<Query>;
   sendReply(queryId: string, body: string): Promise<Query>;
 };
 
@@ -29,21 +31,28 @@ export function useMessageSender<Values>(draft: FormDraftHandle<Values>): Messag
     return replyToQuery(queryId, followUp);
   };
 
-  const sendMessage = useApiMutation(async (text: string, postText: () => Promise<Query>) => {
-    let query = await postText();
-    // A replay keeps the first attempt's text, so text edited since then becomes a new message.
-    const storedText = query.messages.find(({ id }) => id === draft.id)?.body;
-    if (storedText !== text) query = await sendFollowUp(query.id, text);
+  // A replay keeps the first attempt's text, so text edited since then becomes a new message.
+  const completeMessage = async (storedQuery: Query, text: string): Promise<Query> => {
+    const storedText = storedQuery.messages.find(({ id }) => id === draft.id)?.body;
+    const query = storedText === text ? storedQuery : await sendFollowUp(storedQuery.id, text);
     draft.updateDraft(() => ({ isTextSent: true }));
     queryClient.setQueryData(['queries', query.id], query);
     await photos.uploadPhotos();
     return query;
+  };
+
+  const sendQuery = useApiMutation(async (fields: QueryFields) => {
+    const { message } = fields;
+    // The server collapses white space in the same way, so the stored subject can be compared.
+    const subject = fields.subject.trim().replace(/\s+/g, ' ');
+    const query = await raiseQuery({ ...fields, id: draft.id, subject });
+    // A replay also keeps the first subject, so an edited one opens the new message.
+    return completeMessage(query, query.subject === subject ? message : `${subject}\n${message}`);
   });
 
-  const { id } = draft;
-  return {
-    photos,
-    sendQuery: (fields) => sendMessage(fields.message, () => raiseQuery({ id, ...fields })),
-    sendReply: (queryId, body) => sendMessage(body, () => replyToQuery(queryId, { id, body })),
-  };
+  const sendReply = useApiMutation(async (queryId: string, body: string) =>
+    completeMessage(await replyToQuery(queryId, { id: draft.id, body }), body),
+  );
+
+  return { photos, sendQuery, sendReply };
 }

@@ -58,7 +58,7 @@ export function QueryFormScreen({ navigation, route }: ScreenProps<'QueryForm'>)
     if (photos.isAdding)
       return showToast('Your photos are still being added. Try again in a moment.', 'error');
     const query = await sendQuery({
-      subject: values.subject.trim(),
+      subject: values.subject,
       message: values.message.trim(),
       productId: values.productId?.id,
       equipmentId: values.equipmentId?.id,

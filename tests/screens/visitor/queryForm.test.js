@@ -71,6 +71,26 @@ test('text edited after a lost response reaches the thread', async () => {
   expect(screen.getByText('Please quote for two.')).toBeOnTheScreen();
 });
 
+test('a subject edited after a lost response reaches the thread', async () => {
+  const { network } = await fillQueryForm('Please send a quote.');
+  loseNextResponse(network, 'POST /queries');
+  await pressButton('Send query');
+  await typeText('Subject', 'Price of two');
+
+  await pressButton('Send query');
+
+  expect(screen.getByText('Price of two Please send a quote.')).toBeOnTheScreen();
+});
+
+test('white space in the subject is collapsed', async () => {
+  const { network } = await fillQueryForm();
+  await typeText('Subject', ' Price  list ');
+
+  await pressButton('Send query');
+
+  expect(network.getRequests('POST /queries')).toMatchObject([{ body: { subject: 'Price list' } }]);
+});
+
 test('only three of four picked photos are attached', async () => {
   const { device } = await fillQueryForm();
   device.camera.pickPhotos.mockResolvedValue(
