@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { API_URL } from '../support/addresses';
 import { ACCOUNTS } from '../support/api';
 import {
@@ -95,9 +97,9 @@ async function captureCachedState(page, name, pattern) {
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await refetchQueries(page);
   // Earlier tabs stay rendered behind the current one, each with its own banner.
-  await getText(page, /^Offline\./)
-    .last()
-    .scrollIntoViewIfNeeded();
+  const banner = getText(page, /^Offline\./).last();
+  // A request that was sent before the block can still succeed, which briefly removes the banner.
+  await expect(() => banner.scrollIntoViewIfNeeded()).toPass();
   await captureScreen(page, `${name}-offline-cached`);
   await page.unroute(`${API_URL}/**`);
 }
