@@ -18,4 +18,6 @@ module.exports = {
   projects: ['ios', 'android'].map(defineProject),
   testTimeout: 120_000,
   maxWorkers: '50%',
+  // A process grows with each test file, and on two cores one process runs them all.
+  workerIdleMemoryLimit: '1GB',
 };
