@@ -25,5 +25,5 @@ export function IconText({
 }
 
 const styles = StyleSheet.create({
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, minWidth: 0 },
 });

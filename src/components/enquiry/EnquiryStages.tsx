@@ -1,23 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  colors,
-  fonts,
-  MAX_COMPACT_FONT_SCALE,
-  radius,
-  spacing,
-  statuses,
-  tones,
-} from '../../theme';
+import { colors, fonts, radius, spacing, statuses, tones } from '../../theme';
 import type { EnquiryStatus } from '../../types/api';
 import { isFinalStatus, OPEN_ENQUIRY_STATUSES } from '../../utils/enquiries';
 import { AppText } from '../display/AppText';
 import { Card } from '../display/Card';
+import { useCompactFontScale } from '../display/useCompactFontScale';
 import { Column } from '../layout/Stack';
 
 /** Shows the position of `status` in the pipeline. */
 export function EnquiryStages({ status }: { status: EnquiryStatus }): ReactNode {
+  const maxFontScale = useCompactFontScale();
   const { label, tone } = statuses[status];
   const isFinal = isFinalStatus(status);
   const stages = [
@@ -40,7 +34,7 @@ export function EnquiryStages({ status }: { status: EnquiryStatus }): ReactNode 
             <AppText
               variant="caption"
               color={index === currentIndex ? text : colors.textSecondary}
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
               numberOfLines={1}
               adjustsFontSizeToFit
               style={index === currentIndex && styles.currentLabel}

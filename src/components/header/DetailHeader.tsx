@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { BackButton } from './BackButton';
 import { GradientHeader } from './GradientHeader';
 import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
-import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { AppText } from '../display/AppText';
+import { useCompactFontScale } from '../display/useCompactFontScale';
 import { Column, Row, SplitRow } from '../layout/Stack';
 
 type Props = {
@@ -25,6 +26,7 @@ export function DetailHeader({
   actions,
   figures,
 }: Props): ReactNode {
+  const maxFontScale = useCompactFontScale();
   const isNarrow = useIsNarrowScreen();
   // On a narrow screen, a badge beside the title would wrap onto a line of its own.
   const isBadgeInToolbar = isNarrow && !image;
@@ -54,7 +56,7 @@ export function DetailHeader({
           {!!subtitle && (
             <AppText
               variant="bodySmall"
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
               color={colors.textInverse}
               numberOfLines={2}
             >
@@ -70,14 +72,14 @@ export function DetailHeader({
             <Column key={label} gap={0} accessible style={styles.figure}>
               <AppText
                 variant={isNarrow ? 'label' : 'heading'}
-                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                maxFontSizeMultiplier={maxFontScale}
                 color={colors.textInverse}
               >
                 {value}
               </AppText>
               <AppText
                 variant="caption"
-                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                maxFontSizeMultiplier={maxFontScale}
                 color={colors.textInverse}
                 numberOfLines={1}
               >

@@ -8,11 +8,12 @@ import { NotificationBell } from './NotificationBell';
 import { useCurrentUser } from '../../context/UserContext';
 import { useIsInsideTabs } from '../../hooks/layout/useBottomInset';
 import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
-import { colors, spacing } from '../../theme';
+import { colors, MAX_FONT_SCALE, spacing } from '../../theme';
 import { formatGreeting } from '../../utils/dates';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 import { Avatar } from '../display/Avatar';
+import { useCompactFontScale } from '../display/useCompactFontScale';
 import { Column, Row } from '../layout/Stack';
 
 type Props = {
@@ -28,6 +29,7 @@ export function ListHeader({ title, overline, actions, children }: Props): React
   const navigation = useNavigation();
   const user = useCurrentUser();
   const isTab = useIsInsideTabs();
+  const maxFontScale = useCompactFontScale();
   const isNarrow = useIsNarrowScreen();
   // Three buttons leave no room for the greeting on a narrow screen.
   const greeting = isNarrow && actions ? user.name : formatGreeting(user.name);
@@ -48,6 +50,7 @@ export function ListHeader({ title, overline, actions, children }: Props): React
             color={colors.textInverse}
             numberOfLines={isTab ? 1 : undefined}
             adjustsFontSizeToFit={isTab}
+            maxFontSizeMultiplier={isTab ? maxFontScale : MAX_FONT_SCALE}
           >
             {title}
           </AppText>
