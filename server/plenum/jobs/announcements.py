@@ -140,5 +140,5 @@ def describe_equipment(equipment: Equipment) -> str:
 def format_schedule(scheduled_at: datetime) -> str:
     local_time = timezone.localtime(scheduled_at)
     day = dateformat.format(local_time, "j M Y")
-    time = dateformat.format(local_time, "g:i A").lower()
+    time = dateformat.format(local_time, "g:i\N{NO-BREAK SPACE}A").lower()
     return f"{day} at {time}"

@@ -23,7 +23,7 @@ def test_stale_change_is_refused_with_the_current_state(client, other_client, ac
     assert response.status_code == 409
     assert get_error_message(response) == (
         "Someone has just changed this job. It is now assigned to Imran Shaikh,"
-        " for 11 Jan 2027 at 10:30 am. Your change wasn't saved."
+        " for 11 Jan 2027 at 10:30\N{NO-BREAK SPACE}am. Your change wasn't saved."
     )
 
 
