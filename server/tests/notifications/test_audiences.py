@@ -205,7 +205,7 @@ def test_equipment_change_reaches_its_readers(rows, recipients, method, suffix, 
 
 def test_renamed_customer_reaches_its_readers(rows, recipients):
     send_write(
-        rows.coordinator, f"/customers/{rows.job.customer_id}", {"companyName": "Acme"}, "put"
+        rows.coordinator, f"/customers/{rows.job.customer_id}", {"companyName": "Acme"}, "patch"
     )
 
     assert recipients.by_topic == {"customers": EQUIPMENT_READERS | {"sales engineer"}}

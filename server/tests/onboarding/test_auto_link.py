@@ -190,7 +190,7 @@ def test_corrected_contact_number_links_pending_visitor():
     user = ApplicantFactory(mobile=MOBILE)
     contact = ContactFactory()
 
-    create_coordinator_client().put(
+    create_coordinator_client().patch(
         f"/customers/{contact.customer_id}/contacts/{contact.id}",
         {"name": "Rohan Shah", "mobile": MOBILE},
     )
