@@ -1,7 +1,6 @@
 import { AxiosError } from 'axios';
 
 import { isConditionActive } from './conditions';
-import { network } from '../../src/native/network';
 import { apiClient, getSocketUrl } from '../../src/services/apiClient';
 import type { NetworkMonitor } from '../../src/types/device';
 
@@ -11,10 +10,13 @@ export const fakeNetwork: NetworkMonitor = {
     const handleStorage = ({ key }: StorageEvent): void => {
       if (key === 'airplaneMode') listener(!isConditionActive('airplaneMode'));
     };
-    const removeBrowserListener = network.addListener(listener);
+    const handleConnectivity = (): void => listener(navigator.onLine);
+    window.addEventListener('online', handleConnectivity);
+    window.addEventListener('offline', handleConnectivity);
     window.addEventListener('storage', handleStorage);
     return () => {
-      removeBrowserListener();
+      window.removeEventListener('online', handleConnectivity);
+      window.removeEventListener('offline', handleConnectivity);
       window.removeEventListener('storage', handleStorage);
     };
   },
