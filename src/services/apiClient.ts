@@ -46,9 +46,14 @@ export async function postJson<Result>(
   return (await apiClient.post<Result>(path, body, { signal })).data;
 }
 
-function classifyError({ code, response }: AxiosError<Partial<ErrorResponse> | null>): ApiError {
-  if (!response) return new ApiError(code === 'ECONNABORTED' ? 'server' : 'offline');
-  const { status, data, headers } = response;
+/** React Native on Android reports a timeout as a network error whose response text is "timeout". */
+function isTimeout({ code, request }: AxiosError): boolean {
+  return code === 'ECONNABORTED' || request?.responseText === 'timeout';
+}
+
+function classifyError(error: AxiosError<Partial<ErrorResponse> | null>): ApiError {
+  if (!error.response) return new ApiError(isTimeout(error) ? 'server' : 'offline');
+  const { status, data, headers } = error.response;
   const details = Array.isArray(data?.errors) ? data.errors : undefined;
   // 511 Network Authentication Required is a captive portal's status.
   if (status >= 500 && status !== 511) return new ApiError('server', details);
