@@ -56,6 +56,12 @@ test.each([null, CANCELLED, { code: 'ERR_FAILED', message: 'Failed' }])(
   },
 );
 
+test('pickPhotos is empty after a cancellation', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(CANCELLED);
+
+  expect(await camera.pickPhotos(3)).toEqual([]);
+});
+
 test('pickPhotos limits the selection', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(CANCELLED);
 

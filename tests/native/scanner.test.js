@@ -1,5 +1,6 @@
+import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
-import { TurboModuleRegistry } from 'react-native';
+import { Platform, TurboModuleRegistry } from 'react-native';
 import documentScanner from 'react-native-document-scanner-plugin';
 
 import { scanner } from '../../src/native/scanner';
@@ -18,13 +19,27 @@ beforeEach(() => {
   ImagePicker.launchCameraAsync.mockResolvedValue({ assets: [{ uri: PHOTO.uri }] });
 });
 
-test('returns each scanned page as a JPEG', async () => {
-  documentScanner.scanDocument.mockResolvedValue({
-    status: 'success',
-    scannedImages: ['file:///page.jpg'],
-  });
+/** Makes the plugin return one page, in the directory that it uses on this platform. */
+function mockScannedPage(fileName) {
+  const page = new File(Platform.select({ ios: Paths.document, android: Paths.cache }), fileName);
+  page.create();
+  documentScanner.scanDocument.mockResolvedValue({ status: 'success', scannedImages: [page.uri] });
+}
 
-  expect(await scanner.scanDocument(5)).toEqual([{ uri: 'file:///page.jpg', mime: 'image/jpeg' }]);
+test('returns each scanned page as a JPEG in the cache directory', async () => {
+  mockScannedPage('page-1.jpg');
+
+  expect(await scanner.scanDocument(5)).toEqual([
+    { uri: new File(Paths.cache, 'page-1.jpg').uri, mime: 'image/jpeg' },
+  ]);
+});
+
+test('leaves no scanned page in the document directory', async () => {
+  mockScannedPage('page-2.jpg');
+
+  await scanner.scanDocument(5);
+
+  expect(new File(Paths.document, 'page-2.jpg').exists).toBe(false);
 });
 
 test('returns no pages after cancellation', async () => {
@@ -33,8 +48,11 @@ test('returns no pages after cancellation', async () => {
   expect(await scanner.scanDocument(5)).toEqual([]);
 });
 
-test('reports a denied camera', async () => {
-  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+test.each([
+  ['denied', true],
+  ['blocked', false],
+])('reports a %s permission as denied', async (_name, canAskAgain) => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain });
 
   expect(await scanner.scanDocument(5)).toBe('denied');
 });
