@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import { useDevice } from '../../context/DeviceContext';
@@ -29,6 +29,14 @@ export function useFormDraft<Values>(key: string): FormDraftHandle<Values> {
   const [store] = useState(() => createStore(() => restoredDraft ?? createEmptyDraft<Values>()));
   const draft = useStore(store);
   const hasReportedErrorRef = useRef(false);
+  const isMountedRef = useRef(true);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   const reportSaveError = (error: unknown): void => {
     if (hasReportedErrorRef.current) return;
@@ -37,11 +45,15 @@ export function useFormDraft<Values>(key: string): FormDraftHandle<Values> {
     showToast("Couldn't keep a draft on this phone. Free up storage.", 'error');
   };
 
-  // A request or a photo that finishes after `clearDraft` must not change the next draft.
-  const isCleared = (): boolean => store.getState().id !== draft.id;
+  // A request or a photo that finishes late must not change the next draft under `key`, which this
+  // form starts with `clearDraft`, or another form starts after this one has unmounted.
+  const isSuperseded = (): boolean => {
+    const currentDraft = isMountedRef.current ? store.getState() : formDrafts.getDraft(key);
+    return currentDraft?.id !== draft.id;
+  };
 
   const updateDraft = (update: DraftUpdate<Values>): void => {
-    if (isCleared()) return;
+    if (isSuperseded()) return;
     store.setState(update);
     const nextDraft = store.getState();
     const isEmpty = nextDraft.values === null && nextDraft.photos.length === 0;
@@ -50,7 +62,7 @@ export function useFormDraft<Values>(key: string): FormDraftHandle<Values> {
   };
 
   const clearDraft = (): void => {
-    if (isCleared()) return;
+    if (isSuperseded()) return;
     store.setState(createEmptyDraft());
     formDrafts.deleteDraft(key).catch(crashReporter.captureException);
   };

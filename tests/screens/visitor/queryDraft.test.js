@@ -26,6 +26,16 @@ async function refreshUser({ device, network }, response) {
   await advanceTime();
 }
 
+/** Sends the form and leaves it. The request succeeds after 10 s. */
+async function leaveDuringSlowSend({ network }) {
+  const raiseQuery = network.routes['POST /queries'];
+  network.routes['POST /queries'] = (request) =>
+    new Promise((resolve) => setTimeout(() => resolve(raiseQuery(request)), 10_000));
+  await pressButton('Send query');
+  await pressButton('Go back');
+  await pressButton('Leave');
+}
+
 test('a query restored after a restart is sent with its text, product and photo', async () => {
   const app = await fillQueryForm('Please send a quote.');
   await pressButton('Camera');
@@ -153,4 +163,30 @@ test('a full disk shows a warning and keeps the text in the form', async () => {
 
   expect(screen.getByText(/Couldn't keep a draft/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Please quote for two.');
+});
+
+test('a send that ends after the user has started another query keeps the new draft', async () => {
+  const app = await fillQueryForm('Please send a quote.');
+  await leaveDuringSlowSend(app);
+  await pressButton('Raise query');
+  await pressButton('Start again');
+  await pressButton('Discard');
+  await typeText('Message', 'Do you sell dryers?');
+  await pressButton('Camera');
+
+  await advanceTime(10_000);
+
+  await restartInQueryForm(app);
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Do you sell dryers?');
+  expect(app.device.storedFiles.size).toBe(1);
+});
+
+test('a send that succeeds after the user has left deletes the draft', async () => {
+  const app = await fillQueryForm();
+  await leaveDuringSlowSend(app);
+
+  await advanceTime(10_000);
+
+  await openQueryForm();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });
