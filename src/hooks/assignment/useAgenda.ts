@@ -15,12 +15,20 @@ import { prefetchEquipment } from '../equipment/useEquipment';
 import { prefetchReports } from '../report/useReports';
 import { prefetchHoursForecast, prefetchTrends } from '../trend/useTrends';
 
-export function useAgenda(): { query: ListQuery<AgendaItem>; uploads: ReportUpload[] } {
-  const { data, dataUpdatedAt, error, refetch } = useAssignments();
-  const drafts = useLocalQuery(selectDrafts);
-  const uploads = useLocalQuery(selectReportUploads);
+type Agenda = { query: ListQuery<AgendaItem>; uploads: ReportUpload[] };
+
+/** Returns the agenda and stores what its jobs need offline. Mount it in one screen only. */
+export function useAgenda(): Agenda {
+  const { data, dataUpdatedAt } = useAssignments();
   useHistoryPrefetch(data);
   useComplaintPhotoPrefetch(data, dataUpdatedAt);
+  return useAgendaWithoutPrefetch();
+}
+
+export function useAgendaWithoutPrefetch(): Agenda {
+  const { data, error, refetch } = useAssignments();
+  const drafts = useLocalQuery(selectDrafts);
+  const uploads = useLocalQuery(selectReportUploads);
 
   // Without a cache, such as offline after an app update, drafts supply their own jobs.
   const assignments =

@@ -1,11 +1,11 @@
-import { useAgenda } from '../assignment/useAgenda';
+import { useAgendaWithoutPrefetch } from '../assignment/useAgenda';
 import { useAssignments } from '../assignment/useAssignments';
 
 type OpenJobLookup = { jobId: string | undefined; isPending: boolean };
 
 /** Finds the engineer's open job on the equipment: the one with a draft, or else the earliest. */
 export function useOpenJobLookup(equipmentId: string): OpenJobLookup {
-  const { items, error } = useAgenda().query;
+  const { items, error } = useAgendaWithoutPrefetch().query;
   const { isFetching, isFetchedAfterMount } = useAssignments();
   const openJobs = (items ?? []).filter(
     ({ assignment, upload, isWithdrawn }) =>

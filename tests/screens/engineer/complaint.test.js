@@ -1,6 +1,7 @@
 import { buildAssignment } from '../../support/builders';
 import { createFakeDevice } from '../../support/fakeDevice';
 import { buildPage } from '../../support/fakeNetwork';
+import { scanLabel } from '../../support/labels';
 import { buildMessage, buildQuery } from '../../support/queries';
 import { advanceTime } from '../../support/renderApp';
 import { renderMyJobs } from '../../support/reports';
@@ -45,4 +46,14 @@ test('the photo of a withdrawn job is deleted', async () => {
   await advanceTime();
 
   expect(device.storedFiles.has(PHOTO_PATH)).toBe(false);
+});
+
+test('scanning a label does not download a photo that is already downloading', async () => {
+  const device = createFakeDevice();
+  device.files.downloadFile.mockReturnValue(new Promise(() => undefined));
+  await renderJobWithComplaint({ device });
+
+  await scanLabel();
+
+  expect(device.files.downloadFile).toHaveBeenCalledTimes(1);
 });
