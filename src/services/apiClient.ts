@@ -46,6 +46,12 @@ export async function postJson<Result>(
   return (await apiClient.post<Result>(path, body, { signal })).data;
 }
 
+/** The API answers a deletion with 204, so any other 2xx status did not come from it. */
+export async function deleteRecord(path: string, signal?: AbortSignal): Promise<void> {
+  const { status } = await apiClient.delete(path, { signal });
+  if (status !== 204) throw new ApiError('offline');
+}
+
 /** React Native on Android reports a timeout as a network error whose response text is "timeout". */
 function isTimeout({ code, request }: AxiosError): boolean {
   return code === 'ECONNABORTED' || request?.responseText === 'timeout';

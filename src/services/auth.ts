@@ -1,4 +1,4 @@
-import { apiClient, getJson, postJson } from './apiClient';
+import { apiClient, deleteRecord, getJson, postJson } from './apiClient';
 import type {
   ProfileRequest,
   SignInChallenge,
@@ -33,6 +33,6 @@ export async function updateProfile(body: ProfileRequest): Promise<User> {
   return (await apiClient.put<User>('/profile', body)).data;
 }
 
-export async function deleteAccount(): Promise<void> {
-  await apiClient.delete('/account');
+export function deleteAccount(): Promise<void> {
+  return deleteRecord('/account');
 }

@@ -1,4 +1,4 @@
-import { apiClient, getJson, postJson } from './apiClient';
+import { apiClient, deleteRecord, getJson, postJson } from './apiClient';
 import type {
   Contact,
   ContactWriteRequest,
@@ -61,6 +61,6 @@ export async function updateContact(
   await apiClient.patch(`/customers/${contact.customerId}/contacts/${contact.id}`, body);
 }
 
-export async function deleteContact(contact: Contact): Promise<void> {
-  await apiClient.delete(`/customers/${contact.customerId}/contacts/${contact.id}`);
+export function deleteContact(contact: Contact): Promise<void> {
+  return deleteRecord(`/customers/${contact.customerId}/contacts/${contact.id}`);
 }

@@ -1,7 +1,6 @@
-import { apiClient, getJson, postJson } from './apiClient';
+import { deleteRecord, getJson, postJson } from './apiClient';
 import type { Meeting, MeetingCreateRequest } from '../types/api';
 import type { Page } from '../types/list';
-import { ApiError } from '../utils/apiError';
 
 export function fetchMeetingPage(filters: {
   search?: string;
@@ -18,7 +17,6 @@ export function createMeeting(body: MeetingCreateRequest, signal: AbortSignal): 
   return postJson('/meetings', body, signal);
 }
 
-export async function deleteMeeting(meetingId: string, signal?: AbortSignal): Promise<void> {
-  const { status } = await apiClient.delete(`/meetings/${meetingId}`, { signal });
-  if (status !== 204) throw new ApiError('offline');
+export function deleteMeeting(meetingId: string, signal?: AbortSignal): Promise<void> {
+  return deleteRecord(`/meetings/${meetingId}`, signal);
 }

@@ -1,4 +1,4 @@
-import { apiClient, getJson, postJson } from './apiClient';
+import { deleteRecord, getJson, postJson } from './apiClient';
 import { fetchAllPages } from './pagination';
 import type {
   Job,
@@ -41,6 +41,6 @@ export function closeQuery(queryId: string): Promise<Query> {
   return postJson(`/queries/${queryId}/close`);
 }
 
-export async function deleteQuery(queryId: string): Promise<void> {
-  await apiClient.delete(`/queries/${queryId}`);
+export function deleteQuery(queryId: string): Promise<void> {
+  return deleteRecord(`/queries/${queryId}`);
 }

@@ -1,4 +1,4 @@
-import { apiClient, getJson, postJson } from './apiClient';
+import { deleteRecord, getJson, postJson } from './apiClient';
 import type {
   operations,
   ReportStartRequest,
@@ -8,7 +8,6 @@ import type {
   ServiceReport,
 } from '../types/api';
 import type { Page } from '../types/list';
-import { ApiError } from '../utils/apiError';
 
 export type ReportFilters = NonNullable<operations['reports_list']['parameters']['query']>;
 
@@ -32,7 +31,6 @@ export function submitReport(
   return postJson(`/reports/${reportId}/submit`, body, signal);
 }
 
-export async function deleteReport(reportId: string, signal: AbortSignal): Promise<void> {
-  const { status } = await apiClient.delete(`/reports/${reportId}`, { signal });
-  if (status !== 204) throw new ApiError('offline');
+export function deleteReport(reportId: string, signal: AbortSignal): Promise<void> {
+  return deleteRecord(`/reports/${reportId}`, signal);
 }
