@@ -9,6 +9,7 @@ import {
 } from '../../services/equipment';
 import { fetchJobGroupCounts } from '../../services/jobs';
 import type { Equipment } from '../../types/api';
+import { getJobCount } from '../../utils/counts';
 import { formatCount } from '../../utils/numbers';
 import { type Action, useAction } from '../data/useAction';
 import { useRecordMutation } from '../data/useRecordMutation';
@@ -29,7 +30,7 @@ export function useDecommissioning({ id, serialNo }: Equipment): Action {
   const sendRequest = useRecordMutation(['equipment'], decommissionEquipment);
   return useAction(async () => {
     const counts = await fetchJobGroupCounts({ equipmentId: id });
-    const openJobCount = counts.find((row) => row.jobGroup === 'open')?.count;
+    const openJobCount = getJobCount(counts, 'open');
     const jobWarning = openJobCount
       ? `${formatCount(openJobCount, 'open job')} will be cancelled, and any draft report discarded. `
       : '';
