@@ -1,38 +1,20 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { DeviceContext } from '../../../src/context/DeviceContext';
-import { UserContext } from '../../../src/context/UserContext';
-import { MainStack } from '../../../src/navigation/MainStack';
-import { salesRoutes } from '../../../src/navigation/routes/sales';
-import { buildCoordinator } from '../../support/builders';
-import { createFakeDevice } from '../../support/fakeDevice';
-import { buildPage, installFakeNetwork } from '../../support/fakeNetwork';
-import { advanceTime } from '../../support/renderApp';
+import { renderCoordinatorTab } from '../../support/dispatch';
+import { buildPage } from '../../support/fakeNetwork';
+import { openRoute } from '../../support/renderApp';
 import { buildEnquiry } from '../../support/sales';
 
 async function openAsCoordinator(params) {
-  const network = installFakeNetwork({ 'GET /enquiries': buildPage([buildEnquiry()]) });
-  render(
-    <DeviceContext value={createFakeDevice()}>
-      <UserContext value={{ user: buildCoordinator() }}>
-        <QueryClientProvider client={new QueryClient()}>
-          <NavigationContainer initialState={{ routes: [{ name: 'EnquiryList', params }] }}>
-            <MainStack.Navigator>{salesRoutes}</MainStack.Navigator>
-          </NavigationContainer>
-        </QueryClientProvider>
-      </UserContext>
-    </DeviceContext>,
-  );
-  await advanceTime();
-  return network;
+  const app = await renderCoordinatorTab('Jobs', { 'GET /enquiries': buildPage([buildEnquiry()]) });
+  await openRoute('EnquiryList', params);
+  return app;
 }
 
 test('the route parameters filter the list on the server', async () => {
   const params = { status: 'won', isRecentlyClosed: true };
 
-  const network = await openAsCoordinator(params);
+  const { network } = await openAsCoordinator(params);
 
   expect(network.getRequests('GET /enquiries')).toMatchObject([{ params }]);
 });
