@@ -209,3 +209,16 @@ def test_list_omits_visitors(client, administrator):
     UserFactory()
 
     assert list(client.get(STAFF_PATH).context["cl"].result_list) == [administrator]
+
+
+@pytest.mark.parametrize("lookup", ["password__startswith", "auth_token__key__startswith"])
+def test_list_cannot_be_filtered_by_credential(client, lookup):
+    assert client.get(STAFF_PATH, {lookup: "a"}).status_code == 400
+
+
+def test_list_is_filtered_by_role(client):
+    engineer = EngineerFactory()
+
+    response = client.get(STAFF_PATH, {"role": "service_engineer"})
+
+    assert list(response.context["cl"].result_list) == [engineer]

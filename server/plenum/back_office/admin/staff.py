@@ -35,6 +35,10 @@ class StaffAdmin(BaseAdmin[StaffMember]):
     def get_queryset(self, request: HttpRequest) -> QuerySet[StaffMember]:
         return super().get_queryset(request).filter(role__in=STAFF_ROLES)
 
+    def lookup_allowed(self, lookup: str, value: str, request: HttpRequest | None = None) -> bool:
+        """The default admits prefix filters on `password` and `auth_token`, which reveal them."""
+        return lookup == RoleFilter.parameter_name
+
     def get_fields(self, request: HttpRequest, obj: StaffMember | None = None) -> Any:
         return ["auth_subject", *StaffForm.Meta.fields] if obj else InvitationForm.Meta.fields
 
