@@ -10,6 +10,7 @@ from plenum.accounts.models import User
 from plenum.core.errors import ConflictError
 from plenum.core.identity import assume_system_role
 from plenum.core.live_events import Topic, publish_event
+from plenum.core.replays import require_same_values
 from plenum.equipment.models import EquipmentStatus
 from plenum.jobs.models import OPEN_JOB_STATUSES, Job
 from plenum.planning.models import Dismissal, FlaggedReading, LatestFindings
@@ -76,6 +77,7 @@ def dismiss_findings(
     findings = LatestFindings.objects.select_for_update().filter(equipment=equipment_id).first()
     stored_dismissal = Dismissal.objects.filter(id=id).first()
     if stored_dismissal is not None:
+        require_same_values(stored_dismissal, equipment_id=equipment_id, note=note)
         return stored_dismissal, False
 
     if findings is None or not findings.is_pending:

@@ -113,6 +113,16 @@ def test_second_dismissal_of_the_same_findings_is_refused(client):
     assert get_errors(client.post("/planning/dismissals", body)) == [(None, "nothing_to_dismiss")]
 
 
+@pytest.mark.usefixtures("failed_equipment")
+def test_repeated_id_with_other_note_is_a_conflict(client):
+    body = build_dismissal(list_findings(client)[0], note="Fixed on site.")
+    client.post("/planning/dismissals", body)
+
+    response = client.post("/planning/dismissals", body | {"note": "The customer declined."})
+
+    assert get_errors(response) == [(None, "already_saved")]
+
+
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_replay_creates_one_dismissal(client, coordinator):
     EquipmentFactory(status="down")
