@@ -50,13 +50,31 @@ class Recipient(Protocol):
     def role(self) -> str: ...
 
 
-def get_group_name(user: Recipient, *, prefers_role_group: bool) -> str:
-    is_role_group = prefers_role_group and user.role in GROUPED_ROLES
-    return f"role.{user.role}" if is_role_group else f"user.{user.id}"
+def get_user_group_name(user: Recipient) -> str:
+    return f"user.{user.id}"
 
 
-def get_socket_group_names(user: Recipient) -> set[str]:
-    return {get_group_name(user, prefers_role_group=value) for value in [False, True]}
+def get_role_group_name(user: Recipient) -> str:
+    return f"role.{user.role}"
+
+
+def get_socket_group_names(user: Recipient) -> list[str]:
+    if user.role in GROUPED_ROLES:
+        return [get_user_group_name(user), get_role_group_name(user)]
+    return [get_user_group_name(user)]
+
+
+def select_group_names(users: Sequence[Recipient]) -> dict[UUID, str]:
+    """Return the name of the group through which to reach each of users, by user id."""
+    # A single recipient's own group also reaches a socket that was opened under another role.
+    user_count_by_role = Counter(user.role for user in users)
+    shared_roles = [role for role in GROUPED_ROLES if user_count_by_role[role] > 1]
+    return {
+        user.id: (
+            get_role_group_name(user) if user.role in shared_roles else get_user_group_name(user)
+        )
+        for user in users
+    }
 
 
 def publish_event(users: Sequence[Recipient], topic: Topic, subject_id: UUID | None = None) -> None:
@@ -71,12 +89,7 @@ def request_session_check(user: Recipient) -> None:
 
 
 def send_after_commit(users: Sequence[Recipient], message: Message) -> None:
-    # A single recipient's own group also reaches a socket that was opened under another role.
-    user_count_by_role = Counter(user.role for user in users)
-    group_name_by_user_id = {
-        user.id: get_group_name(user, prefers_role_group=user_count_by_role[user.role] > 1)
-        for user in users
-    }
+    group_name_by_user_id = select_group_names(users)
 
     def add_to_batch() -> None:
         pending_batch = request_batch.get()
