@@ -8,7 +8,6 @@ from plenum.products.models import Product
 
 HISTORY_DAYS = 550
 
-# A serial number is the model code, such as S22, between "V" and a hyphen.
 SERIAL_NUMBERS_BY_CUSTOMER = {
     "Kaveri Textiles": (
         "VS22-10482 VP5-22031 VD60-00412 VS11-30877 VS37-00655 VP10-40218 VR100-05120"
@@ -30,11 +29,10 @@ def seed_equipment(random: Random) -> None:
         customer = Customer.objects.get(company_name=company_name)
         sites = cycle(customer.sites.order_by("label"))
         for serial_no in serial_numbers.split():
-            model_code = serial_no.removeprefix("V").split("-")[0]
             equipment = Equipment.objects.create(
                 customer=customer,
                 site=next(sites),
-                product=Product.objects.get(model=f"Vayu {model_code}"),
+                product=get_product(serial_no),
                 serial_no=serial_no,
                 install_date=get_local_time(-random.randint(700, 1900), 12).date(),
                 running_hours=random.randrange(1500, 12_000, 10),
@@ -46,3 +44,9 @@ def seed_equipment(random: Random) -> None:
                 recorded_at=equipment.hours_recorded_at,
                 source=ReadingSource.REGISTRATION,
             )
+
+
+def get_product(serial_no: str) -> Product:
+    """serial_no has the model code, such as S22, between "V" and a hyphen."""
+    model_code = serial_no.removeprefix("V").split("-")[0]
+    return Product.objects.get(model=f"Vayu {model_code}")

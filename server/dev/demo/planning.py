@@ -2,6 +2,7 @@ from decimal import Decimal
 from uuid import uuid4
 
 from dev.demo.dates import get_local_time
+from dev.demo.equipment import get_product
 from dev.demo.jobs import create_demo_job
 from plenum.accounts.models import User
 from plenum.customers.models import Customer
@@ -10,7 +11,6 @@ from plenum.equipment_api.services import register_equipment
 from plenum.jobs.models import JobType
 from plenum.planning.findings import dismiss_findings, update_latest_findings
 from plenum.planning.models import LatestFindings
-from plenum.products.models import Product
 from plenum.reports.models import ReportStatus
 
 # Days until the next service; negative when it is overdue.
@@ -48,12 +48,11 @@ def seed_due_site(coordinator: User) -> None:
         label="Compressor house", address="Gat 114, MIDC Kurkumbh, Pune 413802"
     )
     for index, (serial_no, due_days) in enumerate(DUE_DAYS_BY_SERIAL_NUMBER.items()):
-        model_code = serial_no.removeprefix("V").split("-")[0]
         register_equipment(
             id=uuid4(),
             customer_id=customer.id,
             site_id=site.id,
-            product_id=Product.objects.get(model=f"Vayu {model_code}").id,
+            product_id=get_product(serial_no).id,
             serial_no=serial_no,
             running_hours=Decimal(1640 - 70 * index),
             install_date=get_local_time(due_days - SERVICE_INTERVAL_DAYS, 12).date(),

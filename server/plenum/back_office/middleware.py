@@ -1,11 +1,10 @@
-from collections.abc import Callable
-
 from django.core.exceptions import PermissionDenied
 from django.db import InterfaceError, OperationalError
 from django.http import Http404, HttpRequest, HttpResponse
 
 from plenum.back_office.views import render_error_page, render_outage_page
 from plenum.core.identity import assume_system_role
+from plenum.core.middleware import RequestHandler
 
 ADMIN_PATH_PREFIX = "/admin/"
 
@@ -17,7 +16,7 @@ class BackOfficeMiddleware:
     covers the session, the view and the rendering of templates, which evaluate querysets.
     """
 
-    def __init__(self, get_response: Callable[[HttpRequest], HttpResponse]) -> None:
+    def __init__(self, get_response: RequestHandler) -> None:
         self.get_response = get_response
 
     def __call__(self, request: HttpRequest) -> HttpResponse:

@@ -45,12 +45,9 @@ def calculate_customer_figures() -> dict[str, Any]:
 
 
 def calculate_coordinator_figures() -> dict[str, Any]:
-    job_counts = count_jobs_by_group(Job.objects.all())
     return {
         "open_query_count": Query.objects.filter(status=QueryStatus.OPEN).count(),
-        "jobs_by_group": [
-            {"job_group": group, "count": count} for group, count in job_counts.items()
-        ],
+        "jobs_by_group": count_jobs_by_group(Job.objects.all()),
         "reports_by_week": count_reports_by_week(),
         "equipment_by_status": count_rows_by_status(Equipment.objects.all()),
         **calculate_sales_figures(),

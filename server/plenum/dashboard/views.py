@@ -1,12 +1,11 @@
 from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema
-from rest_framework.exceptions import PermissionDenied
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from plenum.accounts.authentication import get_request_user
+from plenum.core.errors import ForbiddenError
 from plenum.core.roles import Role
-from plenum.core.views import HasActionRole
 from plenum.dashboard.figures import (
     calculate_coordinator_figures,
     calculate_customer_figures,
@@ -43,4 +42,4 @@ class DashboardView(APIView):
         if role == Role.SALES_ENGINEER:
             figures = {"role": role, **calculate_sales_figures()}
             return Response(SalesFiguresSerializer(figures).data)
-        raise PermissionDenied(HasActionRole.message)
+        raise ForbiddenError

@@ -85,8 +85,7 @@ class JobViewSet(JsonListMixin, RetrieveModelMixin, RowSecurityViewSet[Job]):
     def count_by_group(self, request: Request) -> Response:
         """Count open jobs and jobs closed in the last 30 days."""
         counts = count_jobs_by_group(self.filter_queryset(Job.objects.all()))
-        rows = [{"job_group": group, "count": count} for group, count in counts.items()]
-        return Response(JobGroupCountSerializer(rows, many=True).data)
+        return Response(JobGroupCountSerializer(counts, many=True).data)
 
     @extend_schema(request=JobCreateSerializer, responses={200: JobSerializer, 201: JobSerializer})
     def create(self, request: Request) -> Response:

@@ -50,8 +50,8 @@ def build_scheduled_day_condition(day: date) -> Q:
     )
 
 
-def count_jobs_by_group(jobs: QuerySet[Job]) -> dict[str, int]:
-    """Count the open and recently closed rows of jobs in each JobGroup."""
+def count_jobs_by_group(jobs: QuerySet[Job]) -> list[dict[str, object]]:
+    """Return `{job_group, count}` for each JobGroup, of the open and recently closed jobs."""
     # Separate statements, because an OR of the two conditions rules out an index-only scan.
     counts: dict[str, int] = {}
     for condition, groups in [
@@ -62,4 +62,4 @@ def count_jobs_by_group(jobs: QuerySet[Job]) -> dict[str, int]:
             str(group): Count("status", filter=CONDITION_BY_JOB_GROUP[group]) for group in groups
         }
         counts |= jobs.filter(condition).aggregate(**aggregates)
-    return counts
+    return [{"job_group": group, "count": count} for group, count in counts.items()]

@@ -7,8 +7,8 @@ from plenum.accounts.models import User
 from plenum.attachments.models import Attachment, AttachmentKind, ParentType
 from plenum.core.errors import ForbiddenError, InvalidInputError
 from plenum.core.lookup import get_visible_object
-from plenum.queries.models import MAX_PHOTOS_PER_MESSAGE, Query, QueryMessage
-from plenum.queries.services import lock_query, require_unclosed_status
+from plenum.queries.models import MAX_PHOTOS_PER_MESSAGE, QueryMessage
+from plenum.queries.services import get_query_for_update, require_unclosed_status
 
 QUERY_PHOTOS = Attachment.objects.filter(parent_type=ParentType.QUERY)
 
@@ -25,10 +25,7 @@ def validate_message_upload(*, user: User, message_id: UUID, kind: str) -> None:
     message = get_visible_object(QueryMessage.objects.all(), message_id)
     if message.author_id != user.id:
         raise ForbiddenError("not_author", "You can add photos only to your own messages.")
-    query_id = message.query_id
-    require_unclosed_status(
-        lock_query(query_id) or get_visible_object(Query.objects.all(), query_id)
-    )
+    require_unclosed_status(get_query_for_update(message.query_id))
     if kind != AttachmentKind.PHOTO:
         raise InvalidInputError("unsupported_kind", "A query takes photos only.", field="kind")
     if QUERY_PHOTOS.filter(parent_id=message_id).count() >= MAX_PHOTOS_PER_MESSAGE:

@@ -74,7 +74,7 @@ def reply_to_query(
     enforce_hourly_limit(
         author, QueryMessage.objects.all(), limit=MESSAGES_PER_HOUR, noun="messages"
     )
-    query = lock_query(query_id) or get_visible_object(Query.objects.all(), query_id)
+    query = get_query_for_update(query_id)
     is_coordinator = author.role == Role.COORDINATOR
     if not is_coordinator and query.author_id != author.id:
         raise ForbiddenError("not_author", "Only the person who raised this query can reply.")
@@ -141,6 +141,11 @@ def delete_query_notifications(queries: QuerySet[Query]) -> None:
 def lock_query(query_id: UUID) -> Query | None:
     """Lock the query. An author's UPDATE policy matches only their own unclosed queries."""
     return Query.objects.select_for_update().filter(id=query_id).first()
+
+
+def get_query_for_update(query_id: UUID) -> Query:
+    """Like get_visible_object, but also lock the query if the caller may update it."""
+    return lock_query(query_id) or get_visible_object(Query.objects.all(), query_id)
 
 
 def require_unclosed_status(query: Query) -> None:

@@ -9,6 +9,7 @@ from plenum.accounts.models import User
 from plenum.core.identity import assume_system_role
 from plenum.dealer.models import get_dealer
 from plenum.report_pdf.formatting import (
+    NO_FINDINGS_TEXT,
     format_file_name,
     format_findings,
     format_line,
@@ -74,7 +75,7 @@ def build_email(report: ServiceReport, recipient: User, pdf: bytes) -> EmailMess
         f"Site: {equipment.site.label}",
         f"Visit: {report.get_job_type_display()}, {format_timestamp(report.submitted_at)}",
         f"Engineer: {report.engineer_name}",
-        f"Findings: {format_findings(report) or 'No readings or checks flagged'}",
+        f"Findings: {format_findings(report) or NO_FINDINGS_TEXT}",
         "",
         "You can also read it in the Plenum app, in the unit's history.",
     ]

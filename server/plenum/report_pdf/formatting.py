@@ -10,6 +10,7 @@ from plenum.reports.models import ChecklistResult, ParameterReading, ServiceRepo
 
 INDIAN_DIGIT_GROUPING = (3, 2, 0)
 CONTROL_CATEGORY = "Cc"
+NO_FINDINGS_TEXT = "No readings or checks flagged"
 
 
 def format_line(text: str) -> str:

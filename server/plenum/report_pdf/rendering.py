@@ -9,6 +9,7 @@ from plenum.dealer.models import get_dealer
 from plenum.report_pdf import theme
 from plenum.report_pdf.document import MISSING_GLYPH, get_alignment
 from plenum.report_pdf.formatting import (
+    NO_FINDINGS_TEXT,
     format_address,
     format_findings,
     format_location,
@@ -65,7 +66,7 @@ def render_report_pdf(report: ServiceReport) -> bytes:
 def draw_summary(pdf: ReportDocument, report: ServiceReport) -> None:
     findings = format_findings(report)
     style = theme.WARNING_CELL if findings else theme.INFO_CELL
-    summary = f"{report.get_job_type_display()} · {findings or 'No readings or checks flagged'}"
+    summary = f"{report.get_job_type_display()} · {findings or NO_FINDINGS_TEXT}"
     pdf.draw_table([[(summary, style)]], column_widths=[1])
     pdf.ln(2)
 

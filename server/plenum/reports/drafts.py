@@ -70,11 +70,15 @@ def create_draft(
         customer_id=job.customer_id,
         engineer=engineer,
         engineer_name=engineer.name,
-        # The phone's clock is not trusted beyond the period in which the job existed.
-        started_at=min(max(started_at, job.created_at), timezone.now()),
+        started_at=clamp_device_time(started_at, job),
         lat=lat,
         lng=lng,
     )
+
+
+def clamp_device_time(device_time: datetime, job: Job) -> datetime:
+    """The phone's clock is not trusted beyond the period in which job has existed."""
+    return min(max(device_time, job.created_at), timezone.now())
 
 
 def refresh_draft(

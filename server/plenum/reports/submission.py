@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
@@ -10,17 +10,18 @@ from plenum.attachments.models import Attachment, AttachmentKind
 from plenum.attachments.services import delete_attachments
 from plenum.core.errors import ErrorDetail, ForbiddenError, InvalidFieldsError
 from plenum.equipment.hours import get_minimum_hours, record_reading
-from plenum.equipment.models import (
-    SERVICE_INTERVAL_DAYS,
-    Equipment,
-    EquipmentStatus,
-    HoursReading,
-    ReadingSource,
-)
+from plenum.equipment.models import Equipment, EquipmentStatus, HoursReading, ReadingSource
+from plenum.equipment.service_dates import calculate_next_service_date
 from plenum.jobs.models import Job, JobStatus, JobType
 from plenum.jobs.services import set_job_status
 from plenum.reports.announcements import announce_submission
-from plenum.reports.drafts import build_closed_job_error, get_report, lock_draft, lock_open_job
+from plenum.reports.drafts import (
+    build_closed_job_error,
+    clamp_device_time,
+    get_report,
+    lock_draft,
+    lock_open_job,
+)
 from plenum.reports.models import ChecklistEntry, ParameterReading, ReportStatus, ServiceReport
 from plenum.reports.validation import ChecklistInput, is_out_of_range, validate_report
 
@@ -65,8 +66,7 @@ def submit_report(*, engineer: User, report_id: UUID, submission: Submission) ->
             return False
         raise build_closed_job_error(report.job_id)
 
-    # The phone's clock is not trusted beyond the period in which the job existed.
-    submitted_at = min(max(submission.submitted_at, job.created_at), timezone.now())
+    submitted_at = clamp_device_time(submission.submitted_at, job)
     uploads = list(draft.get_attachments())
     errors = validate_references(job, submission, uploads) + validate_report(
         parameter_items=job.parameter_template.items,
@@ -138,7 +138,7 @@ def update_equipment(
         equipment.service_date_edited_at, submitted_at
     )
     if job.type == JobType.PREVENTIVE and not has_later_date:
-        equipment.next_service_date = calculate_next_service_date(submitted_at)
+        equipment.next_service_date = calculate_next_service_date(timezone.localdate(submitted_at))
     has_later_status = bool(later_job_types) or is_after(equipment.status_edited_at, submitted_at)
     is_status_editable = not has_later_status and equipment.status != EquipmentStatus.DECOMMISSIONED
     if submission.equipment_status and is_status_editable:
@@ -148,10 +148,6 @@ def update_equipment(
 
 def is_after(edited_at: datetime | None, submitted_at: datetime) -> bool:
     return edited_at is not None and edited_at > submitted_at
-
-
-def calculate_next_service_date(submitted_at: datetime) -> date:
-    return timezone.localdate(submitted_at) + timedelta(days=SERVICE_INTERVAL_DAYS)
 
 
 def finalize_report(
@@ -169,7 +165,7 @@ def finalize_report(
         customer_rep_name=submission.customer_rep_name,
         signature_file_id=submission.signature_file_id,
         is_corrected_after_signing=submission.is_corrected_after_signing,
-        started_at=min(max(draft.started_at, job.created_at), submitted_at),
+        started_at=min(draft.started_at, submitted_at),
         submitted_at=submitted_at,
         received_at=timezone.now(),
     )
