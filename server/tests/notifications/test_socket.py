@@ -144,8 +144,9 @@ def test_expired_token_is_rejected(server):
     assert wait_for_close_code(client) == 4401
 
 
-def test_token_expiry_closes_socket(server):
-    token = create_token(UserFactory(), age=timedelta(days=90, seconds=-3))
+def test_token_expiry_closes_socket(server, time_machine):
+    time_machine.move_to(timezone.now(), tick=False)
+    token = create_token(UserFactory(), age=timedelta(days=90, seconds=-1))
 
     assert wait_for_close_code(server.open_authenticated_socket(token.user)) == 4401
 
