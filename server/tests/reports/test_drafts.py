@@ -23,6 +23,14 @@ def test_start_moves_job_to_in_progress():
     assert (response.status_code, job.status) == (201, "in_progress")
 
 
+def test_start_time_before_job_creation_is_clamped():
+    job = JobFactory(created_at="2021-01-11T10:00:00+05:30")
+
+    response = start_report(job, startedAt="0205-04-28T00:00:00Z")
+
+    assert response.json()["startedAt"] == "2021-01-11T10:00:00+05:30"
+
+
 def test_replayed_start_returns_stored_draft():
     draft = DraftFactory()
 

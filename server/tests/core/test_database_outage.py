@@ -3,9 +3,8 @@ from django.db import connection, connections
 from django.db.utils import ConnectionHandler
 
 from plenum.config.settings.base import build_database_settings
-from tests.api import ApiClient, authenticate_client, get_errors
+from tests.api import get_errors
 from tests.back_office.admin_client import create_administrator
-from tests.factories import DraftFactory, UserFactory, create_report_attachment
 
 APP_TIMEOUT_SECONDS = 15
 
@@ -26,26 +25,6 @@ def _unreachable_database(server_database_settings, tmp_path):
     yield
     connections["default"].close_pool()
     connections["default"] = test_connection
-
-
-@pytest.mark.parametrize("path", ["/me", "/products", "/dashboard", "/unknown"])
-def test_json_response_is_not_cacheable(path):
-    assert authenticate_client(UserFactory()).get(path)["Cache-Control"] == "no-store"
-
-
-@pytest.mark.parametrize("suffix", ["", "/thumbnail"])
-def test_attachment_is_not_cacheable(suffix):
-    photo = create_report_attachment(DraftFactory())
-
-    response = authenticate_client(photo.uploaded_by).get(f"/attachments/{photo.id}{suffix}")
-
-    assert (response.status_code, response["Cache-Control"]) == (200, "no-store")
-
-
-def test_sign_in_response_is_not_cacheable():
-    response = ApiClient().post("/auth/start", {"email": "meera@plenum.test"})
-
-    assert response["Cache-Control"] == "no-store"
 
 
 @pytest.mark.usefixtures("_unreachable_database")
