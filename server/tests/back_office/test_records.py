@@ -94,6 +94,13 @@ def test_reports_are_filtered_by_period(client):
     assert list_rows(client, REPORT_PATH, days="7") == [report]
 
 
+@pytest.mark.parametrize(
+    "lookup", ["engineer__password__startswith", "engineer__auth_token__key__startswith"]
+)
+def test_report_list_cannot_be_filtered_by_credential(client, lookup):
+    assert client.get(REPORT_PATH, {lookup: "a"}).status_code == 400
+
+
 def test_report_list_omits_drafts(client):
     report = ReportFactory()
     DraftFactory()
