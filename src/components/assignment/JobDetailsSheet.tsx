@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ComplaintSection } from './ComplaintSection';
@@ -15,6 +15,7 @@ import { Divider } from '../display/Card';
 import { IconText } from '../display/IconText';
 import { ListRow } from '../display/ListRow';
 import { Sheet } from '../overlay/Sheet';
+import { useDeferredAction } from '../overlay/useDeferredAction';
 import { ProductPhoto } from '../product/ProductPhoto';
 
 type Props = {
@@ -34,16 +35,7 @@ export function JobDetailsSheet({
   const { equipment, contacts, description, complaint } = assignment;
   // A job created from a query starts with the opening message as its description.
   const isDescriptionRepeated = description === complaint?.messages[0]?.body;
-  const deferredActionRef = useRef<(() => void) | null>(null);
-
-  const closeAndRun = (action: () => void): void => {
-    deferredActionRef.current = action;
-    onClose();
-  };
-  const handleHidden = (): void => {
-    deferredActionRef.current?.();
-    deferredActionRef.current = null;
-  };
+  const { closeAndRun, handleHidden } = useDeferredAction(onClose);
 
   return (
     <Sheet

@@ -18,7 +18,7 @@ export function JobStatusCard({ counts }: { counts: JobGroupCount[] }): ReactNod
     return {
       ...buildStatusSegment(group, count),
       valueText: formatCount(count, 'job'),
-      onPress: () => navigation.navigate('JobList', { group: group }),
+      onPress: () => navigation.navigate('JobList', { group }),
     };
   });
   return (

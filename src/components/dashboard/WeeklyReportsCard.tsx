@@ -7,6 +7,7 @@ import { DashboardCard } from './DashboardCard';
 import { WeekSheet } from './WeekSheet';
 import { colors, fonts, spacing } from '../../theme';
 import type { WeekCount } from '../../types/api';
+import { sumBy } from '../../utils/counts';
 import { formatPattern } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 import { Touchable } from '../controls/Touchable';
@@ -19,7 +20,7 @@ const VALUE_LABEL_HEIGHT = 20;
 export function WeeklyReportsCard({ weeks }: { weeks: WeekCount[] }): ReactNode {
   const navigation = useNavigation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const totalCount = weeks.reduce((sum, { count }) => sum + count, 0);
+  const totalCount = sumBy(weeks, ({ count }) => count);
   const maxCount = Math.max(...weeks.map(({ count }) => count));
   return (
     <DashboardCard

@@ -10,11 +10,9 @@ import { Divider } from '../display/Card';
 import { IconTile } from '../display/IconTile';
 import { ListRow } from '../display/ListRow';
 import { Sheet } from '../overlay/Sheet';
+import { useDeferredAction } from '../overlay/useDeferredAction';
 
 type Props = { equipment: Equipment };
-
-/** The menu is open, or was closed with or without a selection. */
-type MenuState = 'open' | 'closed' | 'correctHours' | 'decommission';
 
 /** A coordinator's pinned buttons on the equipment screen. */
 export function EquipmentActions({ equipment }: Props): ReactNode {
@@ -51,14 +49,11 @@ export function EquipmentActions({ equipment }: Props): ReactNode {
 function ManageButton({ equipment }: Props): ReactNode {
   const navigation = useNavigation();
   const [decommissionEquipment, isPending] = useDecommissioning(equipment);
-  const [menuState, setMenuState] = useState<MenuState>('closed');
-
-  // iOS presents a dialog only after the sheet is hidden.
-  const runSelection = (): void => {
-    if (menuState === 'decommission') void decommissionEquipment();
-    if (menuState === 'correctHours')
-      navigation.navigate('HoursCorrection', { equipmentId: equipment.id });
-  };
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const closeMenu = (): void => setIsMenuOpen(false);
+  const { closeAndRun, handleHidden } = useDeferredAction(closeMenu);
+  const openHoursCorrection = (): void =>
+    navigation.navigate('HoursCorrection', { equipmentId: equipment.id });
 
   return (
     <>
@@ -67,27 +62,22 @@ function ManageButton({ equipment }: Props): ReactNode {
         variant="secondary"
         isFlexible
         isLoading={isPending}
-        onPress={() => setMenuState('open')}
+        onPress={() => setIsMenuOpen(true)}
       />
-      <Sheet
-        title="Manage unit"
-        isVisible={menuState === 'open'}
-        onClose={() => setMenuState('closed')}
-        onHidden={runSelection}
-      >
+      <Sheet title="Manage unit" isVisible={isMenuOpen} onClose={closeMenu} onHidden={handleHidden}>
         <View>
           <ListRow
             leading={<IconTile icon="speedometer" />}
             title="Correct running hours"
             subtitle="After a typing mistake or a new meter"
-            onPress={() => setMenuState('correctHours')}
+            onPress={() => closeAndRun(openHoursCorrection)}
           />
           <Divider />
           <ListRow
             leading={<IconTile icon="archive" tone="danger" />}
             title="Decommission"
             subtitle="Stop servicing it and keep its history"
-            onPress={() => setMenuState('decommission')}
+            onPress={() => closeAndRun(decommissionEquipment)}
           />
         </View>
       </Sheet>

@@ -2,13 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { customerOptions } from '../../hooks/data/optionSources';
-import { colors } from '../../theme';
 import type { Applicant } from '../../types/api';
 import type { SelectOption } from '../../types/list';
 import { getSuggestedCustomers } from '../../utils/onboarding';
-import { Touchable } from '../controls/Touchable';
+import { RadioRow } from '../controls/RadioRow';
 import { RowCard } from '../display/Card';
-import { Icon } from '../display/Icon';
 import { IconTile } from '../display/IconTile';
 import { ListRow } from '../display/ListRow';
 import { SelectSheet } from '../overlay/SelectSheet';
@@ -26,29 +24,15 @@ export function CustomerChoice({ applicant, value, onChange }: Props): ReactNode
   const isSuggested = suggestions.some(({ id }) => id === value?.id);
   const options = value && !isSuggested ? [...suggestions, value] : suggestions;
 
-  const renderOption = (option: SelectOption): ReactNode => {
-    const isSelected = option.id === value?.id;
-    return (
-      <Touchable
-        key={option.id}
-        role="radio"
-        aria-checked={isSelected}
-        onPress={() => onChange(option)}
-      >
-        <ListRow
-          title={option.label}
-          subtitle={option.description}
-          leading={
-            <Icon
-              name={isSelected ? 'radio-button-on' : 'radio-button-off'}
-              size={24}
-              color={isSelected ? colors.primary : colors.inputBorder}
-            />
-          }
-        />
-      </Touchable>
-    );
-  };
+  const renderOption = (option: SelectOption): ReactNode => (
+    <RadioRow
+      key={option.id}
+      title={option.label}
+      subtitle={option.description}
+      isSelected={option.id === value?.id}
+      onPress={() => onChange(option)}
+    />
+  );
 
   return (
     <>

@@ -5,11 +5,9 @@ import { TrendBadge } from './TrendBadge';
 import { colors } from '../../theme';
 import type { Trend } from '../../types/api';
 import { formatLatestReading } from '../../utils/trends';
-import { Touchable } from '../controls/Touchable';
+import { RadioRow } from '../controls/RadioRow';
 import { AppText } from '../display/AppText';
 import { Divider } from '../display/Card';
-import { Icon } from '../display/Icon';
-import { ListRow } from '../display/ListRow';
 import { Sheet } from '../overlay/Sheet';
 
 type Props = {
@@ -32,27 +30,16 @@ export function ParameterSheet({
       <View role="radiogroup" aria-label="Parameter">
         {trends.map((trend) => (
           <Fragment key={trend.key}>
-            <Touchable
-              role="radio"
-              aria-checked={trend.key === selectedKey}
+            <RadioRow
+              title={trend.label}
+              subtitle={formatLatestReading(trend)}
+              trailing={<TrendBadge trend={trend} />}
+              isSelected={trend.key === selectedKey}
               onPress={() => {
                 onSelect(trend.key);
                 onClose();
               }}
-            >
-              <ListRow
-                leading={
-                  <Icon
-                    name={trend.key === selectedKey ? 'radio-button-on' : 'radio-button-off'}
-                    size={22}
-                    color={colors.primary}
-                  />
-                }
-                title={trend.label}
-                subtitle={formatLatestReading(trend)}
-                trailing={<TrendBadge trend={trend} />}
-              />
-            </Touchable>
+            />
             <Divider />
           </Fragment>
         ))}

@@ -1,18 +1,13 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/controls/Button';
 import { StatusBadge } from '../../components/display/Badge';
-import { RowCard } from '../../components/display/Card';
 import { DetailRow } from '../../components/display/DetailRow';
 import { EquipmentRow } from '../../components/equipment/EquipmentRow';
-import { EmptyState, type EmptyStateProps } from '../../components/feedback/EmptyState';
-import { FocusedStatusBar } from '../../components/header/FocusedStatusBar';
-import { Screen } from '../../components/layout/Screen';
+import type { EmptyStateProps } from '../../components/feedback/EmptyState';
+import { OutcomeScreen } from '../../components/feedback/OutcomeScreen';
 import { useIsOnline } from '../../context/connectivityStore';
 import { useUploads } from '../../hooks/sync/useUploads';
-import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import type { QueueRow } from '../../types/sync';
 import { isBlocked } from '../../utils/queue';
@@ -44,15 +39,14 @@ export function ReportCompletionScreen({
   route,
 }: ScreenProps<'ReportCompletion'>): ReactNode {
   const { reportId, equipment } = route.params;
-  const { top } = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const uploads = useUploads().items;
   if (!uploads) return null;
   const row = uploads.find(({ id }) => id === reportId)?.currentRow;
 
   return (
-    <Screen
-      header={<FocusedStatusBar style="dark" />}
+    <OutcomeScreen
+      outcome={describeOutcome(row, isOnline)}
       footer={
         <>
           {row ? (
@@ -78,18 +72,9 @@ export function ReportCompletionScreen({
         </>
       }
     >
-      <ScrollView style={{ marginTop: top }} contentContainerStyle={styles.content}>
-        <EmptyState {...describeOutcome(row, isOnline)} />
-        <RowCard>
-          <EquipmentRow equipment={equipment} />
-          <DetailRow label="Customer" value={equipment.customerName} />
-          <DetailRow label="Report" value={<StatusBadge status={row?.status ?? 'submitted'} />} />
-        </RowCard>
-      </ScrollView>
-    </Screen>
+      <EquipmentRow equipment={equipment} />
+      <DetailRow label="Customer" value={equipment.customerName} />
+      <DetailRow label="Report" value={<StatusBadge status={row?.status ?? 'submitted'} />} />
+    </OutcomeScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: spacing.gutter },
-});
