@@ -13,6 +13,7 @@ const VARIANTS = {
   danger: { backgroundColor: colors.danger, color: colors.textInverse },
   dangerSecondary: { backgroundColor: tones.danger.tint, color: tones.danger.text },
   text: { backgroundColor: colors.transparent, color: colors.primary },
+  dangerText: { backgroundColor: colors.transparent, color: colors.danger },
 };
 const DISABLED_VARIANT = { backgroundColor: tones.neutral.tint, color: colors.textSecondary };
 
@@ -50,7 +51,7 @@ export function Button({
       style={[
         styles.button,
         { backgroundColor },
-        variant === 'text' && styles.text,
+        (variant === 'text' || variant === 'dangerText') && styles.text,
         isFlexible && styles.flexible,
       ]}
     >

@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
-import { colors, radius, sizes, spacing } from '../../theme';
+import { colors, MAX_FONT_SCALE, radius, sizes, spacing } from '../../theme';
 import { Icon } from '../display/Icon';
+import { useCompactFontScale } from '../display/useCompactFontScale';
 import { BareInput } from '../fields/BareInput';
 import { Row } from '../layout/Stack';
 
@@ -17,6 +18,8 @@ type Props = {
 
 export function SearchBar({ value, onChange, placeholder, trailing }: Props): ReactNode {
   const isNarrow = useIsNarrowScreen();
+  // A placeholder is clipped, whereas typed text scrolls.
+  const maxPlaceholderScale = useCompactFontScale();
   return (
     <Row style={styles.bar}>
       <Icon name="search" />
@@ -30,6 +33,7 @@ export function SearchBar({ value, onChange, placeholder, trailing }: Props): Re
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
+        maxFontSizeMultiplier={value ? MAX_FONT_SCALE : maxPlaceholderScale}
         style={isNarrow && styles.narrowInput}
       />
       {value ? (

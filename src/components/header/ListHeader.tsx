@@ -29,7 +29,8 @@ export function ListHeader({ title, overline, actions, children }: Props): React
   const navigation = useNavigation();
   const user = useCurrentUser();
   const isTab = useIsInsideTabs();
-  const maxFontScale = useCompactFontScale();
+  const compactFontScale = useCompactFontScale();
+  const maxFontScale = isTab ? compactFontScale : MAX_FONT_SCALE;
   const isNarrow = useIsNarrowScreen();
   // Three buttons leave no room for the greeting on a narrow screen.
   const greeting = isNarrow && actions ? user.name : formatGreeting(user.name);
@@ -40,7 +41,12 @@ export function ListHeader({ title, overline, actions, children }: Props): React
         {!isTab && <BackButton color={colors.textInverse} />}
         <Column gap={0} isFlexible>
           {!!overlineText && (
-            <AppText variant="bodySmall" color={colors.textInverse} numberOfLines={1}>
+            <AppText
+              variant="bodySmall"
+              color={colors.textInverse}
+              numberOfLines={1}
+              maxFontSizeMultiplier={maxFontScale}
+            >
               {overlineText}
             </AppText>
           )}
@@ -50,7 +56,7 @@ export function ListHeader({ title, overline, actions, children }: Props): React
             color={colors.textInverse}
             numberOfLines={isTab ? 1 : undefined}
             adjustsFontSizeToFit={isTab}
-            maxFontSizeMultiplier={isTab ? maxFontScale : MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
           >
             {title}
           </AppText>

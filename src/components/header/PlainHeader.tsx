@@ -4,15 +4,24 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from './BackButton';
 import { FocusedStatusBar } from './FocusedStatusBar';
+import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
 import { colors, spacing } from '../../theme';
 import { AppText } from '../display/AppText';
 import { Column, Row } from '../layout/Stack';
 
-type Props = { title: string; subtitle?: string; actions?: ReactNode; children?: ReactNode };
+type Props = {
+  title: string;
+  subtitle?: string;
+  badge?: ReactNode;
+  actions?: ReactNode;
+  children?: ReactNode;
+};
 
 /** The white header of forms and task screens. */
-export function PlainHeader({ title, subtitle, actions, children }: Props): ReactNode {
+export function PlainHeader({ title, subtitle, badge, actions, children }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
+  // On a narrow screen, a badge beside the title would leave it room for one word a line.
+  const isBadgeBelowTitle = useIsNarrowScreen();
   return (
     <Column gap={spacing.sm} style={[styles.header, { paddingTop: top + spacing.xs }]}>
       <FocusedStatusBar style="dark" />
@@ -22,12 +31,21 @@ export function PlainHeader({ title, subtitle, actions, children }: Props): Reac
           <AppText variant="heading" role="heading" numberOfLines={2}>
             {title}
           </AppText>
-          {!!subtitle && (
-            <AppText variant="caption" color={colors.textSecondary} numberOfLines={2}>
-              {subtitle}
-            </AppText>
-          )}
+          <Row>
+            {isBadgeBelowTitle && badge}
+            {!!subtitle && (
+              <AppText
+                variant="caption"
+                color={colors.textSecondary}
+                numberOfLines={2}
+                style={styles.subtitle}
+              >
+                {subtitle}
+              </AppText>
+            )}
+          </Row>
         </Column>
+        {!isBadgeBelowTitle && badge}
         {actions}
       </Row>
       {children}
@@ -43,4 +61,5 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  subtitle: { flex: 1 },
 });

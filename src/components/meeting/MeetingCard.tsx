@@ -25,7 +25,7 @@ export function MeetingCard({ meeting }: { meeting: MeetingItem }): ReactNode {
           <AppText variant="bodyStrong" numberOfLines={2}>
             {companyName}
           </AppText>
-          <AppText variant="bodySmall" color={colors.textSecondary} numberOfLines={1}>
+          <AppText variant="bodySmall" color={colors.textSecondary} numberOfLines={2}>
             {`${formatTime(at)} · ${contactName}`}
           </AppText>
         </Column>

@@ -36,14 +36,14 @@ export function NotificationCard({ notification }: { notification: Notification 
           <Row style={styles.topAligned}>
             <AppText
               variant={isRead ? 'body' : 'bodyStrong'}
-              numberOfLines={2}
+              numberOfLines={3}
               style={styles.title}
             >
               {title}
             </AppText>
             {!isRead && <View role="img" aria-label="Unread" style={styles.unreadDot} />}
           </Row>
-          <AppText variant="bodySmall" color={colors.textSecondary} numberOfLines={4}>
+          <AppText variant="bodySmall" color={colors.textSecondary} numberOfLines={6}>
             {body}
           </AppText>
           <AppText variant="caption" color={isRead ? colors.textSecondary : colors.primary}>

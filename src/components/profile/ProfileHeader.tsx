@@ -28,7 +28,7 @@ export function ProfileHeader({ user }: { user: User }): ReactNode {
             variant={isNarrow ? 'heading' : 'title'}
             role="heading"
             color={colors.textInverse}
-            numberOfLines={2}
+            numberOfLines={3}
           >
             {user.name || 'Your profile'}
           </AppText>

@@ -13,15 +13,19 @@ import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../display/Icon';
 import { IconText } from '../display/IconText';
+import { useTextScale } from '../display/useTextScale';
 import { Banner } from '../feedback/Banner';
 import { BareInput } from '../fields/BareInput';
 import { FieldError, InputFrame } from '../fields/Field';
 import { Column, Row } from '../layout/Stack';
 
+const LINE_HEIGHT = 24;
+
 export function ReplyComposer({ query }: { query: Query }): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const oneLineHeight = LINE_HEIGHT * useTextScale() + 2 * spacing.md;
   const draft = useReplyDraft(query.id, () => setIsPickerOpen(false));
   const restriction = getReplyRestriction(query, useCurrentUser());
   const { photos, isEmpty, isSending } = draft;
@@ -63,7 +67,7 @@ export function ReplyComposer({ query }: { query: Query }): ReactNode {
               onChangeText={draft.changeText}
               onFocus={() => setIsFocused(true)}
               onBlur={() => setIsFocused(false)}
-              style={[styles.input, draft.text === '' && styles.emptyInput]}
+              style={[styles.input, draft.text === '' && { height: oneLineHeight }]}
             />
             <View style={styles.photoButton}>
               <IconButton icon="camera-outline" label="Add photos" onPress={togglePicker} />
@@ -91,7 +95,6 @@ export function ReplyComposer({ query }: { query: Query }): ReactNode {
 const styles = StyleSheet.create({
   inputRow: { alignItems: 'flex-end' },
   input: { minHeight: sizes.touchTarget, maxHeight: 128 },
-  emptyInput: { height: sizes.touchTarget },
   photoButton: { alignSelf: 'flex-end', marginLeft: -spacing.sm, marginRight: -spacing.md },
   sendButton: {
     width: sizes.control,

@@ -23,7 +23,7 @@ export function ThreadHeader({ query, jobs }: Props): ReactNode {
     <PlainHeader
       title={query.subject}
       subtitle={`${query.isUrgent ? 'Urgent · ' : ''}Raised ${dayText}`}
-      actions={<StatusBadge status={status} />}
+      badge={<StatusBadge status={status} />}
     >
       {user.role === 'coordinator' && !isKeyboardVisible && (
         <CoordinatorActions query={query} jobs={jobs} />

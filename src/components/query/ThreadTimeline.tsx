@@ -58,7 +58,12 @@ export function ThreadTimeline({ query, jobs, error, onRefresh }: Props): ReactN
         </Fragment>
       ))}
       {isDeletable && (
-        <Button label="Delete query" icon="trash-outline" variant="text" onPress={deleteQuery} />
+        <Button
+          label="Delete query"
+          icon="trash-outline"
+          variant="dangerText"
+          onPress={deleteQuery}
+        />
       )}
       <ConnectionBanner error={error} onRetry={onRefresh} />
     </ScrollView>

@@ -83,7 +83,7 @@ function CaptionField({ index, label }: { index: number; label: string }): React
     <TextField
       label={label}
       aria-label={`Caption for ${label}`}
-      placeholder="Add a caption"
+      placeholder="Caption"
       maxLength={200}
       enterKeyHint="done"
       value={attachment.caption}

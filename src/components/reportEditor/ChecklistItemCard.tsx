@@ -4,15 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useReportEditor } from '../../context/reportEditorStore';
 import { useIsNarrowScreen } from '../../hooks/layout/useIsNarrowScreen';
-import {
-  colors,
-  MAX_COMPACT_FONT_SCALE,
-  radius,
-  sizes,
-  spacing,
-  statuses,
-  tones,
-} from '../../theme';
+import { colors, radius, sizes, spacing, statuses, tones } from '../../theme';
 import type { ChecklistEntry, ChecklistResult, TemplateItem } from '../../types/api';
 import type { ChecklistAnswer } from '../../types/draft';
 import { validateChecklistAnswer } from '../../utils/reportValidation';
@@ -22,6 +14,7 @@ import { AppText } from '../display/AppText';
 import { Card } from '../display/Card';
 import { Icon } from '../display/Icon';
 import { IconText } from '../display/IconText';
+import { useCompactFontScale } from '../display/useCompactFontScale';
 import { FieldError } from '../fields/Field';
 import { TextField } from '../fields/TextField';
 import { ErrorScrollTarget } from '../layout/ScrollContent';
@@ -122,6 +115,7 @@ type OptionProps = {
 function ResultOption({ itemLabel, result, isSelected, onPress }: OptionProps): ReactNode {
   const { label, icon, tone } = statuses[result];
   const color = isSelected ? colors.textInverse : colors.textSecondary;
+  const maxFontScale = useCompactFontScale();
   // Options are equally wide unless a quarter of the row is too narrow for "Attention".
   const flexBasis = useIsNarrowScreen() ? 'auto' : 0;
   return (
@@ -133,7 +127,7 @@ function ResultOption({ itemLabel, result, isSelected, onPress }: OptionProps): 
       style={[styles.option, { flexBasis }, isSelected && { backgroundColor: tones[tone].solid }]}
     >
       <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
-      <AppText variant="caption" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      <AppText variant="caption" color={color} maxFontSizeMultiplier={maxFontScale}>
         {label}
       </AppText>
     </Touchable>

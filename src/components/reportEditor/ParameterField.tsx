@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useReportEditor } from '../../context/reportEditorStore';
-import { colors, fonts, MAX_FONT_SCALE, radius, sizes, spacing, tones } from '../../theme';
+import { colors, fonts, radius, sizes, spacing, tones } from '../../theme';
 import type { ParameterItem } from '../../types/api';
 import { formatNumber, formatQuantity, isNumber, parseDecimalInput } from '../../utils/numbers';
 import { formatRange, getRangeDeviation } from '../../utils/ranges';
@@ -10,6 +10,7 @@ import { validateReading } from '../../utils/reportValidation';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 import { IconText } from '../display/IconText';
+import { useTextScale } from '../display/useTextScale';
 import { FieldError, OptionalSuffix } from '../fields/Field';
 import { NumberField } from '../fields/NumberField';
 import { useChainedInput } from '../form/FocusChain';
@@ -28,8 +29,7 @@ export function ParameterField({ item, previousValue }: Props): ReactNode {
   const isValidated = useReportEditor((state) => state.failedValidationCount > 0);
   const editContent = useReportEditor((state) => state.editContent);
   const chainProps = useChainedInput();
-  const { fontScale } = useWindowDimensions();
-  const textScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const textScale = useTextScale();
 
   const setText = (nextText: string): void =>
     void editContent(({ parameters }) => ({ parameters: { ...parameters, [item.key]: nextText } }));

@@ -42,7 +42,7 @@ export function MeetingUploadCard({ upload }: { upload: MeetingUpload }): ReactN
             />
             <Button label="Retry" icon="refresh" isFlexible onPress={retryMeeting} />
           </Row>
-          <Button label="Delete meeting" variant="text" onPress={deleteMeeting} />
+          <Button label="Delete meeting" variant="dangerText" onPress={deleteMeeting} />
         </>
       )}
     </UploadCard>

@@ -83,7 +83,11 @@ function RecoveryActions({ upload }: { upload: ReportUpload }): ReactNode {
         <Button label="Retry" icon="refresh" isFlexible onPress={retryUpload} />
       </Row>
       {!skippableId && (
-        <Button label="Delete report" variant="text" onPress={() => discardReport(upload.draft)} />
+        <Button
+          label="Delete report"
+          variant="dangerText"
+          onPress={() => discardReport(upload.draft)}
+        />
       )}
     </>
   );

@@ -43,6 +43,7 @@ export function ReportCompletionScreen({
   const uploads = useUploads().items;
   if (!uploads) return null;
   const row = uploads.find(({ id }) => id === reportId)?.currentRow;
+  const needsAttention = row !== undefined && isBlocked(row);
 
   return (
     <OutcomeScreen
@@ -52,7 +53,7 @@ export function ReportCompletionScreen({
           {row ? (
             <Button
               label="View uploads"
-              variant="secondary"
+              variant={needsAttention ? 'primary' : 'secondary'}
               isFlexible
               onPress={() => navigation.replace('Uploads')}
             />
@@ -66,6 +67,7 @@ export function ReportCompletionScreen({
           )}
           <Button
             label="Back to jobs"
+            variant={needsAttention ? 'secondary' : 'primary'}
             isFlexible
             onPress={() => navigation.popTo('Tabs', { screen: 'MyJobsTab' })}
           />
