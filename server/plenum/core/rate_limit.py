@@ -21,11 +21,12 @@ def enforce_rate_limit(
     limiting_time = recent_events.values_list("created_at", flat=True)[limit - 1 : limit].first()
     if limiting_time is None:
         return
-    retry_at = limiting_time + window
+    # Adding window to limiting_time, which is local, would be wrong across a clock change.
+    retry_delay = window - (now - limiting_time)
     # timeuntil rounds down to whole minutes.
-    delay_text = timeuntil(retry_at + timedelta(seconds=59), now)
+    delay_text = timeuntil(now + retry_delay + timedelta(seconds=59), now)
     raise RateLimitError(
         code,
         f"{reason} Try again in {delay_text}.",
-        retry_after_seconds=math.ceil((retry_at - now).total_seconds()),
+        retry_after_seconds=math.ceil(retry_delay.total_seconds()),
     )

@@ -83,7 +83,7 @@ class LiveConsumer(AsyncWebsocketConsumer):
 
     async def subscribe_user(self, token: Token) -> None:
         self.token = token
-        remaining_lifetime = token.created + TOKEN_LIFETIME - timezone.now()
+        remaining_lifetime = TOKEN_LIFETIME - (timezone.now() - token.created)
         if remaining_lifetime < MAX_SOCKET_LIFETIME:
             self.start_close_timer(remaining_lifetime, CloseCode.TOKEN_REJECTED)
         else:

@@ -1,11 +1,13 @@
 from datetime import timedelta
+from zoneinfo import ZoneInfo
 
 import pytest
+from django.db import connection
 from django.utils import timezone
 
 from plenum.accounts.models import SignInChallenge
 from tests.accounts.helpers import request_code, start_sign_in, verify_code
-from tests.api import ApiClient, get_errors, send_concurrently, simulate_broker_outage
+from tests.api import ApiClient, execute_sql, get_errors, send_concurrently, simulate_broker_outage
 from tests.factories import EngineerFactory
 
 
@@ -87,6 +89,16 @@ def test_sixth_code_in_an_hour_gives_429():
 
     assert response.status_code == 429
     assert 0 < int(response["Retry-After"]) <= 3600
+
+
+def test_retry_delay_is_unaffected_by_daylight_saving(time_machine, monkeypatch):
+    monkeypatch.setattr(connection, "timezone", ZoneInfo("Europe/London"))
+    execute_sql("SET LOCAL TIME ZONE 'Europe/London'")
+    time_machine.move_to("2027-10-31T01:30:00+01:00", tick=False)
+    for _ in range(5):
+        start_sign_in()
+
+    assert start_sign_in()["Retry-After"] == "3600"
 
 
 def test_ip_limit_ignores_forwarded_header(settings):

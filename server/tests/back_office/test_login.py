@@ -21,7 +21,6 @@ def log_in(email=EMAIL, password=PASSWORD, ip_address="192.0.2.1"):
 
 
 def test_login_ignores_case_and_spaces_in_email():
-
     assert log_in(email=" PRIYA@plenum.test ").url == "/admin/"
 
 
