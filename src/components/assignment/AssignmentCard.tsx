@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AssignmentActions } from './AssignmentActions';
-import { jobTypes, spacing } from '../../theme';
+import { colors, jobTypes, spacing } from '../../theme';
 import type { AgendaItem } from '../../utils/agenda';
 import { formatDateTime, formatTime, getDaysFromToday } from '../../utils/dates';
 import { formatEquipmentName } from '../../utils/equipment';
@@ -16,7 +16,7 @@ import { SplitRow } from '../layout/Stack';
 
 export function AssignmentCard({ item }: { item: AgendaItem }): ReactNode {
   const navigation = useNavigation();
-  const { id, type, scheduledAt, equipment, complaint } = item.assignment;
+  const { id, number, type, scheduledAt, equipment, complaint } = item.assignment;
   const isDayInHeading = !item.isWithdrawn && getDaysFromToday(scheduledAt) >= 0;
   const openJob = (): void =>
     item.upload
@@ -33,7 +33,10 @@ export function AssignmentCard({ item }: { item: AgendaItem }): ReactNode {
         </SplitRow>
         <AppText variant="heading">{equipment.customerName}</AppText>
         <IconText icon="cube-outline">{formatEquipmentName(equipment)}</IconText>
-        <IconText icon="location-outline">{equipment.site.label}</IconText>
+        <SplitRow>
+          <IconText icon="location-outline">{equipment.site.label}</IconText>
+          <AppText variant="caption" color={colors.textSecondary}>{`Job ${number}`}</AppText>
+        </SplitRow>
         {complaint && <IconText icon="chatbubble-ellipses-outline">{complaint.subject}</IconText>}
       </Touchable>
       <AssignmentActions item={item} onOpen={openJob} />

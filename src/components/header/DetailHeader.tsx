@@ -47,7 +47,7 @@ export function DetailHeader({
               variant={isNarrow ? 'heading' : 'title'}
               role="heading"
               color={colors.textInverse}
-              numberOfLines={image && figures ? 2 : 3}
+              numberOfLines={isNarrow && figures ? 2 : 3}
             >
               {title}
             </AppText>
