@@ -22,7 +22,12 @@ import {
 import { captureScreen } from '../support/capture';
 import { openDashboardEntry } from '../support/dashboard';
 import { openEquipment, openJobDetail, registerEquipment } from '../support/dispatch';
-import { completeReport, PHOTO_PATHS } from '../support/reportEditor';
+import {
+  completeReport,
+  fillReadings,
+  openReportEditor,
+  PHOTO_PATHS,
+} from '../support/reportEditor';
 
 test('a report that is sending, rejected and corrected', async ({ page }) => {
   const job = await createJob((await registerEquipment()).serialNo);
@@ -44,6 +49,51 @@ test('a report that is sending, rejected and corrected', async ({ page }) => {
   await getButton(page, 'View uploads').click();
   await getText(page, '2 of 2 files').waitFor();
   await captureScreen(page, 'report-sending');
+});
+
+test('a report that is left half done', async ({ page }) => {
+  const job = await createJob((await registerEquipment()).serialNo);
+  await launchApp(page, ACCOUNTS.engineer);
+  await openReportEditor(page, job);
+  await fillReadings(page);
+  await getButton(page, 'Go back').click();
+  await getButton(page, 'Resume report').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'job-in-progress');
+  await getButton(page, 'Resume report').click();
+  await getButton(page, 'Job details').click();
+  await pressInDialog(page, 'Delete draft');
+  await getButton(page, 'Close').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'draft-deletion');
+  await cancelJob(job);
+});
+
+test('a report with a photo that the server refuses', async ({ page }) => {
+  const job = await createJob((await registerEquipment()).serialNo);
+  await page.route(buildApiPattern('/attachments'), (route) =>
+    route.fulfill({
+      status: 400,
+      json: { errors: [{ code: 'invalid', message: 'This image is damaged.', field: 'file' }] },
+    }),
+  );
+  await launchApp(page, ACCOUNTS.engineer);
+  await completeReport(page, job, { photoPaths: PHOTO_PATHS.slice(0, 1) });
+  await getButton(page, 'Submit report').click();
+  await getButton(page, 'Back to jobs').click();
+  const banner = getButton(page, /couldn't be sent/);
+  await banner.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'my-jobs-not-sent');
+  await banner.click();
+  await getButton(page, 'Send without it').waitFor();
+  await captureScreen(page, 'photo-refused');
+  await cancelJob(job);
+});
+
+test('a session that has ended', async ({ page }) => {
+  const client = await launchApp(page, ACCOUNTS.otherEngineer);
+  await getButton(page, 'Open profile').waitFor();
+  await client.postJson('/auth/sign-out', {});
+  await getText(page, /^Your session has ended/).waitFor();
+  await captureScreen(page, 'session-ended');
 });
 
 test('a failed refresh and a refused record', async ({ page }) => {
