@@ -44,7 +44,10 @@ test('meetings and enquiries', async ({ page }) => {
   await getText(page, 'No matches').waitFor();
   await captureScreen(page, 'enquiries-no-results');
   await getButton(page, 'Clear filters').click();
+  const newEnquiry = getButton(page, /Bhima Castings/).first();
+  await newEnquiry.waitFor();
   await page.getByRole('radio', { name: /Quoted/ }).click();
+  await newEnquiry.waitFor({ state: 'hidden' });
   await getButton(page, /Overdue/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'enquiries-overdue');
   await getButton(page, /Overdue/).click();
