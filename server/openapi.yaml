@@ -5423,6 +5423,8 @@ components:
         value:
           type: number
           format: double
+          maximum: 1.0e+18
+          minimum: -1.0e+18
           nullable: true
       required:
       - key

@@ -16,12 +16,7 @@ class CamelCaseRenderer(JSONRenderer):
     def render(self, data: Any, *args: Any, **kwargs: Any) -> bytes:
         if data is None:
             return b""
-        camelized_data = camelize_keys(data)
-        try:
-            return orjson.dumps(camelized_data, default=self.encoder_class().default)
-        except orjson.JSONEncodeError:
-            # jsonb returns the float 1e20 as an integer, and orjson encodes at most 64 bits.
-            return bytes(super().render(camelized_data, *args, **kwargs))
+        return orjson.dumps(camelize_keys(data), default=self.encoder_class().default)
 
 
 def camelize_keys(data: Any) -> Any:

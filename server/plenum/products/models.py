@@ -8,6 +8,10 @@ from plenum.products import policies
 
 PHOTO_URL_SQL = "'/products/' || id::text || '/photo?version=' || left(md5(NULLIF(photo, '')), 8)"
 
+# Bounds readings and their limits: jsonb returns a large float as an integer, and orjson
+# encodes at most 64 bits.
+MAX_PARAMETER_MAGNITUDE = 1e18
+
 
 class ParameterItem(TypedDict):
     key: str

@@ -6,6 +6,7 @@ from rest_framework import serializers
 from plenum.core.serializers import CoordinatesSerializer, FiniteFloatField, TimestampField
 from plenum.equipment.models import OPERATING_STATUS_CHOICES
 from plenum.equipment.serializers import RunningHoursField
+from plenum.products.models import MAX_PARAMETER_MAGNITUDE
 from plenum.reports.models import ChecklistResult
 
 
@@ -22,7 +23,9 @@ class ReportStartSerializer(CoordinatesSerializer):
 
 class ParameterInputSerializer(serializers.Serializer):
     key = serializers.CharField(max_length=100)
-    value = FiniteFloatField(allow_null=True)
+    value = FiniteFloatField(
+        min_value=-MAX_PARAMETER_MAGNITUDE, max_value=MAX_PARAMETER_MAGNITUDE, allow_null=True
+    )
 
 
 class ChecklistInputSerializer(serializers.Serializer):

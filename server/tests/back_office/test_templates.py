@@ -58,6 +58,7 @@ def test_limit_is_parsed_as_typed(client, text, expected_value):
         ({"min": "10", "max": "6"}, "be below the minimum"),
         ({"max": "7.5.1"}, "Enter a number"),
         ({"max": "NaN"}, "Enter a number"),
+        ({"max": "1e20"}, "too many digits"),
         ({"label": ""}, "This field is required"),
         ({"label": "", "unit": ""}, "Add at least one row"),
     ],

@@ -98,6 +98,15 @@ def test_submit_applies_equipment_status(current_status, reported_status, expect
     assert draft.equipment.status == expected_status
 
 
+@pytest.mark.parametrize(("value", "expected_code"), [(1e20, "max_value"), (-1e20, "min_value")])
+def test_reading_above_64_bits_is_rejected(value, expected_code):
+    parameters = [{"key": "discharge_pressure", "value": value}]
+
+    response = submit_draft(DraftFactory(), parameters=parameters)
+
+    assert get_errors(response) == [("parameters.0.value", expected_code)]
+
+
 def test_replay_returns_stored_report_before_validating():
     draft = DraftFactory()
     first_response = submit_draft(draft, runningHours=5200)

@@ -3,9 +3,11 @@ from typing import Any
 
 from django import forms
 from django.core.exceptions import ValidationError
+from django.core.validators import MaxValueValidator, MinValueValidator
 
 from plenum.back_office.forms.rows import Row, RowForm, RowsField
 from plenum.back_office.template_versions import assign_item_keys
+from plenum.products.models import MAX_PARAMETER_MAGNITUDE
 
 GROUPED_NUMBER = re.compile(r"-?[1-9]\d{0,2}([, ]\d{2,3})*[, ]\d{3}(\.\d*)?")
 
@@ -13,6 +15,10 @@ GROUPED_NUMBER = re.compile(r"-?[1-9]\d{0,2}([, ]\d{2,3})*[, ]\d{3}(\.\d*)?")
 class LimitField(forms.FloatField):
     # A number input submits text that the browser cannot parse as blank, which loses the limit.
     widget = forms.TextInput
+    default_validators = [
+        MinValueValidator(-MAX_PARAMETER_MAGNITUDE, "This number has too many digits."),
+        MaxValueValidator(MAX_PARAMETER_MAGNITUDE, "This number has too many digits."),
+    ]
 
     def prepare_value(self, value: Any) -> Any:
         return int(value) if isinstance(value, float) and value.is_integer() else value
