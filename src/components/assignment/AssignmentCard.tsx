@@ -3,20 +3,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AssignmentActions } from './AssignmentActions';
-import { colors, jobTypes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import type { AgendaItem } from '../../utils/agenda';
-import { formatDateTime, formatTime, getDaysFromToday } from '../../utils/dates';
-import { formatEquipmentName } from '../../utils/equipment';
+import { getDaysFromToday } from '../../utils/dates';
 import { Touchable } from '../controls/Touchable';
-import { AppText } from '../display/AppText';
-import { Badge } from '../display/Badge';
 import { Card } from '../display/Card';
 import { IconText } from '../display/IconText';
-import { SplitRow } from '../layout/Stack';
+import { JobSummary } from '../job/JobSummary';
 
 export function AssignmentCard({ item }: { item: AgendaItem }): ReactNode {
   const navigation = useNavigation();
-  const { id, number, type, scheduledAt, equipment, complaint } = item.assignment;
+  const { id, scheduledAt, complaint } = item.assignment;
   const isDayInHeading = !item.isWithdrawn && getDaysFromToday(scheduledAt) >= 0;
   const openJob = (): void =>
     item.upload
@@ -25,18 +22,7 @@ export function AssignmentCard({ item }: { item: AgendaItem }): ReactNode {
   return (
     <Card testID={`job-${id}`}>
       <Touchable onPress={openJob} style={styles.summary}>
-        <SplitRow>
-          <AppText variant="label">
-            {isDayInHeading ? formatTime(scheduledAt) : formatDateTime(scheduledAt)}
-          </AppText>
-          <Badge {...jobTypes[type]} />
-        </SplitRow>
-        <AppText variant="heading">{equipment.customerName}</AppText>
-        <IconText icon="cube-outline">{formatEquipmentName(equipment)}</IconText>
-        <SplitRow>
-          <IconText icon="location-outline">{equipment.site.label}</IconText>
-          <AppText variant="caption" color={colors.textSecondary}>{`Job ${number}`}</AppText>
-        </SplitRow>
+        <JobSummary job={item.assignment} isDayInHeading={isDayInHeading} />
         {complaint && <IconText icon="chatbubble-ellipses-outline">{complaint.subject}</IconText>}
       </Touchable>
       <AssignmentActions item={item} onOpen={openJob} />
