@@ -15,6 +15,7 @@ import {
   getText,
   launchApp,
   openInbox,
+  openScreen,
   openTab,
   pressInDialog,
   test,
@@ -86,6 +87,48 @@ test('a report with a photo that the server refuses', async ({ page }) => {
   await getButton(page, 'Send without it').waitFor();
   await captureScreen(page, 'photo-refused');
   await cancelJob(job);
+});
+
+test('a signed report that is edited to unlikely hours', async ({ page }) => {
+  const job = await createJob((await registerEquipment()).serialNo);
+  await launchApp(page, ACCOUNTS.engineer);
+  await completeReport(page, job);
+  await page.getByLabel('Running hours').fill('99000');
+  await getText(page, 'Change the signed report?').waitFor();
+  await captureScreen(page, 'signed-report-change');
+  await pressInDialog(page, 'Clear signature');
+  await getButton(page, 'Add signature').waitFor();
+  await page.getByLabel('Running hours').fill('99000');
+  await getButton(page, 'Add signature').click();
+  await getButton(page, 'Correct it').waitFor();
+  await captureScreen(page, 'unlikely-hours');
+  await cancelJob(job);
+});
+
+test.describe('a phone whose storage is full', () => {
+  test.use({ expectedError: /Storage is full/ });
+
+  test('marks the report as not saved', async ({ page }) => {
+    const job = await createJob((await registerEquipment()).serialNo);
+    await launchApp(page, ACCOUNTS.engineer);
+    await openReportEditor(page, job);
+    // The preview stores its database in Cache Storage.
+    await page.evaluate(() => {
+      Cache.prototype.put = () => Promise.reject(new Error('Storage is full'));
+    });
+    await page.getByRole('textbox', { name: 'Discharge pressure' }).fill('7.5');
+    await getText(page, 'Not saved').waitFor();
+    await captureScreen(page, 'report-not-saved');
+    await cancelJob(job);
+  });
+});
+
+test('a form that is left while it is saving', async ({ page }) => {
+  await launchApp(page, ACCOUNTS.customer);
+  await holdRequests(page, buildApiPattern('/profile'));
+  await openScreen(page, 'Profile', ['Edit profile', 'Save profile', 'Go back']);
+  await getText(page, 'Leave while saving?').waitFor();
+  await captureScreen(page, 'form-saving');
 });
 
 test('a session that has ended', async ({ page }) => {
